@@ -1,0 +1,62 @@
+package model
+
+import (
+	"time"
+
+	"cloud.google.com/go/civil"
+	"github.com/google/uuid"
+)
+
+// Project is a planning project. Number is shown as PR-8.
+type Project struct {
+	Entity
+	DepartmentID uuid.UUID
+	Number       int
+	Title        string
+	OwnerID      uuid.UUID
+	StartDate    civil.Date
+	DueDate      civil.Date
+	Owner        *UserSummary `gorm:"foreignKey:OwnerID"`
+}
+
+// Milestone groups the nodes of a project that are due together.
+type Milestone struct {
+	Entity
+	ProjectID uuid.UUID
+	Title     string
+	DueDate   civil.Date
+}
+
+// NodeState is a step of a node's workflow.
+type NodeState string
+
+// The node states.
+const (
+	NodeTodo       NodeState = "todo"
+	NodeInProgress NodeState = "in_progress"
+	NodeSubmitted  NodeState = "submitted"
+	NodeDone       NodeState = "done"
+	NodeRejected   NodeState = "rejected"
+)
+
+// NodeTransitions is the workflow of a node.
+var NodeTransitions = StateTable[NodeState]{
+	NodeTodo:       {NodeInProgress},
+	NodeInProgress: {NodeSubmitted},
+	NodeSubmitted:  {NodeDone, NodeRejected},
+	NodeRejected:   {NodeInProgress},
+}
+
+// Node is a task of a project.
+type Node struct {
+	Entity
+	ProjectID   uuid.UUID
+	MilestoneID *uuid.UUID
+	Title       string
+	OwnerID     uuid.UUID
+	DueDate     civil.Date
+	State       NodeState
+	Data        map[string]string `gorm:"serializer:json"`
+	CompletedAt *time.Time        `audit:"-"`
+	Owner       *UserSummary      `gorm:"foreignKey:OwnerID"`
+}
