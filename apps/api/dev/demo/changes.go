@@ -1,0 +1,7 @@
+package demo
+
+import "context"
+
+func seedChanges(context.Context, *plant) error {
+	return nil
+}

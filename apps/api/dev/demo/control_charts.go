@@ -1,0 +1,7 @@
+package demo
+
+import "context"
+
+func seedControlCharts(context.Context, *plant) error {
+	return nil
+}

@@ -1,0 +1,7 @@
+package demo
+
+import "context"
+
+func seedFiles(context.Context, *plant) error {
+	return nil
+}

@@ -1,0 +1,7 @@
+package demo
+
+import "context"
+
+func seedInventory(context.Context, *plant) error {
+	return nil
+}

@@ -1,0 +1,7 @@
+package demo
+
+import "context"
+
+func seedProjects(context.Context, *plant) error {
+	return nil
+}

@@ -1,0 +1,7 @@
+package demo
+
+import "context"
+
+func seedReminders(context.Context, *plant) error {
+	return nil
+}

@@ -1,0 +1,7 @@
+package demo
+
+import "context"
+
+func seedTopics(context.Context, *plant) error {
+	return nil
+}

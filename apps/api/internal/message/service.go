@@ -1,0 +1,8 @@
+package message
+
+import "rondel/internal/core"
+
+// Service serves the inbox.
+type Service struct {
+	core.Dependencies
+}

@@ -1,0 +1,60 @@
+// Package policy holds the pure permission functions. Each both guards an action and fills the
+// allowedActions of a resource.
+package policy
+
+import (
+	"time"
+
+	"cloud.google.com/go/civil"
+	"github.com/google/uuid"
+
+	"rondel/internal/model"
+)
+
+// Actor is the signed-in user of a request. Outside the organisation, OrgID is uuid.Nil and Role
+// is empty. Without a department, DepartmentID is uuid.Nil.
+type Actor struct {
+	UserID       uuid.UUID
+	SessionID    uuid.UUID
+	OrgID        uuid.UUID
+	DepartmentID uuid.UUID
+	DisplayName  string
+	Role         model.Role
+	// Location is the organisation's time zone.
+	Location *time.Location
+}
+
+// ToLocalDate returns the organisation's calendar date at the instant.
+func (actor Actor) ToLocalDate(instant time.Time) civil.Date {
+	return civil.DateOf(instant.In(actor.Location))
+}
+
+// HasPlantWideAccess reports whether the actor is a manager or an administrator.
+func (actor Actor) HasPlantWideAccess() bool {
+	return actor.Role == model.RoleManager || actor.Role == model.RoleAdmin
+}
+
+// IsHeadOf reports whether the actor has the head role in the department.
+func (actor Actor) IsHeadOf(departmentID uuid.UUID) bool {
+	return actor.Role == model.RoleHead && actor.DepartmentID == departmentID
+}
+
+// CanAccessDepartment reports whether the actor belongs to the department or has plant-wide access.
+func (actor Actor) CanAccessDepartment(departmentID uuid.UUID) bool {
+	return actor.HasPlantWideAccess() || actor.DepartmentID == departmentID
+}
+
+// CanManageDepartment reports whether the actor is a head of the department or has plant-wide access.
+func (actor Actor) CanManageDepartment(departmentID uuid.UUID) bool {
+	return actor.HasPlantWideAccess() || actor.IsHeadOf(departmentID)
+}
+
+// LeadsProject reports whether the actor owns the project or is a lead in its department. A member
+// leads no project, even one that they owned in an earlier role.
+func (actor Actor) LeadsProject(project model.Project) bool {
+	if actor.Role == model.RoleMember {
+		return false
+	}
+	isDepartmentLead := actor.Role == model.RoleLead && actor.DepartmentID == project.DepartmentID
+	return project.OwnerID == actor.UserID || isDepartmentLead
+}
