@@ -55,6 +55,7 @@ func (s *server) buildMiddlewares(operation operation) []echo.MiddlewareFunc {
 		requireRole(operation),
 		validateRequest(operation),
 		s.publishChangedTags(operation),
+		s.selectHandler(operation),
 	}
 }
 
