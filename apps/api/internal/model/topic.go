@@ -79,6 +79,11 @@ type Topic struct {
 	Reviewer         *UserSummary `gorm:"foreignKey:ReviewerID"`
 }
 
+// IsLocked reports whether the topic's content and tasks are read-only, which they are from submission.
+func (topic Topic) IsLocked() bool {
+	return topic.State == TopicInReview || topic.State == TopicClosed
+}
+
 // TopicParticipant adds a user to a topic's team.
 type TopicParticipant struct {
 	TopicID uuid.UUID `gorm:"primaryKey"`
