@@ -17,6 +17,8 @@ CREATE TABLE outputs (
     updated_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX outputs_project_index ON outputs (project_id);
+CREATE INDEX outputs_title_index ON outputs (org_id, title, id);
+CREATE INDEX outputs_search_index ON outputs USING gin (lower(title) gin_trgm_ops);
 
 -- Every output has a row for each version from 1 to template_version; fields may be empty.
 CREATE TABLE template_versions (
@@ -41,6 +43,7 @@ CREATE TABLE quality_records (
     out_of_spec boolean NOT NULL,
     out_of_spec_keys jsonb NOT NULL DEFAULT '[]',
     review_requested boolean NOT NULL,
+    failed_template_version integer,
     disposition text CHECK (disposition IN ('use_as_is', 'rework', 'scrap', 'measurement_error')),
     review_comment text NOT NULL DEFAULT '',
     reviewed_by uuid REFERENCES users,
@@ -57,5 +60,15 @@ CREATE TABLE quality_records (
 CREATE INDEX quality_records_entered_index ON quality_records (org_id, entered_at, id);
 CREATE INDEX quality_records_output_index ON quality_records (output_id, entered_at, id);
 CREATE INDEX quality_records_user_index ON quality_records (entered_by, entered_at);
+CREATE INDEX quality_records_department_index ON quality_records (department_id, entered_at);
+CREATE INDEX quality_records_updated_index ON quality_records (updated_at);
+CREATE INDEX quality_records_lot_index ON quality_records (lower(lot) text_pattern_ops);
+CREATE INDEX quality_records_lot_search_index ON quality_records USING gin (lower(lot) gin_trgm_ops);
+CREATE INDEX quality_records_material_index ON quality_records (material_id, entered_at)
+    WHERE material_id IS NOT NULL;
+CREATE INDEX quality_records_out_of_spec_index ON quality_records (org_id, entered_at, id)
+    WHERE out_of_spec AND voided_at IS NULL;
+CREATE INDEX quality_records_voided_index ON quality_records (org_id, entered_at, id)
+    WHERE voided_at IS NOT NULL;
 CREATE INDEX quality_records_awaiting_review_index ON quality_records (department_id, entered_at)
     WHERE review_requested AND reviewed_at IS NULL AND voided_at IS NULL;
