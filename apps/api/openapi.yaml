@@ -194,6 +194,159 @@ paths:
         default:
           $ref: "#/components/responses/Error"
       security: []
+  /invitations:
+    get:
+      operationId: listInvitations
+      summary: List the invitations that are neither accepted nor revoked, newest first
+      tags:
+        - Invitations
+        - Departments
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+      responses:
+        "200":
+          description: One page of invitations, without codes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/InvitationPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createInvitation
+      summary: Invite an e-mail address, replacing its earlier invitation
+      tags:
+        - Invitations
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvitationInput"
+      responses:
+        "200":
+          description: The invitation that already has this id, with a new code.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssuedInvitation"
+        "201":
+          description: The new invitation with its code.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssuedInvitation"
+        default:
+          $ref: "#/components/responses/Error"
+  /invitations/{id}:
+    delete:
+      operationId: revokeInvitation
+      summary: Revoke an invitation
+      tags:
+        - Invitations
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The invitation no longer exists.
+        default:
+          $ref: "#/components/responses/Error"
+  /invitations/{id}/reissue:
+    post:
+      operationId: reissueInvitation
+      summary: Replace the code of an invitation and send it again
+      tags:
+        - Invitations
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The invitation with its new code.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssuedInvitation"
+        default:
+          $ref: "#/components/responses/Error"
+  /organisation:
+    post:
+      operationId: createOrganisation
+      summary: Create the organisation and become its administrator
+      tags:
+        - Organisation
+        - Users
+      x-roles:
+        - authenticated
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OrganisationInput"
+      responses:
+        "200":
+          description: The caller's organisation, which already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organisation"
+        "201":
+          description: The new organisation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organisation"
+        default:
+          $ref: "#/components/responses/Error"
+    get:
+      operationId: getOrganisation
+      summary: Read the organisation
+      tags:
+        - Organisation
+      x-roles:
+        - everyRole
+      responses:
+        "200":
+          description: The organisation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organisation"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateOrganisation
+      summary: Change the name, support contact or time zone
+      tags:
+        - Organisation
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OrganisationPatch"
+      responses:
+        "200":
+          description: The updated organisation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organisation"
+        default:
+          $ref: "#/components/responses/Error"
   /auth/login:
     post:
       operationId: login
@@ -262,6 +415,117 @@ paths:
         default:
           $ref: "#/components/responses/Error"
       security: []
+  /auth/register:
+    post:
+      operationId: register
+      summary: Create an account outside the organisation
+      tags:
+        - Session
+      x-roles:
+        - public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Registration"
+      responses:
+        "201":
+          description: The first session of the account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
+  /auth/accept-invitation:
+    post:
+      operationId: acceptInvitation
+      summary: Join the organisation with an invitation code
+      tags:
+        - Session
+      x-roles:
+        - public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InvitationAcceptance"
+      responses:
+        "200":
+          description: The session of the new member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
+  /auth/request-password-reset:
+    post:
+      operationId: requestPasswordReset
+      summary: Send a password reset code by e-mail
+      tags:
+        - Session
+      x-roles:
+        - public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordResetRequest"
+      responses:
+        "204":
+          description: The same answer for a known and an unknown address.
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
+  /auth/reset-password:
+    post:
+      operationId: resetPassword
+      summary: Set a password with a reset code and end all earlier sessions
+      tags:
+        - Session
+      x-roles:
+        - public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordResetInput"
+      responses:
+        "200":
+          description: A new session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
+  /auth/change-password:
+    post:
+      operationId: changePassword
+      summary: Change the caller's password and end their other sessions
+      tags:
+        - Session
+      x-roles:
+        - authenticated
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordChange"
+      responses:
+        "204":
+          description: The password was changed.
+        default:
+          $ref: "#/components/responses/Error"
   /me:
     get:
       operationId: getMe
@@ -315,6 +579,75 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/UserPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /users/{id}:
+    get:
+      operationId: getUser
+      summary: Read a user
+      tags:
+        - Users
+        - Departments
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateUser
+      summary: Change a user's name, role or department, or deactivate or reactivate
+        them
+      tags:
+        - Users
+        - Departments
+        - Invitations
+        - Projects
+        - Nodes
+        - Topics
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UserPatch"
+      responses:
+        "200":
+          description: The updated user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/Error"
+  /users/{id}/password-reset:
+    post:
+      operationId: issuePasswordReset
+      summary: Issue a password reset code for the administrator to hand over
+      tags:
+        - Users
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "201":
+          description: The code, which no other response holds.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IssuedPasswordReset"
         default:
           $ref: "#/components/responses/Error"
 components:
@@ -566,6 +899,149 @@ components:
           type: string
           format: uuid
           nullable: true
+    Invitation:
+      type: object
+      required:
+        - id
+        - email
+        - role
+        - isExpired
+        - expiresAt
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        departmentId:
+          type: string
+          format: uuid
+        departmentName:
+          type: string
+        isExpired:
+          type: boolean
+        expiresAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+    IssuedInvitation:
+      type: object
+      description: The only response that holds the code.
+      required:
+        - id
+        - email
+        - role
+        - code
+        - isEmailSent
+        - expiresAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        departmentId:
+          type: string
+          format: uuid
+        code:
+          type: string
+        isEmailSent:
+          type: boolean
+        expiresAt:
+          type: string
+          format: date-time
+    InvitationPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Invitation"
+        nextCursor:
+          type: string
+    InvitationInput:
+      type: object
+      required:
+        - email
+        - role
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          $ref: "#/components/schemas/EmailAddress"
+        role:
+          $ref: "#/components/schemas/Role"
+        departmentId:
+          type: string
+          format: uuid
+          description: Defaults to the caller's.
+    Organisation:
+      type: object
+      required:
+        - id
+        - name
+        - supportContact
+        - timeZone
+        - version
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        supportContact:
+          type: string
+        timeZone:
+          type: string
+        version:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+    TimeZone:
+      type: string
+      description: An IANA name.
+      minLength: 1
+      maxLength: 100
+    OrganisationInput:
+      type: object
+      required:
+        - name
+        - timeZone
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          $ref: "#/components/schemas/Title"
+        timeZone:
+          $ref: "#/components/schemas/TimeZone"
+        supportContact:
+          $ref: "#/components/schemas/LongText"
+    OrganisationPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        name:
+          $ref: "#/components/schemas/Title"
+        timeZone:
+          $ref: "#/components/schemas/TimeZone"
+        supportContact:
+          $ref: "#/components/schemas/LongText"
     Credentials:
       type: object
       required:
@@ -634,33 +1110,83 @@ components:
           $ref: "#/components/schemas/Organisation"
         allowedActions:
           type: array
-          description: The IDs of the operations that the caller's role may call.
+          description: >
+            The IDs of the operations that the caller's role may call.
+            createOrganisation is listed
+
+            only while no organisation exists.
           items:
             type: string
-    Organisation:
+    EmailAddress:
+      type: string
+      format: email
+      minLength: 1
+      maxLength: 254
+    NewPassword:
+      type: string
+      description: 10 characters to 72 bytes.
+      minLength: 10
+      maxLength: 200
+    SingleUseCode:
+      type: string
+      description: Issued as XXXX-XXXX-XXXX. Case, spaces and hyphens are ignored.
+      minLength: 1
+      maxLength: 100
+    Registration:
       type: object
       required:
-        - id
-        - name
-        - supportContact
-        - timeZone
-        - version
-        - createdAt
+        - email
+        - password
+        - displayName
       properties:
-        id:
+        email:
+          $ref: "#/components/schemas/EmailAddress"
+        password:
+          $ref: "#/components/schemas/NewPassword"
+        displayName:
+          $ref: "#/components/schemas/Title"
+    InvitationAcceptance:
+      type: object
+      required:
+        - code
+        - password
+        - displayName
+      properties:
+        code:
+          $ref: "#/components/schemas/SingleUseCode"
+        password:
+          $ref: "#/components/schemas/NewPassword"
+        displayName:
+          $ref: "#/components/schemas/Title"
+    PasswordResetRequest:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          $ref: "#/components/schemas/EmailAddress"
+    PasswordResetInput:
+      type: object
+      required:
+        - code
+        - password
+      properties:
+        code:
+          $ref: "#/components/schemas/SingleUseCode"
+        password:
+          $ref: "#/components/schemas/NewPassword"
+    PasswordChange:
+      type: object
+      required:
+        - currentPassword
+        - newPassword
+      properties:
+        currentPassword:
           type: string
-          format: uuid
-        name:
-          type: string
-        supportContact:
-          type: string
-        timeZone:
-          type: string
-        version:
-          type: integer
-        createdAt:
-          type: string
-          format: date-time
+          minLength: 1
+          maxLength: 200
+        newPassword:
+          $ref: "#/components/schemas/NewPassword"
     User:
       type: object
       required:
@@ -670,6 +1196,7 @@ components:
         - active
         - version
         - updatedAt
+        - allowedActions
       properties:
         id:
           type: string
@@ -694,6 +1221,47 @@ components:
         version:
           type: integer
         updatedAt:
+          type: string
+          format: date-time
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/UserAction"
+    UserAction:
+      type: string
+      description: edit covers the name and the department.
+      enum:
+        - edit
+        - changeRole
+        - deactivate
+        - reactivate
+        - resetPassword
+    UserPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        displayName:
+          $ref: "#/components/schemas/Title"
+        role:
+          $ref: "#/components/schemas/Role"
+        departmentId:
+          type: string
+          format: uuid
+          nullable: true
+        active:
+          type: boolean
+    IssuedPasswordReset:
+      type: object
+      required:
+        - code
+        - expiresAt
+      properties:
+        code:
+          type: string
+        expiresAt:
           type: string
           format: date-time
     UserPage:

@@ -19,11 +19,57 @@ paths:
           content:
             application/json:
               schema: { $ref: "#/components/schemas/UserPage" }
+  /users/{id}:
+    get:
+      operationId: getUser
+      summary: Read a user
+      tags: [Users, Departments]
+      x-roles: [everyRole]
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/User" }
+    patch:
+      operationId: updateUser
+      summary: Change a user's name, role or department, or deactivate or reactivate them
+      tags: [Users, Departments, Invitations, Projects, Nodes, Topics]
+      x-roles: [admin]
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/UserPatch" }
+      responses:
+        "200":
+          description: The updated user.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/User" }
+  /users/{id}/password-reset:
+    post:
+      operationId: issuePasswordReset
+      summary: Issue a password reset code for the administrator to hand over
+      tags: [Users]
+      x-roles: [admin]
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "201":
+          description: The code, which no other response holds.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/IssuedPasswordReset" }
 components:
   schemas:
     User:
       type: object
-      required: [id, displayName, role, active, version, updatedAt]
+      required: [id, displayName, role, active, version, updatedAt, allowedActions]
       properties:
         id: { type: string, format: uuid }
         orgId: { type: string, format: uuid }
@@ -35,6 +81,26 @@ components:
         active: { type: boolean }
         version: { type: integer }
         updatedAt: { type: string, format: date-time }
+        allowedActions: { type: array, items: { $ref: "#/components/schemas/UserAction" } }
+    UserAction:
+      type: string
+      description: edit covers the name and the department.
+      enum: [edit, changeRole, deactivate, reactivate, resetPassword]
+    UserPatch:
+      type: object
+      required: [version]
+      properties:
+        version: { $ref: "#/components/schemas/Version" }
+        displayName: { $ref: "#/components/schemas/Title" }
+        role: { $ref: "#/components/schemas/Role" }
+        departmentId: { type: string, format: uuid, nullable: true }
+        active: { type: boolean }
+    IssuedPasswordReset:
+      type: object
+      required: [code, expiresAt]
+      properties:
+        code: { type: string }
+        expiresAt: { type: string, format: date-time }
     UserPage:
       type: object
       required: [items]

@@ -49,6 +49,44 @@ CREATE TABLE sessions (
 );
 CREATE INDEX sessions_user_index ON sessions (user_id);
 
+-- Accepting or revoking an invitation deletes its row.
+CREATE TABLE invitations (
+    id uuid PRIMARY KEY,
+    org_id uuid NOT NULL REFERENCES organisations,
+    email text NOT NULL CHECK (email = lower(email)),
+    role text NOT NULL CHECK (role IN ('member', 'lead', 'head', 'manager', 'admin')),
+    department_id uuid REFERENCES departments,
+    issued_by uuid NOT NULL REFERENCES users,
+    code_prefix text NOT NULL,
+    code_hash text NOT NULL UNIQUE,
+    expires_at timestamptz NOT NULL,
+    created_at timestamptz NOT NULL DEFAULT now(),
+    updated_at timestamptz NOT NULL DEFAULT now(),
+    UNIQUE (org_id, email)
+);
+CREATE INDEX invitations_list_index ON invitations (org_id, created_at, id);
+CREATE INDEX invitations_code_prefix_index ON invitations (code_prefix);
+
+CREATE TABLE password_resets (
+    id uuid PRIMARY KEY,
+    user_id uuid NOT NULL REFERENCES users,
+    issued_by uuid REFERENCES users,
+    code_prefix text NOT NULL,
+    code_hash text NOT NULL UNIQUE,
+    expires_at timestamptz NOT NULL
+);
+CREATE INDEX password_resets_user_index ON password_resets (user_id);
+CREATE INDEX password_resets_code_prefix_index ON password_resets (code_prefix);
+
+CREATE TABLE rate_limits (
+    action text NOT NULL,
+    subject text NOT NULL,
+    client_ip text NOT NULL,
+    attempt_count integer NOT NULL,
+    expires_at timestamptz NOT NULL,
+    PRIMARY KEY (action, subject, client_ip)
+);
+
 CREATE TABLE counters (
     org_id uuid NOT NULL REFERENCES organisations,
     name text NOT NULL,

@@ -4,20 +4,23 @@ package main
 import (
 	"context"
 	"errors"
+	"fmt"
 	"log/slog"
 	"os"
 	"os/signal"
 	"syscall"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 
+	"rondel/internal/account"
 	"rondel/internal/config"
 	"rondel/internal/database"
 	"rondel/internal/mail"
 	"rondel/internal/server"
 )
 
-var errUsage = errors.New("usage: rondel serve | rondel migrate")
+var errUsage = errors.New("usage: rondel serve | rondel migrate | rondel reset-password <email>")
 
 func main() {
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
@@ -46,9 +49,28 @@ func runCommand(args []string) error {
 			return err
 		}
 		return database.Close(instance.Dependencies.DB)
+	case "reset-password":
+		if len(args) != 2 {
+			return errUsage
+		}
+		return printPasswordResetCode(ctx, args[1])
 	default:
 		return errUsage
 	}
+}
+
+func printPasswordResetCode(ctx context.Context, email string) error {
+	instance, err := openServer(ctx)
+	if err != nil {
+		return err
+	}
+	accounts := account.Service{Dependencies: instance.Dependencies, Tokens: instance.Tokens}
+	reset, err := accounts.IssuePasswordResetByEmail(ctx, email)
+	if err == nil {
+		fmt.Printf("Password reset code for %s: %s\nEnter it in the app, under \"Forgot password\", before %s.\n",
+			email, reset.Code, reset.ExpiresAt.Format(time.RFC3339))
+	}
+	return errors.Join(err, database.Close(instance.Dependencies.DB))
 }
 
 func openServer(ctx context.Context) (*server.Server, error) {

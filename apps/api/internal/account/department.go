@@ -103,7 +103,7 @@ func (s *Service) DeleteDepartment(ctx context.Context, actor policy.Actor, id u
 		}
 		err = tx.Delete(&department).Error
 		if database.IsForeignKeyViolation(err) {
-			return apperror.Newf(apperror.ResourceInUse, "%s still has members or data, so it cannot be deleted.", department.Name)
+			return apperror.Newf(apperror.ResourceInUse, "%s still has members, invitations or data, so it cannot be deleted.", department.Name)
 		}
 		if err != nil {
 			return fmt.Errorf("delete department %s: %w", id, err)
@@ -118,6 +118,9 @@ func (s *Service) selectDepartments(ctx context.Context, actor policy.Actor) *go
 }
 
 func lockDepartment(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (model.Department, error) {
+	if _, err := lockOrganisationAsAdministrator(tx, actor); err != nil {
+		return model.Department{}, err
+	}
 	return database.FindByID[model.Department](tx.Scopes(database.InOrganisation(actor.OrgID), database.LockForUpdate), id)
 }
 
@@ -125,8 +128,16 @@ func validateHead(tx *gorm.DB, department model.Department) error {
 	if department.HeadUserID == nil {
 		return nil
 	}
-	heads := tx.Where("department_id = ? AND role = ? AND active", department.ID, model.RoleHead)
+	heads := selectActiveHeads(tx, department.ID)
 	_, err := database.FindReference[model.User](heads, *department.HeadUserID, "headUserId", "Choose an active head of this department.")
+	return err
+}
+
+func validateDepartmentID(tx *gorm.DB, orgID uuid.UUID, departmentID *uuid.UUID) error {
+	if departmentID == nil {
+		return nil
+	}
+	_, err := database.FindReference[model.Department](tx.Scopes(database.InOrganisation(orgID)), *departmentID, "departmentId", "Choose a department.")
 	return err
 }
 

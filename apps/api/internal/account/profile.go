@@ -15,6 +15,8 @@ import (
 type Profile struct {
 	model.User
 	Organisation *model.Organisation `gorm:"foreignKey:OrgID"`
+	// CanCreateOrganisation is true while the installation has no organisation.
+	CanCreateOrganisation bool `gorm:"->"`
 }
 
 // TableName implements GORM's Tabler.
@@ -26,5 +28,7 @@ func (s *Service) GetProfile(ctx context.Context, actor policy.Actor) (Profile, 
 }
 
 func findProfile(db *gorm.DB, userID uuid.UUID) (Profile, error) {
-	return database.FindByID[Profile](db.Joins("Department").Joins("Organisation"), userID)
+	query := db.Joins("Department").Joins("Organisation").
+		Select("users.*, NOT EXISTS (SELECT FROM organisations) AS can_create_organisation")
+	return database.FindByID[Profile](query, userID)
 }

@@ -1,7 +1,6 @@
 package account
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -23,29 +22,57 @@ type Grant struct {
 	Profile      Profile
 }
 
-// Login starts a session for the account that has the e-mail address and password.
-func (s *Service) Login(ctx context.Context, email, password string) (Grant, error) {
-	db := s.DB.WithContext(ctx)
-	var user model.User
-	if err := db.Where("email = ?", normalizeEmail(email)).Limit(1).Find(&user).Error; err != nil {
-		return Grant{}, fmt.Errorf("find user by e-mail address: %w", err)
-	}
-	if !matchesPassword(cmp.Or(user.PasswordHash, dummyPasswordHash), password) {
-		return Grant{}, errInvalidCredentials
-	}
-	if !user.Active {
-		return Grant{}, apperror.ErrAccountDeactivated
-	}
-	return s.StartSession(db, user.ID)
+// Registration describes a new account.
+type Registration struct {
+	Email       string
+	Password    string
+	DisplayName string
 }
 
-// StartSession creates a session for a user whose identity the caller has verified.
-func (s *Service) StartSession(db *gorm.DB, userID uuid.UUID) (Grant, error) {
+// Register creates an account outside the organisation and starts its first session.
+func (s *Service) Register(ctx context.Context, input Registration) (grant Grant, err error) {
+	passwordHash, err := HashPassword("password", input.Password)
+	if err != nil {
+		return Grant{}, err
+	}
+	user := newUser(input.Email, input.DisplayName, passwordHash)
+	err = s.Transact(ctx, func(tx *gorm.DB) error {
+		isInserted, err := database.InsertOnce(tx, &user, "email")
+		if err != nil {
+			return err
+		}
+		if !isInserted {
+			return apperror.NewForField(apperror.DuplicateKey, "email", "An account with this e-mail address already exists. Sign in instead.")
+		}
+		grant, err = s.startSession(tx, user.ID)
+		return err
+	})
+	return grant, err
+}
+
+// Login starts a session for the account that has the e-mail address and password.
+func (s *Service) Login(ctx context.Context, email, password, clientIP string) (grant Grant, err error) {
+	user, err := s.verifyPassword(ctx, email, password, clientIP, errInvalidCredentials)
+	if err != nil {
+		return Grant{}, err
+	}
+	err = s.Transact(ctx, func(tx *gorm.DB) error {
+		if err := lockUnchangedPassword(tx, user, errInvalidCredentials); err != nil {
+			return err
+		}
+		grant, err = s.startSession(tx, user.ID)
+		return err
+	})
+	return grant, err
+}
+
+// startSession returns apperror.ErrAccountDeactivated for an inactive user, and tx then rolls back.
+func (s *Service) startSession(tx *gorm.DB, userID uuid.UUID) (Grant, error) {
 	session := model.Session{ID: model.NewID(), UserID: userID, RefreshTokenID: uuid.New(), ExpiresAt: s.Now().Add(refreshTokenLifetime)}
-	if err := db.Create(&session).Error; err != nil {
+	if err := tx.Create(&session).Error; err != nil {
 		return Grant{}, fmt.Errorf("create session: %w", err)
 	}
-	return s.issueGrant(db, session)
+	return s.issueGrant(tx, session)
 }
 
 // RefreshSession rotates the refresh token. The previous token works until its successor is used,
@@ -113,4 +140,12 @@ func (s *Service) issueGrant(db *gorm.DB, session model.Session) (Grant, error) 
 	}
 	refreshToken, err := s.Tokens.sign(refreshAudience, refreshTokenLifetime, session.ID, session.RefreshTokenID)
 	return Grant{AccessToken: accessToken, RefreshToken: refreshToken, Profile: profile}, err
+}
+
+// revokeSessions deletes the user's sessions, except keptSessionID, which may be uuid.Nil.
+func revokeSessions(tx *gorm.DB, userID, keptSessionID uuid.UUID) error {
+	if err := tx.Delete(&model.Session{}, "user_id = ? AND id <> ?", userID, keptSessionID).Error; err != nil {
+		return fmt.Errorf("delete sessions of user %s: %w", userID, err)
+	}
+	return nil
 }

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"slices"
 
 	"rondel/internal/account"
 	"rondel/internal/model"
@@ -9,7 +10,7 @@ import (
 )
 
 func (s *server) Login(ctx context.Context, request openapi.LoginRequestObject) (openapi.LoginResponseObject, error) {
-	grant, err := s.accounts.Login(ctx, request.Body.Email, request.Body.Password)
+	grant, err := s.accounts.Login(ctx, request.Body.Email, request.Body.Password, getClientIP(ctx))
 	if err != nil {
 		return nil, err
 	}
@@ -26,6 +27,42 @@ func (s *server) RefreshSession(ctx context.Context, request openapi.RefreshSess
 
 func (s *server) Logout(ctx context.Context, request openapi.LogoutRequestObject) (openapi.LogoutResponseObject, error) {
 	return openapi.Logout204Response{}, s.accounts.Logout(ctx, request.Body.RefreshToken)
+}
+
+func (s *server) Register(ctx context.Context, request openapi.RegisterRequestObject) (openapi.RegisterResponseObject, error) {
+	body := request.Body
+	grant, err := s.accounts.Register(ctx, account.Registration{Email: body.Email, Password: body.Password, DisplayName: body.DisplayName})
+	if err != nil {
+		return nil, err
+	}
+	return openapi.Register201JSONResponse(s.toSession(grant)), nil
+}
+
+func (s *server) AcceptInvitation(ctx context.Context, request openapi.AcceptInvitationRequestObject) (openapi.AcceptInvitationResponseObject, error) {
+	body := request.Body
+	acceptance := account.Acceptance{Code: body.Code, Password: body.Password, DisplayName: body.DisplayName}
+	grant, err := s.accounts.AcceptInvitation(ctx, acceptance, getClientIP(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return openapi.AcceptInvitation200JSONResponse(s.toSession(grant)), nil
+}
+
+func (s *server) RequestPasswordReset(ctx context.Context, request openapi.RequestPasswordResetRequestObject) (openapi.RequestPasswordResetResponseObject, error) {
+	return openapi.RequestPasswordReset204Response{}, s.accounts.RequestPasswordReset(ctx, request.Body.Email, getClientIP(ctx))
+}
+
+func (s *server) ResetPassword(ctx context.Context, request openapi.ResetPasswordRequestObject) (openapi.ResetPasswordResponseObject, error) {
+	grant, err := s.accounts.ResetPassword(ctx, request.Body.Code, request.Body.Password, getClientIP(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ResetPassword200JSONResponse(s.toSession(grant)), nil
+}
+
+func (s *server) ChangePassword(ctx context.Context, request openapi.ChangePasswordRequestObject) (openapi.ChangePasswordResponseObject, error) {
+	body := request.Body
+	return openapi.ChangePassword204Response{}, s.accounts.ChangePassword(ctx, getActor(ctx), body.CurrentPassword, body.NewPassword, getClientIP(ctx))
 }
 
 func (s *server) GetMe(ctx context.Context, _ openapi.GetMeRequestObject) (openapi.GetMeResponseObject, error) {
@@ -58,16 +95,8 @@ func (s *server) toMe(profile account.Profile) openapi.Me {
 		role, me.Role = profile.Role, new(openapi.Role(profile.Role))
 	}
 	me.AllowedActions = s.contract.listAllowedOperationIDs(role)
-	return me
-}
-
-func toOrganisation(organisation model.Organisation) openapi.Organisation {
-	return openapi.Organisation{
-		ID:             organisation.ID,
-		Name:           organisation.Name,
-		SupportContact: organisation.SupportContact,
-		TimeZone:       organisation.TimeZone,
-		Version:        organisation.Version,
-		CreatedAt:      organisation.CreatedAt,
+	if !profile.CanCreateOrganisation {
+		me.AllowedActions = slices.DeleteFunc(me.AllowedActions, func(id string) bool { return id == "createOrganisation" })
 	}
+	return me
 }

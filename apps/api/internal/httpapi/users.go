@@ -20,11 +20,40 @@ func (s *server) ListUsers(ctx context.Context, request openapi.ListUsersRequest
 	if err != nil {
 		return nil, err
 	}
-	items := convertAll(page.Items, func(user model.User) openapi.User { return toUser(actor, user) })
+	items := convertAll(page.Items, func(user account.UserView) openapi.User { return toUser(actor, user) })
 	return openapi.ListUsers200JSONResponse{Items: items, NextCursor: page.NextCursor}, nil
 }
 
-func toUser(actor policy.Actor, user model.User) openapi.User {
+func (s *server) GetUser(ctx context.Context, request openapi.GetUserRequestObject) (openapi.GetUserResponseObject, error) {
+	actor := getActor(ctx)
+	user, err := s.accounts.GetUser(ctx, actor, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetUser200JSONResponse(toUser(actor, user)), nil
+}
+
+func (s *server) UpdateUser(ctx context.Context, request openapi.UpdateUserRequestObject) (openapi.UpdateUserResponseObject, error) {
+	actor, body := getActor(ctx), request.Body
+	user, err := s.accounts.UpdateUser(ctx, actor, request.ID, account.UserPatch{
+		Version: body.Version, DisplayName: body.DisplayName, Role: convertOptionalEnum[model.Role](body.Role),
+		DepartmentID: body.DepartmentID, Active: body.Active,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return openapi.UpdateUser200JSONResponse(toUser(actor, user)), nil
+}
+
+func (s *server) IssuePasswordReset(ctx context.Context, request openapi.IssuePasswordResetRequestObject) (openapi.IssuePasswordResetResponseObject, error) {
+	reset, err := s.accounts.IssuePasswordReset(ctx, getActor(ctx), request.ID)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.IssuePasswordReset201JSONResponse{Code: reset.Code, ExpiresAt: reset.ExpiresAt}, nil
+}
+
+func toUser(actor policy.Actor, user account.UserView) openapi.User {
 	converted := openapi.User{
 		ID:           user.ID,
 		OrgID:        user.OrgID,
@@ -34,6 +63,8 @@ func toUser(actor policy.Actor, user model.User) openapi.User {
 		Active:       user.Active,
 		Version:      user.Version,
 		UpdatedAt:    user.UpdatedAt,
+
+		AllowedActions: convertAll(policy.ListUserActions(actor, user.User, user.IsLastAdministrator), convertEnum[openapi.UserAction]),
 	}
 	if user.Department != nil {
 		converted.DepartmentName = &user.Department.Name

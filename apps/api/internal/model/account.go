@@ -74,3 +74,43 @@ type Session struct {
 	PreviousRefreshTokenID *uuid.UUID
 	ExpiresAt              time.Time
 }
+
+// StoredCode is the stored form of a single-use code. CodePrefix, its first group, keys the rate
+// limit of wrong attempts.
+type StoredCode struct {
+	CodePrefix string
+	CodeHash   string
+	ExpiresAt  time.Time
+}
+
+// Invitation lets whoever has its code join the organisation under Email.
+type Invitation struct {
+	StoredCode
+	ID           uuid.UUID
+	OrgID        uuid.UUID
+	Email        string
+	Role         Role
+	DepartmentID *uuid.UUID
+	IssuedBy     uuid.UUID
+	CreatedAt    time.Time
+	UpdatedAt    time.Time
+	Department   *Department
+}
+
+// PasswordReset lets whoever has its code set the user's password. IssuedBy is nil unless an
+// administrator issued it.
+type PasswordReset struct {
+	StoredCode
+	ID       uuid.UUID
+	UserID   uuid.UUID
+	IssuedBy *uuid.UUID
+}
+
+// RateLimit counts the attempts at one action, for one subject and client IP, until ExpiresAt.
+type RateLimit struct {
+	Action       string `gorm:"primaryKey"`
+	Subject      string `gorm:"primaryKey"`
+	ClientIP     string `gorm:"primaryKey"`
+	AttemptCount int
+	ExpiresAt    time.Time
+}
