@@ -25,3 +25,40 @@ func CanVoidRecord(actor Actor, record model.QualityRecord, project *model.Proje
 func CanAttachToRecord(actor Actor, record model.QualityRecord) bool {
 	return record.VoidedAt == nil && (record.EnteredBy == actor.UserID || CanReviewRecord(actor, record))
 }
+
+// RecordAction is something that a user can do with a quality record.
+type RecordAction string
+
+// The record actions.
+const (
+	RecordReview     RecordAction = "review"
+	RecordVoid       RecordAction = "void"
+	RecordReenter    RecordAction = "reenter"
+	RecordAttachFile RecordAction = "attachFile"
+	RecordOpenTopic  RecordAction = "openTopic"
+)
+
+// ListRecordActions returns what the actor may do with the record now. isTemplateOffered tells
+// whether its template is still in the entry list.
+func ListRecordActions(actor Actor, record model.QualityRecord, project *model.Project, isTemplateOffered bool) []RecordAction {
+	if record.VoidedAt != nil {
+		if isTemplateOffered {
+			return []RecordAction{RecordReenter}
+		}
+		return nil
+	}
+	var actions []RecordAction
+	if record.IsAwaitingReview() && CanReviewRecord(actor, record) {
+		actions = append(actions, RecordReview)
+	}
+	if CanVoidRecord(actor, record, project) {
+		actions = append(actions, RecordVoid)
+	}
+	if CanAttachToRecord(actor, record) {
+		actions = append(actions, RecordAttachFile)
+	}
+	if record.ReviewRequested && actor.CanAccessDepartment(record.DepartmentID) {
+		actions = append(actions, RecordOpenTopic)
+	}
+	return actions
+}
