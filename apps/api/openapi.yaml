@@ -347,6 +347,355 @@ paths:
                 $ref: "#/components/schemas/Organisation"
         default:
           $ref: "#/components/responses/Error"
+  /outputs:
+    get:
+      operationId: listOutputs
+      summary: List the outputs of every project by title
+      tags:
+        - Outputs
+        - Files
+        - Projects
+        - Departments
+        - Users
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+        - name: kind
+          in: query
+          schema:
+            $ref: "#/components/schemas/OutputKind"
+        - name: templatesOnly
+          in: query
+          description: Keeps the outputs that have fields.
+          schema:
+            type: boolean
+        - name: archived
+          in: query
+          description: Lists the archived outputs instead of the others.
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: One page of outputs.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OutputPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /projects/{id}/outputs:
+    get:
+      operationId: listProjectOutputs
+      summary: List a project's outputs by title, archived ones included
+      tags:
+        - Outputs
+        - Files
+        - Projects
+        - Departments
+        - Users
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+        - name: kind
+          in: query
+          schema:
+            $ref: "#/components/schemas/OutputKind"
+      responses:
+        "200":
+          description: One page of outputs.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OutputPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createOutput
+      summary: Add an output to a project
+      tags:
+        - Outputs
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OutputInput"
+      responses:
+        "200":
+          description: The output that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Output"
+        "201":
+          description: The new output.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Output"
+        default:
+          $ref: "#/components/responses/Error"
+  /outputs/{id}:
+    get:
+      operationId: getOutput
+      summary: Read an output with its current fields
+      tags:
+        - Outputs
+        - Files
+        - Projects
+        - Departments
+        - Users
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The output.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Output"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateOutput
+      summary: Edit, archive or restore an output
+      tags:
+        - Outputs
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OutputPatch"
+      responses:
+        "200":
+          description: The updated output.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Output"
+        default:
+          $ref: "#/components/responses/Error"
+  /outputs/{id}/versions/{number}:
+    get:
+      operationId: getTemplateVersion
+      summary: Read the fields of one version, also after the project was deleted
+      tags:
+        - Outputs
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: number
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Version"
+      responses:
+        "200":
+          description: The version.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TemplateVersion"
+        default:
+          $ref: "#/components/responses/Error"
+  /quality-records:
+    get:
+      operationId: listQualityRecords
+      summary: List quality records, newest first
+      tags:
+        - Records
+        - Outputs
+        - Projects
+        - Departments
+        - Users
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+        - name: outputId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: materialId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: departmentId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: lot
+          in: query
+          schema:
+            type: string
+            maxLength: 200
+        - name: from
+          in: query
+          schema:
+            type: string
+            format: date
+        - name: to
+          in: query
+          schema:
+            type: string
+            format: date
+        - name: verdict
+          in: query
+          schema:
+            $ref: "#/components/schemas/QualityRecordVerdict"
+        - name: awaitingReview
+          in: query
+          schema:
+            type: boolean
+        - name: mine
+          in: query
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: One page of records.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QualityRecordPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createQualityRecord
+      summary: Enter a record on a template
+      tags:
+        - Records
+      x-roles:
+        - everyRole
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QualityRecordInput"
+      responses:
+        "200":
+          description: The record that already has this clientId.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QualityRecord"
+        "201":
+          description: The new record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QualityRecord"
+        default:
+          $ref: "#/components/responses/Error"
+  /quality-records/{id}:
+    get:
+      operationId: getQualityRecord
+      summary: Read a record with the fields of its version
+      tags:
+        - Records
+        - Outputs
+        - Projects
+        - Departments
+        - Users
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QualityRecord"
+        default:
+          $ref: "#/components/responses/Error"
+  /quality-records/{id}/review:
+    post:
+      operationId: reviewQualityRecord
+      summary: Decide the disposition of a record that awaits review
+      tags:
+        - Records
+      x-roles:
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QualityRecordReviewInput"
+      responses:
+        "200":
+          description: The reviewed record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QualityRecord"
+        default:
+          $ref: "#/components/responses/Error"
+  /quality-records/{id}/void:
+    post:
+      operationId: voidQualityRecord
+      summary: Void a record, which removes it from charts and counts
+      tags:
+        - Records
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QualityRecordVoidInput"
+      responses:
+        "200":
+          description: The voided record.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QualityRecord"
+        default:
+          $ref: "#/components/responses/Error"
   /auth/login:
     post:
       operationId: login
@@ -1042,6 +1391,534 @@ components:
           $ref: "#/components/schemas/TimeZone"
         supportContact:
           $ref: "#/components/schemas/LongText"
+    OutputKind:
+      type: string
+      enum:
+        - standard
+        - document
+        - dataflow
+    OutputAction:
+      type: string
+      enum:
+        - edit
+        - archive
+        - restore
+        - attachFile
+        - enterRecord
+    TemplateFieldType:
+      type: string
+      enum:
+        - number
+        - text
+        - bool
+    TemplateField:
+      type: object
+      required:
+        - key
+        - label
+        - type
+        - required
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        type:
+          $ref: "#/components/schemas/TemplateFieldType"
+        required:
+          type: boolean
+        unit:
+          type: string
+        min:
+          type: number
+          description: Inclusive.
+        max:
+          type: number
+          description: Inclusive.
+        expectedAnswer:
+          type: boolean
+          description: The other answer is out of spec.
+        subgroupSize:
+          type: integer
+          description: The value is an array of this many readings.
+    TemplateFieldInput:
+      type: object
+      required:
+        - label
+        - type
+      properties:
+        key:
+          type: string
+          maxLength: 64
+          pattern: ^[A-Za-z0-9_-]+$
+          description: Omit it for a new field; the server then derives an unused key from
+            the label.
+        label:
+          $ref: "#/components/schemas/Title"
+        type:
+          $ref: "#/components/schemas/TemplateFieldType"
+        required:
+          type: boolean
+        unit:
+          type: string
+          maxLength: 20
+        min:
+          $ref: "#/components/schemas/Decimal"
+        max:
+          $ref: "#/components/schemas/Decimal"
+        expectedAnswer:
+          type: boolean
+        subgroupSize:
+          type: integer
+          minimum: 2
+          maximum: 10
+    TemplateVersion:
+      type: object
+      required:
+        - outputId
+        - number
+        - templateFields
+        - createdAt
+      properties:
+        outputId:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        templateFields:
+          type: array
+          items:
+            $ref: "#/components/schemas/TemplateField"
+        createdAt:
+          type: string
+          format: date-time
+    Output:
+      type: object
+      required:
+        - id
+        - projectId
+        - projectTitle
+        - kind
+        - title
+        - templateVersion
+        - templateFields
+        - reviewDepartmentId
+        - reviewDepartmentName
+        - reviewers
+        - fileCount
+        - archived
+        - allowedActions
+        - version
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        projectTitle:
+          type: string
+        kind:
+          $ref: "#/components/schemas/OutputKind"
+        title:
+          type: string
+        templateVersion:
+          type: integer
+        templateFields:
+          type: array
+          description: Empty unless the output is a record template.
+          items:
+            $ref: "#/components/schemas/TemplateField"
+        reviewDepartmentId:
+          type: string
+          format: uuid
+        reviewDepartmentName:
+          type: string
+        reviewers:
+          type: array
+          description: Who is asked to review an out-of-spec record.
+          items:
+            $ref: "#/components/schemas/UserSummary"
+        fileId:
+          type: string
+          format: uuid
+          description: The newest file.
+        fileName:
+          type: string
+        fileCount:
+          type: integer
+        archived:
+          type: boolean
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/OutputAction"
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+    OutputPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Output"
+        nextCursor:
+          type: string
+    OutputInput:
+      type: object
+      required:
+        - kind
+        - title
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/OutputKind"
+        title:
+          $ref: "#/components/schemas/Title"
+        reviewDepartmentId:
+          type: string
+          format: uuid
+          description: Defaults to the project's department.
+        templateFields:
+          type: array
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/TemplateFieldInput"
+    OutputPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        kind:
+          $ref: "#/components/schemas/OutputKind"
+        title:
+          $ref: "#/components/schemas/Title"
+        reviewDepartmentId:
+          type: string
+          format: uuid
+        archived:
+          type: boolean
+        templateFields:
+          type: array
+          description: Replaces every field. A difference creates the next template version.
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/TemplateFieldInput"
+    QualityRecordVerdict:
+      type: string
+      enum:
+        - in_spec
+        - out_of_spec
+        - voided
+    QualityRecordDisposition:
+      type: string
+      enum:
+        - use_as_is
+        - rework
+        - scrap
+        - measurement_error
+    QualityRecordAction:
+      type: string
+      enum:
+        - review
+        - void
+        - reenter
+        - attachFile
+        - openTopic
+    QualityRecordReadings:
+      type: array
+      maxItems: 10
+      items:
+        $ref: "#/components/schemas/Decimal"
+    QualityRecordValue:
+      x-go-type: json.RawMessage
+      oneOf:
+        - $ref: "#/components/schemas/Decimal"
+        - $ref: "#/components/schemas/QualityRecordReadings"
+        - $ref: "#/components/schemas/LongText"
+        - type: boolean
+    QualityRecordValues:
+      type: object
+      description: The value of each field by its key. A blank field has no key.
+      maxProperties: 100
+      additionalProperties:
+        $ref: "#/components/schemas/QualityRecordValue"
+    QualityRecordMaterial:
+      type: object
+      required:
+        - id
+        - code
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        name:
+          type: string
+    QualityRecordReview:
+      type: object
+      required:
+        - disposition
+        - reviewer
+        - reviewedAt
+      properties:
+        disposition:
+          $ref: "#/components/schemas/QualityRecordDisposition"
+        comment:
+          type: string
+        reviewer:
+          $ref: "#/components/schemas/UserSummary"
+        reviewedAt:
+          type: string
+          format: date-time
+    QualityRecordVoiding:
+      type: object
+      required:
+        - reason
+        - voider
+        - voidedAt
+      properties:
+        reason:
+          type: string
+        voider:
+          $ref: "#/components/schemas/UserSummary"
+        voidedAt:
+          type: string
+          format: date-time
+    QualityRecordSummary:
+      type: object
+      required:
+        - id
+        - clientId
+        - outputId
+        - outputTitle
+        - templateVersion
+        - headline
+        - outOfSpec
+        - verdict
+        - awaitingReview
+        - isYourTurn
+        - enteredBy
+        - author
+        - enteredAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        outputId:
+          type: string
+          format: uuid
+        outputTitle:
+          type: string
+        templateVersion:
+          type: integer
+        headline:
+          type: string
+          description: The first out-of-spec value, or else the first value, as "Bore
+            diameter 12.08 mm".
+        lot:
+          type: string
+        material:
+          $ref: "#/components/schemas/QualityRecordMaterial"
+        outOfSpec:
+          type: boolean
+        verdict:
+          $ref: "#/components/schemas/QualityRecordVerdict"
+        awaitingReview:
+          type: boolean
+        isYourTurn:
+          type: boolean
+          description: The record awaits a review that the caller may give.
+        disposition:
+          $ref: "#/components/schemas/QualityRecordDisposition"
+        enteredBy:
+          type: string
+          format: uuid
+        author:
+          $ref: "#/components/schemas/UserSummary"
+        enteredAt:
+          type: string
+          format: date-time
+    QualityRecordPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/QualityRecordSummary"
+        nextCursor:
+          type: string
+    QualityRecord:
+      type: object
+      required:
+        - id
+        - clientId
+        - outputId
+        - outputTitle
+        - templateVersion
+        - currentTemplateVersion
+        - templateFields
+        - departmentId
+        - departmentName
+        - values
+        - headline
+        - outOfSpec
+        - outOfSpecKeys
+        - failedCurrentFields
+        - verdict
+        - awaitingReview
+        - isYourTurn
+        - waitingFor
+        - enteredBy
+        - author
+        - enteredAt
+        - receivedAt
+        - allowedActions
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        outputId:
+          type: string
+          format: uuid
+        outputTitle:
+          type: string
+        projectTitle:
+          type: string
+          description: Absent after the project was deleted.
+        templateVersion:
+          type: integer
+        currentTemplateVersion:
+          type: integer
+        templateFields:
+          type: array
+          description: The fields of templateVersion.
+          items:
+            $ref: "#/components/schemas/TemplateField"
+        departmentId:
+          type: string
+          format: uuid
+        departmentName:
+          type: string
+        values:
+          $ref: "#/components/schemas/QualityRecordValues"
+        headline:
+          type: string
+        lot:
+          type: string
+        material:
+          $ref: "#/components/schemas/QualityRecordMaterial"
+        outOfSpec:
+          type: boolean
+        outOfSpecKeys:
+          type: array
+          items:
+            type: string
+        failedCurrentFields:
+          type: array
+          description: For a record entered on a superseded version, the fields current on
+            receipt whose limits it fails.
+          items:
+            $ref: "#/components/schemas/TemplateField"
+        verdict:
+          $ref: "#/components/schemas/QualityRecordVerdict"
+        awaitingReview:
+          type: boolean
+        isYourTurn:
+          type: boolean
+          description: The record awaits a review that the caller may give.
+        waitingFor:
+          type: array
+          description: Who is asked to review. Empty unless awaitingReview.
+          items:
+            $ref: "#/components/schemas/UserSummary"
+        review:
+          $ref: "#/components/schemas/QualityRecordReview"
+        voiding:
+          $ref: "#/components/schemas/QualityRecordVoiding"
+        enteredBy:
+          type: string
+          format: uuid
+        author:
+          $ref: "#/components/schemas/UserSummary"
+        enteredAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/QualityRecordAction"
+        updatedAt:
+          type: string
+          format: date-time
+    QualityRecordInput:
+      type: object
+      required:
+        - clientId
+        - outputId
+        - values
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        outputId:
+          type: string
+          format: uuid
+        templateVersion:
+          $ref: "#/components/schemas/Version"
+        values:
+          $ref: "#/components/schemas/QualityRecordValues"
+        lot:
+          $ref: "#/components/schemas/ShortText"
+        materialId:
+          type: string
+          format: uuid
+        enteredAt:
+          type: string
+          format: date-time
+    QualityRecordReviewInput:
+      type: object
+      required:
+        - disposition
+      properties:
+        disposition:
+          $ref: "#/components/schemas/QualityRecordDisposition"
+        comment:
+          $ref: "#/components/schemas/LongText"
+    QualityRecordVoidInput:
+      type: object
+      required:
+        - reason
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 10000
+          pattern: \S
     Credentials:
       type: object
       required:
