@@ -17,6 +17,8 @@ CREATE TABLE materials (
 );
 CREATE UNIQUE INDEX materials_code_key ON materials (org_id, lower(code));
 CREATE INDEX materials_transaction_index ON materials (transaction_id, id);
+CREATE INDEX materials_search_index ON materials
+    USING gin (lower(code) gin_trgm_ops, lower(name) gin_trgm_ops, lower(location) gin_trgm_ops);
 
 -- lookup_key is the GTIN-14 of a valid GTIN, and the lower-case barcode otherwise.
 CREATE TABLE material_barcodes (
@@ -32,7 +34,7 @@ CREATE INDEX material_barcodes_material_index ON material_barcodes (material_id)
 -- rewrite their indexes.
 CREATE TABLE stock_levels (
     material_id uuid PRIMARY KEY REFERENCES materials,
-    on_hand bigint NOT NULL CHECK (on_hand >= 0),
+    on_hand bigint NOT NULL CONSTRAINT stock_levels_on_hand_check CHECK (on_hand >= 0),
     transaction_id xid8 NOT NULL DEFAULT pg_current_xact_id()
 );
 CREATE INDEX stock_levels_transaction_index ON stock_levels (transaction_id);
@@ -66,6 +68,8 @@ CREATE TABLE stock_moves (
 );
 CREATE INDEX stock_moves_material_index ON stock_moves (material_id, booked_at, id);
 CREATE INDEX stock_moves_user_index ON stock_moves (booked_by, booked_at);
+CREATE INDEX stock_moves_time_index ON stock_moves (org_id, booked_at, id);
+CREATE INDEX stock_moves_receipt_index ON stock_moves USING brin (received_at) WITH (autosummarize = on);
 
 CREATE TABLE sales_orders (
     id uuid PRIMARY KEY,
@@ -81,3 +85,8 @@ CREATE TABLE sales_orders (
     updated_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE UNIQUE INDEX sales_orders_number_key ON sales_orders (org_id, lower(number));
+CREATE INDEX sales_orders_due_index ON sales_orders (org_id, due_date, id);
+CREATE INDEX sales_orders_status_index ON sales_orders (org_id, status, due_date, id);
+CREATE INDEX sales_orders_material_index ON sales_orders (material_id, due_date, id);
+CREATE INDEX sales_orders_search_index ON sales_orders
+    USING gin (lower(number) gin_trgm_ops, lower(customer) gin_trgm_ops);

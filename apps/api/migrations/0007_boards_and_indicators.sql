@@ -12,6 +12,7 @@ CREATE TABLE boards (
     created_at timestamptz NOT NULL DEFAULT now(),
     updated_at timestamptz NOT NULL DEFAULT now()
 );
+CREATE INDEX boards_department_index ON boards (department_id, name, id);
 
 CREATE TABLE board_values (
     id uuid PRIMARY KEY,
@@ -40,6 +41,7 @@ CREATE TABLE indicators (
     created_at timestamptz NOT NULL DEFAULT now(),
     updated_at timestamptz NOT NULL DEFAULT now()
 );
+CREATE INDEX indicators_department_index ON indicators (department_id, name, id);
 
 -- A replaced actual keeps its row, so that a late retry of its client_id cannot restore it.
 CREATE TABLE indicator_actuals (
@@ -59,3 +61,4 @@ CREATE TABLE indicator_actuals (
 CREATE UNIQUE INDEX indicator_actuals_period_key ON indicator_actuals (indicator_id, period_key)
     WHERE replaced_at IS NULL;
 CREATE INDEX indicator_actuals_user_index ON indicator_actuals (entered_by, entered_at);
+CREATE INDEX indicator_actuals_history_index ON indicator_actuals (indicator_id, period_key, id);

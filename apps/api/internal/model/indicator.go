@@ -16,6 +16,14 @@ const (
 	DirectionLower  Direction = "lower"
 )
 
+// IsWorse reports whether value lies on the bad side of limit. A value equal to limit is not worse.
+func (direction Direction) IsWorse(value, limit decimal.Decimal) bool {
+	if direction == DirectionLower {
+		return value.GreaterThan(limit)
+	}
+	return value.LessThan(limit)
+}
+
 // IndicatorPeriod is the interval between an indicator's actuals.
 type IndicatorPeriod string
 

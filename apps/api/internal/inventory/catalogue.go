@@ -1,0 +1,142 @@
+package inventory
+
+import (
+	"cmp"
+	"context"
+	"encoding/base64"
+	"encoding/json"
+	"fmt"
+	"strconv"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"rondel/internal/policy"
+)
+
+const defaultCataloguePageSize = 2500
+
+// CatalogueRow is what a phone stores of a material.
+type CatalogueRow struct {
+	ID                         uuid.UUID
+	Code, Name, Unit, Location string
+	Barcodes                   []string `gorm:"serializer:json"`
+	Archived                   bool
+	OnHand                     int64
+}
+
+// CataloguePage is one step of a synchronisation.
+type CataloguePage struct {
+	Items      []CatalogueRow
+	NextCursor string
+	HasMore    bool
+	// IsReset marks the first page of a full download.
+	IsReset bool
+}
+
+// snapshot identifies the transactions that had not ended at one instant: those from Xmax on, and
+// those in InProgress. The zero value covers every transaction.
+type snapshot struct {
+	Xmax       uint64   `json:"xmax"`
+	InProgress []uint64 `json:"inProgress"`
+}
+
+// catalogueCursor is a position in a pass over the rows written since a snapshot, in ID order.
+type catalogueCursor struct {
+	OrgID uuid.UUID `json:"orgId"`
+	Since snapshot  `json:"since"`
+	// PassStart was taken before the first page of the pass, and becomes Since after its last page.
+	// So a row that changes behind AfterID is in the next pass. It is nil between passes.
+	PassStart *snapshot `json:"passStart,omitempty"`
+	AfterID   uuid.UUID `json:"afterId"`
+}
+
+const changedMaterialsQuery = `
+	SELECT id, code, name, unit, location, archived, ` + stockAndBarcodeColumns + `
+	FROM materials
+	WHERE org_id = @orgID AND id > @afterID AND id IN (
+		SELECT id FROM materials
+		WHERE transaction_id >= CAST(@xmax AS xid8) OR transaction_id = ANY(CAST(@inProgress AS xid8[]))
+		UNION ALL
+		SELECT material_id FROM stock_levels
+		WHERE transaction_id >= CAST(@xmax AS xid8) OR transaction_id = ANY(CAST(@inProgress AS xid8[])))
+	ORDER BY id LIMIT @limit`
+
+// ListMaterialChanges returns the materials whose data or stock changed after encodedCursor. A cursor
+// that is empty, unreadable or from another database starts a full download. A pageSize of 0 is the
+// default.
+func (s *Service) ListMaterialChanges(ctx context.Context, actor policy.Actor, encodedCursor string, pageSize int) (CataloguePage, error) {
+	db := s.DB.WithContext(ctx)
+	pageSize = cmp.Or(pageSize, defaultCataloguePageSize)
+	current, err := takeSnapshot(db)
+	if err != nil {
+		return CataloguePage{}, err
+	}
+	var page CataloguePage
+	cursor, err := decodeCatalogueCursor(encodedCursor)
+	if err != nil || cursor.OrgID != actor.OrgID || cursor.Since.Xmax > current.Xmax {
+		cursor, page.IsReset = catalogueCursor{OrgID: actor.OrgID}, true
+	}
+	cursor.PassStart = cmp.Or(cursor.PassStart, &current)
+
+	err = db.Raw(changedMaterialsQuery, map[string]any{
+		"orgID":      actor.OrgID,
+		"afterID":    cursor.AfterID,
+		"xmax":       strconv.FormatUint(cursor.Since.Xmax, 10),
+		"inProgress": formatArrayLiteral(cursor.Since.InProgress),
+		"limit":      pageSize + 1,
+	}).Scan(&page.Items).Error
+	if err != nil {
+		return CataloguePage{}, fmt.Errorf("find changed materials: %w", err)
+	}
+	if page.HasMore = len(page.Items) > pageSize; page.HasMore {
+		page.Items = page.Items[:pageSize]
+		cursor.AfterID = page.Items[pageSize-1].ID
+	} else {
+		cursor = catalogueCursor{OrgID: actor.OrgID, Since: *cursor.PassStart}
+	}
+	page.NextCursor, err = encodeCatalogueCursor(cursor)
+	return page, err
+}
+
+func takeSnapshot(db *gorm.DB) (snapshot, error) {
+	var row struct {
+		Snapshot snapshot `gorm:"serializer:json"`
+	}
+	err := db.Raw(`
+		SELECT json_build_object(
+			'xmax', pg_snapshot_xmax(taken)::text::bigint,
+			'inProgress', ARRAY(SELECT pg_snapshot_xip(taken)::text::bigint)) AS snapshot
+		FROM pg_current_snapshot() taken`).Scan(&row).Error
+	if err != nil {
+		return snapshot{}, fmt.Errorf("take transaction snapshot: %w", err)
+	}
+	return row.Snapshot, nil
+}
+
+func formatArrayLiteral(transactionIDs []uint64) string {
+	elements := make([]string, len(transactionIDs))
+	for index, transactionID := range transactionIDs {
+		elements[index] = strconv.FormatUint(transactionID, 10)
+	}
+	return "{" + strings.Join(elements, ",") + "}"
+}
+
+func encodeCatalogueCursor(cursor catalogueCursor) (string, error) {
+	content, err := json.Marshal(cursor)
+	if err != nil {
+		return "", fmt.Errorf("encode catalogue cursor: %w", err)
+	}
+	return base64.RawURLEncoding.EncodeToString(content), nil
+}
+
+func decodeCatalogueCursor(encodedCursor string) (catalogueCursor, error) {
+	var cursor catalogueCursor
+	content, err := base64.RawURLEncoding.DecodeString(encodedCursor)
+	if err != nil {
+		return cursor, err
+	}
+	err = json.Unmarshal(content, &cursor)
+	return cursor, err
+}
