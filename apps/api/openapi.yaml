@@ -279,6 +279,144 @@ paths:
                 $ref: "#/components/schemas/IssuedInvitation"
         default:
           $ref: "#/components/responses/Error"
+  /materials:
+    get:
+      operationId: listMaterials
+      summary: List materials by code, searching code, name, location and barcodes
+      tags:
+        - Materials
+        - StockMoves
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+        - name: archived
+          in: query
+          description: True lists the archived materials instead of the active ones.
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: One page of materials.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MaterialPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createMaterial
+      summary: Create a material with its opening stock
+      tags:
+        - Materials
+        - StockMoves
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MaterialInput"
+      responses:
+        "200":
+          description: The material that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Material"
+        "201":
+          description: The new material.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Material"
+        default:
+          $ref: "#/components/responses/Error"
+  /materials/{id}:
+    get:
+      operationId: getMaterial
+      summary: Read a material
+      tags:
+        - Materials
+        - StockMoves
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The material.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Material"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateMaterial
+      summary: Edit, archive or restore a material
+      tags:
+        - Materials
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MaterialPatch"
+      responses:
+        "200":
+          description: The updated material.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Material"
+        default:
+          $ref: "#/components/responses/Error"
+  /material-changes:
+    get:
+      operationId: listMaterialChanges
+      summary: Synchronise the offline material catalogue
+      tags:
+        - Materials
+        - StockMoves
+      x-roles:
+        - everyRole
+      parameters:
+        - name: cursor
+          in: query
+          description: The nextCursor of the previous response.
+          schema:
+            type: string
+            maxLength: 20000
+        - name: limit
+          in: query
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 5000
+      responses:
+        "200":
+          description: The materials whose data or stock changed after the cursor.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MaterialChangePage"
+        default:
+          $ref: "#/components/responses/Error"
   /organisation:
     post:
       operationId: createOrganisation
@@ -696,6 +834,145 @@ paths:
                 $ref: "#/components/schemas/QualityRecord"
         default:
           $ref: "#/components/responses/Error"
+  /sales-orders:
+    get:
+      operationId: listSalesOrders
+      summary: List sales orders by due date, searching number, customer and item
+      tags:
+        - SalesOrders
+        - Materials
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+        - name: status
+          in: query
+          description: Open orders come earliest first, and every other list latest first.
+          schema:
+            $ref: "#/components/schemas/SalesOrderStatus"
+        - name: materialId
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: One page of orders.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesOrderPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createSalesOrder
+      summary: Create a sales order
+      tags:
+        - SalesOrders
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SalesOrderInput"
+      responses:
+        "200":
+          description: The order that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesOrder"
+        "201":
+          description: The new order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesOrder"
+        default:
+          $ref: "#/components/responses/Error"
+  /sales-orders/{id}:
+    get:
+      operationId: getSalesOrder
+      summary: Read a sales order
+      tags:
+        - SalesOrders
+        - Materials
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesOrder"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateSalesOrder
+      summary: Edit an open sales order
+      tags:
+        - SalesOrders
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SalesOrderPatch"
+      responses:
+        "200":
+          description: The updated order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesOrder"
+        default:
+          $ref: "#/components/responses/Error"
+  /sales-orders/{id}/transitions:
+    post:
+      operationId: transitionSalesOrder
+      summary: Ship or close a sales order
+      tags:
+        - SalesOrders
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SalesOrderTransition"
+      responses:
+        "200":
+          description: The updated order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SalesOrder"
+        default:
+          $ref: "#/components/responses/Error"
   /auth/login:
     post:
       operationId: login
@@ -892,6 +1169,100 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Me"
+        default:
+          $ref: "#/components/responses/Error"
+  /stock-moves:
+    get:
+      operationId: listStockMoves
+      summary: List stock moves, newest first
+      tags:
+        - StockMoves
+        - Materials
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - name: materialId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: by
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: One page of moves.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StockMovePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createStockMove
+      summary: Book stock in or out
+      tags:
+        - StockMoves
+      x-roles:
+        - everyRole
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StockMoveInput"
+      responses:
+        "200":
+          description: The move that already has this clientId.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StockMove"
+        "201":
+          description: The new move.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StockMove"
+        default:
+          $ref: "#/components/responses/Error"
+  /materials/{id}/counts:
+    post:
+      operationId: createStockCount
+      summary: Book the difference between counted and shown stock
+      tags:
+        - StockMoves
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StockCountInput"
+      responses:
+        "200":
+          description: The count that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StockCount"
+        "201":
+          description: The new count.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StockCount"
         default:
           $ref: "#/components/responses/Error"
   /users:
@@ -1334,6 +1705,204 @@ components:
           type: string
           format: uuid
           description: Defaults to the caller's.
+    MaterialAction:
+      type: string
+      enum:
+        - book
+        - count
+        - edit
+        - archive
+        - restore
+    Material:
+      type: object
+      required:
+        - id
+        - code
+        - name
+        - unit
+        - barcodes
+        - onHand
+        - leadTimeWeeks
+        - safetyStock
+        - lotMultiple
+        - archived
+        - version
+        - updatedAt
+        - allowedActions
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        name:
+          type: string
+        unit:
+          type: string
+        location:
+          type: string
+        barcodes:
+          type: array
+          items:
+            type: string
+        onHand:
+          type: integer
+        leadTimeWeeks:
+          type: integer
+        safetyStock:
+          type: number
+        lotMultiple:
+          type: number
+        archived:
+          type: boolean
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/MaterialAction"
+    MaterialPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Material"
+        nextCursor:
+          type: string
+    MaterialInput:
+      type: object
+      required:
+        - code
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          $ref: "#/components/schemas/Title"
+        name:
+          $ref: "#/components/schemas/Title"
+        unit:
+          $ref: "#/components/schemas/ShortText"
+        location:
+          $ref: "#/components/schemas/ShortText"
+        barcodes:
+          type: array
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/Title"
+        leadTimeWeeks:
+          type: integer
+          minimum: 0
+          maximum: 104
+        safetyStock:
+          type: number
+          minimum: 0
+          maximum: 1000000000
+        lotMultiple:
+          type: number
+          minimum: 0
+          exclusiveMinimum: true
+          maximum: 1000000000
+        openingStock:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+    MaterialPatch:
+      type: object
+      description: The barcodes replace the stored list. An empty location clears it.
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        code:
+          $ref: "#/components/schemas/Title"
+        name:
+          $ref: "#/components/schemas/Title"
+        unit:
+          $ref: "#/components/schemas/ShortText"
+        location:
+          $ref: "#/components/schemas/ShortText"
+        barcodes:
+          type: array
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/Title"
+        leadTimeWeeks:
+          type: integer
+          minimum: 0
+          maximum: 104
+        safetyStock:
+          type: number
+          minimum: 0
+          maximum: 1000000000
+        lotMultiple:
+          type: number
+          minimum: 0
+          exclusiveMinimum: true
+          maximum: 1000000000
+        archived:
+          type: boolean
+    MaterialChange:
+      type: object
+      description: The current state of one catalogue row.
+      required:
+        - id
+        - code
+        - name
+        - unit
+        - barcodes
+        - archived
+        - onHand
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        name:
+          type: string
+        unit:
+          type: string
+        location:
+          type: string
+        barcodes:
+          type: array
+          items:
+            type: string
+        archived:
+          type: boolean
+        onHand:
+          type: integer
+    MaterialChangePage:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - hasMore
+        - isReset
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MaterialChange"
+        nextCursor:
+          type: string
+          description: Store it with the items and send it next time.
+        hasMore:
+          type: boolean
+          description: True when the next page is to be requested at once.
+        isReset:
+          type: boolean
+          description: True on the first page of a full download. Discard the stored
+            catalogue.
     Organisation:
       type: object
       required:
@@ -1919,6 +2488,143 @@ components:
           minLength: 1
           maxLength: 10000
           pattern: \S
+    SalesOrderStatus:
+      type: string
+      enum:
+        - open
+        - shipped
+        - closed
+    SalesOrderAction:
+      type: string
+      enum:
+        - edit
+        - ship
+        - close
+    SalesOrderQuantity:
+      type: number
+      minimum: 0
+      exclusiveMinimum: true
+      maximum: 1000000000
+    SalesOrder:
+      type: object
+      required:
+        - id
+        - number
+        - customer
+        - materialId
+        - itemCode
+        - itemName
+        - unit
+        - quantity
+        - dueDate
+        - isOverdue
+        - status
+        - version
+        - updatedAt
+        - allowedActions
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: string
+        customer:
+          type: string
+        materialId:
+          type: string
+          format: uuid
+        itemCode:
+          type: string
+        itemName:
+          type: string
+        unit:
+          type: string
+        quantity:
+          type: number
+        dueDate:
+          type: string
+          format: date
+        isOverdue:
+          type: boolean
+        status:
+          $ref: "#/components/schemas/SalesOrderStatus"
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalesOrderAction"
+    SalesOrderPage:
+      type: object
+      required:
+        - items
+        - openCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SalesOrder"
+        nextCursor:
+          type: string
+        openCount:
+          type: integer
+          description: The number of open orders, whatever the filters.
+    SalesOrderInput:
+      type: object
+      required:
+        - number
+        - customer
+        - itemCode
+        - quantity
+        - dueDate
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          $ref: "#/components/schemas/Title"
+        customer:
+          $ref: "#/components/schemas/Title"
+        itemCode:
+          $ref: "#/components/schemas/Title"
+        quantity:
+          $ref: "#/components/schemas/SalesOrderQuantity"
+        dueDate:
+          type: string
+          format: date
+    SalesOrderPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        number:
+          $ref: "#/components/schemas/Title"
+        customer:
+          $ref: "#/components/schemas/Title"
+        itemCode:
+          $ref: "#/components/schemas/Title"
+        quantity:
+          $ref: "#/components/schemas/SalesOrderQuantity"
+        dueDate:
+          type: string
+          format: date
+    SalesOrderTransition:
+      type: object
+      required:
+        - state
+        - version
+      properties:
+        state:
+          $ref: "#/components/schemas/SalesOrderStatus"
+        version:
+          $ref: "#/components/schemas/Version"
+        comment:
+          $ref: "#/components/schemas/LongText"
     Credentials:
       type: object
       required:
@@ -2064,6 +2770,139 @@ components:
           maxLength: 200
         newPassword:
           $ref: "#/components/schemas/NewPassword"
+    StockMoveDirection:
+      type: string
+      enum:
+        - in
+        - out
+    StockMoveReason:
+      type: string
+      enum:
+        - booking
+        - opening
+        - count
+    StockMove:
+      type: object
+      required:
+        - id
+        - clientId
+        - materialId
+        - materialCode
+        - materialName
+        - unit
+        - onHand
+        - direction
+        - quantity
+        - reason
+        - by
+        - byUser
+        - at
+        - receivedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        materialId:
+          type: string
+          format: uuid
+        materialCode:
+          type: string
+        materialName:
+          type: string
+        unit:
+          type: string
+        onHand:
+          type: integer
+          description: The material's stock at the time of this response.
+        direction:
+          $ref: "#/components/schemas/StockMoveDirection"
+        quantity:
+          type: integer
+        reason:
+          $ref: "#/components/schemas/StockMoveReason"
+        comment:
+          type: string
+        by:
+          type: string
+          format: uuid
+        byUser:
+          $ref: "#/components/schemas/UserSummary"
+        at:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+    StockMovePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/StockMove"
+        nextCursor:
+          type: string
+    StockMoveInput:
+      type: object
+      required:
+        - clientId
+        - materialId
+        - direction
+        - quantity
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        materialId:
+          type: string
+          format: uuid
+        direction:
+          $ref: "#/components/schemas/StockMoveDirection"
+        quantity:
+          type: integer
+          minimum: 1
+          maximum: 1000000000
+        at:
+          type: string
+          format: date-time
+        comment:
+          $ref: "#/components/schemas/LongText"
+    StockCount:
+      type: object
+      description: A count that equals the stock has no move.
+      required:
+        - onHand
+      properties:
+        onHand:
+          type: integer
+        move:
+          $ref: "#/components/schemas/StockMove"
+    StockCountInput:
+      type: object
+      required:
+        - countedQuantity
+        - onHand
+      properties:
+        id:
+          type: string
+          format: uuid
+        countedQuantity:
+          type: integer
+          minimum: 0
+          maximum: 1000000000
+        onHand:
+          type: integer
+          minimum: 0
+          maximum: 9007199254740991
+          description: The stock shown to the user. Any other current stock is a
+            version_conflict.
+        comment:
+          $ref: "#/components/schemas/LongText"
     User:
       type: object
       required:
