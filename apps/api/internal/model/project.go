@@ -47,6 +47,14 @@ var NodeTransitions = StateTable[NodeState]{
 	NodeRejected:   {NodeInProgress},
 }
 
+// NodeStates lists the states in workflow order.
+var NodeStates = []NodeState{NodeTodo, NodeInProgress, NodeRejected, NodeSubmitted, NodeDone}
+
+// IsLocked reports whether a node in this state refuses changes to its data and files.
+func (state NodeState) IsLocked() bool {
+	return state == NodeSubmitted || state == NodeDone
+}
+
 // Node is a task of a project.
 type Node struct {
 	Entity
@@ -56,7 +64,10 @@ type Node struct {
 	OwnerID     uuid.UUID
 	DueDate     civil.Date
 	State       NodeState
-	Data        map[string]string `gorm:"serializer:json"`
-	CompletedAt *time.Time        `audit:"-"`
-	Owner       *UserSummary      `gorm:"foreignKey:OwnerID"`
+	Data        map[string]string `gorm:"serializer:json" audit:"-"`
+	// DataKeys holds the order in which the keys of Data were entered.
+	DataKeys         []string     `gorm:"serializer:json" audit:"-"`
+	RejectionComment *string      `audit:"-"`
+	CompletedAt      *time.Time   `audit:"-"`
+	Owner            *UserSummary `gorm:"foreignKey:OwnerID"`
 }
