@@ -169,6 +169,117 @@ paths:
           description: The department no longer exists.
         default:
           $ref: "#/components/responses/Error"
+  /files:
+    get:
+      operationId: listFiles
+      summary: List the files of a resource, oldest first
+      tags:
+        - Files
+        - Projects
+        - Nodes
+        - Outputs
+        - Records
+        - Topics
+        - Changes
+        - Users
+      x-roles:
+        - everyRole
+      parameters:
+        - name: parentType
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/FileParentType"
+        - name: parentId
+          in: query
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+      responses:
+        "200":
+          description: One page of files.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FileRecordPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: uploadFile
+      summary: Attach a file of at most 20 MB
+      tags:
+        - Files
+      x-roles:
+        - everyRole
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/FileInput"
+      responses:
+        "200":
+          description: The file that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FileRecord"
+        "201":
+          description: The new file.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/FileRecord"
+        default:
+          $ref: "#/components/responses/Error"
+  /files/{id}:
+    delete:
+      operationId: deleteFile
+      summary: Delete a file
+      tags:
+        - Files
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The file no longer exists.
+        default:
+          $ref: "#/components/responses/Error"
+  /files/{id}/content:
+    get:
+      operationId: downloadFile
+      summary: Download a file
+      tags:
+        - Files
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The bytes, as an attachment with the stored media type.
+          headers:
+            Content-Disposition:
+              required: true
+              schema:
+                type: string
+            X-Content-Type-Options:
+              required: true
+              schema:
+                type: string
+          content:
+            "*/*":
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
   /health:
     get:
       operationId: getHealth
@@ -417,6 +528,372 @@ paths:
                 $ref: "#/components/schemas/MaterialChangePage"
         default:
           $ref: "#/components/responses/Error"
+  /projects/{id}/milestones:
+    get:
+      operationId: listMilestones
+      summary: List a project's milestones by due date
+      tags:
+        - Milestones
+        - Nodes
+        - Projects
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+      responses:
+        "200":
+          description: One page of milestones.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MilestonePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createMilestone
+      summary: Add a milestone to a project
+      tags:
+        - Milestones
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MilestoneInput"
+      responses:
+        "200":
+          description: The milestone that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Milestone"
+        "201":
+          description: The new milestone.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Milestone"
+        default:
+          $ref: "#/components/responses/Error"
+  /milestones/{id}:
+    get:
+      operationId: getMilestone
+      summary: Read a milestone
+      tags:
+        - Milestones
+        - Nodes
+        - Projects
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The milestone.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Milestone"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateMilestone
+      summary: Edit a milestone
+      tags:
+        - Milestones
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MilestonePatch"
+      responses:
+        "200":
+          description: The updated milestone.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Milestone"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteMilestone
+      summary: Delete a milestone and keep its nodes
+      tags:
+        - Milestones
+        - Nodes
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The milestone no longer exists.
+        default:
+          $ref: "#/components/responses/Error"
+  /nodes:
+    get:
+      operationId: listNodes
+      summary: List nodes across projects by due date
+      tags:
+        - Nodes
+        - Projects
+        - Milestones
+        - Users
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+        - name: ownerId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: departmentId
+          in: query
+          description: The department of the node's owner.
+          schema:
+            type: string
+            format: uuid
+        - name: projectId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: milestoneId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: state
+          in: query
+          schema:
+            $ref: "#/components/schemas/NodeState"
+        - name: open
+          in: query
+          description: Whether the state is not done.
+          schema:
+            type: boolean
+        - name: overdue
+          in: query
+          schema:
+            type: boolean
+        - name: unassigned
+          in: query
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: One page of nodes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NodePage"
+        default:
+          $ref: "#/components/responses/Error"
+  /projects/{id}/nodes:
+    get:
+      operationId: listProjectNodes
+      summary: List a project's nodes by due date
+      tags:
+        - Nodes
+        - Projects
+        - Milestones
+        - Users
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+      responses:
+        "200":
+          description: One page of nodes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NodePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createNode
+      summary: Add a node to a project
+      tags:
+        - Nodes
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NodeInput"
+      responses:
+        "200":
+          description: The node that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Node"
+        "201":
+          description: The new node.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Node"
+        default:
+          $ref: "#/components/responses/Error"
+  /nodes/{id}:
+    get:
+      operationId: getNode
+      summary: Read a node
+      tags:
+        - Nodes
+        - Projects
+        - Milestones
+        - Users
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The node.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Node"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateNode
+      summary: Edit a node or its data, or reassign it by sending only ownerId
+      tags:
+        - Nodes
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NodePatch"
+      responses:
+        "200":
+          description: The updated node.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Node"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteNode
+      summary: Delete a node with its files
+      tags:
+        - Nodes
+        - Files
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The node no longer exists.
+        default:
+          $ref: "#/components/responses/Error"
+  /nodes/{id}/transitions:
+    post:
+      operationId: transitionNode
+      summary: Move a node to its next state
+      tags:
+        - Nodes
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NodeTransitionInput"
+      responses:
+        "200":
+          description: The updated node.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Node"
+        default:
+          $ref: "#/components/responses/Error"
+  /team-board:
+    get:
+      operationId: getTeamBoard
+      summary: List members by name, each with their nodes grouped by state
+      tags:
+        - Nodes
+        - Projects
+        - Users
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - name: departmentId
+          in: query
+          description: Defaults to the caller's, unless projectId is given.
+          schema:
+            type: string
+            format: uuid
+        - name: projectId
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: One page of members.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamBoardMemberPage"
+        default:
+          $ref: "#/components/responses/Error"
   /organisation:
     post:
       operationId: createOrganisation
@@ -661,6 +1138,180 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/TemplateVersion"
+        default:
+          $ref: "#/components/responses/Error"
+  /projects:
+    get:
+      operationId: listProjects
+      summary: List projects, newest first
+      tags:
+        - Projects
+        - Milestones
+        - Nodes
+        - Outputs
+        - Users
+        - Departments
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+        - name: scope
+          in: query
+          schema:
+            $ref: "#/components/schemas/ProjectScope"
+        - name: departmentId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: ownerId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: unassigned
+          in: query
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: One page of projects.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProjectPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createProject
+      summary: Create a project
+      tags:
+        - Projects
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProjectInput"
+      responses:
+        "200":
+          description: The project that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Project"
+        "201":
+          description: The new project.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Project"
+        default:
+          $ref: "#/components/responses/Error"
+  /projects/{id}:
+    get:
+      operationId: getProject
+      summary: Read a project
+      tags:
+        - Projects
+        - Milestones
+        - Nodes
+        - Outputs
+        - Users
+        - Departments
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The project.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Project"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateProject
+      summary: Edit a project, or reassign it by sending only ownerId
+      tags:
+        - Projects
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProjectPatch"
+      responses:
+        "200":
+          description: The updated project.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Project"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteProject
+      summary: Delete a project with its milestones, nodes, outputs and files
+      tags:
+        - Projects
+        - Milestones
+        - Nodes
+        - Outputs
+        - Files
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The project no longer exists. Its quality records remain.
+        default:
+          $ref: "#/components/responses/Error"
+  /projects/{id}/deletion-preview:
+    get:
+      operationId: previewProjectDeletion
+      summary: Count what deleting a project would remove
+      tags:
+        - Projects
+        - Milestones
+        - Nodes
+        - Outputs
+        - Files
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The counts for the confirmation.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProjectDeletionPreview"
         default:
           $ref: "#/components/responses/Error"
   /quality-records:
@@ -1619,6 +2270,105 @@ components:
           type: string
           format: uuid
           nullable: true
+    FileParentType:
+      type: string
+      enum:
+        - node
+        - output
+        - record
+        - topic
+        - change
+    FileAction:
+      type: string
+      enum:
+        - delete
+    FileListAction:
+      type: string
+      enum:
+        - upload
+    FileRecord:
+      type: object
+      required:
+        - id
+        - parentType
+        - parentId
+        - name
+        - mime
+        - sizeBytes
+        - url
+        - uploadedBy
+        - uploader
+        - uploadedAt
+        - allowedActions
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentType:
+          $ref: "#/components/schemas/FileParentType"
+        parentId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          description: Display text, which may contain path separators.
+        mime:
+          type: string
+        sizeBytes:
+          type: integer
+        url:
+          type: string
+          description: Relative to the server's address. Needs the bearer token.
+        uploadedBy:
+          type: string
+          format: uuid
+        uploader:
+          $ref: "#/components/schemas/UserSummary"
+        uploadedAt:
+          type: string
+          format: date-time
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/FileAction"
+    FileRecordPage:
+      type: object
+      required:
+        - items
+        - allowedActions
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/FileRecord"
+        nextCursor:
+          type: string
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/FileListAction"
+    FileInput:
+      type: object
+      required:
+        - parentType
+        - parentId
+        - file
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentType:
+          $ref: "#/components/schemas/FileParentType"
+        parentId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+          description: Replaces the part's file name, which some clients percent-encode.
+        file:
+          type: string
+          format: binary
     Invitation:
       type: object
       required:
@@ -1903,6 +2653,369 @@ components:
           type: boolean
           description: True on the first page of a full download. Discard the stored
             catalogue.
+    MilestoneAction:
+      type: string
+      enum:
+        - edit
+        - delete
+    Milestone:
+      type: object
+      required:
+        - id
+        - projectId
+        - title
+        - dueDate
+        - done
+        - overdue
+        - nodeCount
+        - doneNodeCount
+        - allowedActions
+        - version
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        dueDate:
+          type: string
+          format: date
+        done:
+          type: boolean
+        overdue:
+          type: boolean
+        nodeCount:
+          type: integer
+        doneNodeCount:
+          type: integer
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/MilestoneAction"
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+    MilestoneSummary:
+      type: object
+      required:
+        - id
+        - title
+        - dueDate
+        - overdue
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        dueDate:
+          type: string
+          format: date
+        overdue:
+          type: boolean
+    MilestonePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Milestone"
+        nextCursor:
+          type: string
+    MilestoneInput:
+      type: object
+      required:
+        - title
+        - dueDate
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          $ref: "#/components/schemas/Title"
+        dueDate:
+          type: string
+          format: date
+    MilestonePatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        title:
+          $ref: "#/components/schemas/Title"
+        dueDate:
+          type: string
+          format: date
+    NodeState:
+      type: string
+      enum:
+        - todo
+        - in_progress
+        - submitted
+        - done
+        - rejected
+    NodeAction:
+      type: string
+      description: edit covers the title, milestone, owner and due date. editData
+        covers data and files.
+      enum:
+        - edit
+        - editData
+        - delete
+        - reassign
+        - start
+        - submit
+        - resume
+        - accept
+        - reject
+    NodeData:
+      type: object
+      description: Values by field name. A name has 1 to 200 characters.
+      maxProperties: 100
+      additionalProperties:
+        $ref: "#/components/schemas/LongText"
+    Node:
+      type: object
+      required:
+        - id
+        - projectId
+        - projectNumber
+        - projectTitle
+        - title
+        - ownerId
+        - owner
+        - unassigned
+        - dueDate
+        - daysUntilDue
+        - overdue
+        - state
+        - data
+        - dataKeys
+        - isYourTurn
+        - allowedActions
+        - version
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        projectNumber:
+          type: integer
+        projectTitle:
+          type: string
+        milestoneId:
+          type: string
+          format: uuid
+        milestoneTitle:
+          type: string
+        title:
+          type: string
+        ownerId:
+          type: string
+          format: uuid
+        owner:
+          $ref: "#/components/schemas/UserSummary"
+        unassigned:
+          type: boolean
+          description: The node is open and its owner is deactivated.
+        dueDate:
+          type: string
+          format: date
+        daysUntilDue:
+          type: integer
+          description: From the organisation's today. Negative after the due date.
+        overdue:
+          type: boolean
+        state:
+          $ref: "#/components/schemas/NodeState"
+        data:
+          $ref: "#/components/schemas/NodeData"
+        dataKeys:
+          type: array
+          items:
+            type: string
+          description: The keys of data in the order of entry.
+        rejectionComment:
+          type: string
+          description: Present from a rejection until the next submission.
+        completedAt:
+          type: string
+          format: date-time
+        waitingFor:
+          $ref: "#/components/schemas/UserSummary"
+        isYourTurn:
+          type: boolean
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/NodeAction"
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+    NodePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Node"
+        nextCursor:
+          type: string
+    NodeInput:
+      type: object
+      required:
+        - title
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          $ref: "#/components/schemas/Title"
+        milestoneId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        dueDate:
+          type: string
+          format: date
+          description: Defaults to the milestone's, or else the project's.
+        data:
+          $ref: "#/components/schemas/NodeData"
+    NodePatch:
+      type: object
+      description: data replaces every field.
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        title:
+          $ref: "#/components/schemas/Title"
+        milestoneId:
+          type: string
+          format: uuid
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
+        dueDate:
+          type: string
+          format: date
+        data:
+          $ref: "#/components/schemas/NodeData"
+    NodeTransitionInput:
+      type: object
+      description: A rejection needs a comment.
+      required:
+        - state
+        - version
+      properties:
+        state:
+          $ref: "#/components/schemas/NodeState"
+        version:
+          $ref: "#/components/schemas/Version"
+        comment:
+          $ref: "#/components/schemas/LongText"
+    TeamBoardNode:
+      type: object
+      required:
+        - id
+        - projectId
+        - projectTitle
+        - title
+        - dueDate
+        - daysUntilDue
+        - overdue
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        projectTitle:
+          type: string
+        title:
+          type: string
+        dueDate:
+          type: string
+          format: date
+        daysUntilDue:
+          type: integer
+        overdue:
+          type: boolean
+        completedAt:
+          type: string
+          format: date-time
+    TeamBoardGroup:
+      type: object
+      description: nodes holds at most 5. listNodes with ownerId and state returns all
+        of them.
+      required:
+        - state
+        - nodeCount
+        - nodes
+      properties:
+        state:
+          $ref: "#/components/schemas/NodeState"
+        nodeCount:
+          type: integer
+        nodes:
+          type: array
+          items:
+            $ref: "#/components/schemas/TeamBoardNode"
+    TeamBoardMember:
+      type: object
+      description: groups is in workflow order and omits states without nodes.
+      required:
+        - user
+        - nodeCount
+        - doneNodeCount
+        - overdueNodeCount
+        - groups
+      properties:
+        user:
+          $ref: "#/components/schemas/UserSummary"
+        nodeCount:
+          type: integer
+        doneNodeCount:
+          type: integer
+        overdueNodeCount:
+          type: integer
+        groups:
+          type: array
+          items:
+            $ref: "#/components/schemas/TeamBoardGroup"
+    TeamBoardMemberPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TeamBoardMember"
+        nextCursor:
+          type: string
     Organisation:
       type: object
       required:
@@ -2183,6 +3296,171 @@ components:
           maxItems: 100
           items:
             $ref: "#/components/schemas/TemplateFieldInput"
+    ProjectScope:
+      type: string
+      description: mine is what the caller owns or has a node in; team, the default,
+        is all they may view.
+      enum:
+        - mine
+        - team
+    ProjectAction:
+      type: string
+      enum:
+        - edit
+        - delete
+        - reassign
+        - createMilestone
+        - createNode
+        - createOutput
+    Project:
+      type: object
+      required:
+        - id
+        - orgId
+        - number
+        - title
+        - departmentId
+        - departmentName
+        - ownerId
+        - owner
+        - unassigned
+        - startDate
+        - dueDate
+        - overdue
+        - percentComplete
+        - nodeCount
+        - doneNodeCount
+        - overdueNodeCount
+        - outputCount
+        - allowedActions
+        - version
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        number:
+          type: integer
+          description: Shown as PR-8.
+        title:
+          type: string
+        departmentId:
+          type: string
+          format: uuid
+        departmentName:
+          type: string
+        ownerId:
+          type: string
+          format: uuid
+        owner:
+          $ref: "#/components/schemas/UserSummary"
+        unassigned:
+          type: boolean
+          description: The owner is deactivated, or is now a member.
+        startDate:
+          type: string
+          format: date
+        dueDate:
+          type: string
+          format: date
+        overdue:
+          type: boolean
+        percentComplete:
+          type: integer
+        nodeCount:
+          type: integer
+        doneNodeCount:
+          type: integer
+        overdueNodeCount:
+          type: integer
+        outputCount:
+          type: integer
+        nextMilestone:
+          $ref: "#/components/schemas/MilestoneSummary"
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/ProjectAction"
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+    ProjectPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Project"
+        nextCursor:
+          type: string
+    ProjectInput:
+      type: object
+      required:
+        - title
+        - dueDate
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          $ref: "#/components/schemas/Title"
+        departmentId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        startDate:
+          type: string
+          format: date
+          description: Defaults to today, or to an earlier dueDate.
+        dueDate:
+          type: string
+          format: date
+    ProjectPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        title:
+          $ref: "#/components/schemas/Title"
+        departmentId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        startDate:
+          type: string
+          format: date
+        dueDate:
+          type: string
+          format: date
+    ProjectDeletionPreview:
+      type: object
+      required:
+        - milestoneCount
+        - nodeCount
+        - outputCount
+        - fileCount
+      properties:
+        milestoneCount:
+          type: integer
+        nodeCount:
+          type: integer
+        outputCount:
+          type: integer
+        fileCount:
+          type: integer
     QualityRecordVerdict:
       type: string
       enum:
