@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"rondel/internal/apperror"
+	"rondel/internal/controlchart"
 	"rondel/internal/database"
 	"rondel/internal/model"
 	"rondel/internal/policy"
@@ -64,7 +65,10 @@ func (s *Service) CreateRecord(ctx context.Context, actor policy.Actor, input Re
 		if err != nil || !isCreated {
 			return err
 		}
-		return s.requestReview(tx, actor, &view)
+		if err := s.requestReview(tx, actor, &view); err != nil {
+			return err
+		}
+		return controlchart.NotifyViolations(tx, s.Events, actor, view.QualityRecord, view.Fields)
 	})
 	if err == nil && !isCreated {
 		view, err = s.findRepeatedRecord(ctx, actor, input.ClientID, apperror.ErrNotFound)
