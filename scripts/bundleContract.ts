@@ -4,7 +4,13 @@ import { join } from "node:path";
 import { parse, stringify } from "yaml";
 
 type Section = Record<string, unknown>;
-type Operation = { "x-roles": string[]; responses: Section; security?: [] };
+type Parameter = { in?: string; explode?: boolean; schema?: { format?: string } };
+type Operation = {
+  "x-roles": string[];
+  parameters?: Parameter[];
+  responses: Section;
+  security?: [];
+};
 type Fragment = {
   paths?: Record<string, Record<string, Operation>>;
   components?: Record<string, Section>;
@@ -28,6 +34,10 @@ function mergeSection(target: Section, source: Section, fileName: string) {
 function addSharedDefinitions(operation: Operation) {
   operation.responses.default = { $ref: "#/components/responses/Error" };
   if (operation["x-roles"].includes("public")) operation.security = [];
+  // The Go binder reads an exploded civil.Date as an object, and so ignores the parameter.
+  for (const parameter of operation.parameters ?? []) {
+    if (parameter.in === "query" && parameter.schema?.format === "date") parameter.explode = false;
+  }
 }
 
 const { components = {}, ...base } = readFragment(baseFileName);
