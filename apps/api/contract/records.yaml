@@ -165,7 +165,8 @@ components:
         outOfSpec: { type: boolean }
         verdict: { $ref: "#/components/schemas/QualityRecordVerdict" }
         awaitingReview: { type: boolean }
-        isYourTurn: { type: boolean, description: The record awaits a review that the caller may give. }
+        isYourTurn:
+          { type: boolean, description: The record awaits a review that the caller may give. }
         disposition: { $ref: "#/components/schemas/QualityRecordDisposition" }
         enteredBy: { type: string, format: uuid }
         author: { $ref: "#/components/schemas/UserSummary" }
@@ -229,7 +230,8 @@ components:
           items: { $ref: "#/components/schemas/TemplateField" }
         verdict: { $ref: "#/components/schemas/QualityRecordVerdict" }
         awaitingReview: { type: boolean }
-        isYourTurn: { type: boolean, description: The record awaits a review that the caller may give. }
+        isYourTurn:
+          { type: boolean, description: The record awaits a review that the caller may give. }
         waitingFor:
           type: array
           description: Who is asked to review. Empty unless awaitingReview.

@@ -87,7 +87,7 @@ func toQualityRecordSummary(record qualityrecord.RecordView) openapi.QualityReco
 		OutputTitle:     record.OutputTitle,
 		TemplateVersion: record.TemplateVersion,
 		Headline:        record.Headline,
-		Lot:             omitBlankRecordText(record.Lot),
+		Lot:             omitBlankText(record.Lot),
 		Material:        toQualityRecordMaterial(record),
 		OutOfSpec:       record.OutOfSpec,
 		Verdict:         openapi.QualityRecordVerdict(record.GetVerdict()),
@@ -114,7 +114,7 @@ func toQualityRecord(record qualityrecord.RecordView) openapi.QualityRecord {
 		DepartmentName:         record.DepartmentName,
 		Values:                 record.FieldValues,
 		Headline:               record.Headline,
-		Lot:                    omitBlankRecordText(record.Lot),
+		Lot:                    omitBlankText(record.Lot),
 		Material:               toQualityRecordMaterial(record),
 		OutOfSpec:              record.OutOfSpec,
 		OutOfSpecKeys:          record.OutOfSpecKeys,
@@ -147,7 +147,7 @@ func toQualityRecordReview(record qualityrecord.RecordView) *openapi.QualityReco
 	}
 	return &openapi.QualityRecordReview{
 		Disposition: openapi.QualityRecordDisposition(*record.Disposition),
-		Comment:     omitBlankRecordText(record.ReviewComment),
+		Comment:     omitBlankText(record.ReviewComment),
 		Reviewer:    toUserSummary(*record.Reviewer),
 		ReviewedAt:  *record.ReviewedAt,
 	}
@@ -158,11 +158,4 @@ func toQualityRecordVoiding(record qualityrecord.RecordView) *openapi.QualityRec
 		return nil
 	}
 	return &openapi.QualityRecordVoiding{Reason: record.VoidReason, Voider: toUserSummary(*record.Voider), VoidedAt: *record.VoidedAt}
-}
-
-func omitBlankRecordText(text string) *string {
-	if text == "" {
-		return nil
-	}
-	return &text
 }
