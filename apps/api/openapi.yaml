@@ -1356,11 +1356,13 @@ paths:
           schema:
             type: string
             format: date
+          explode: false
         - name: to
           in: query
           schema:
             type: string
             format: date
+          explode: false
         - name: verdict
           in: query
           schema:
