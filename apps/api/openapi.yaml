@@ -60,6 +60,159 @@ paths:
                 $ref: "#/components/schemas/AuditEntryPage"
         default:
           $ref: "#/components/responses/Error"
+  /bom-products:
+    get:
+      operationId: listBomProducts
+      summary: List top-level products by code; query also finds subassemblies
+      tags:
+        - BomLines
+        - Materials
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Query"
+      responses:
+        "200":
+          description: One page of products.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BomProductPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /bom-lines:
+    get:
+      operationId: listBomLines
+      summary: List an item's components (parentMaterialId) or where it is used
+        (childMaterialId)
+      description: With parentMaterialId, the order and query apply to the child;
+        otherwise to the parent.
+      tags:
+        - BomLines
+        - Materials
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+        - name: parentMaterialId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: childMaterialId
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: One page of BOM lines.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BomLinePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createBomLine
+      summary: Add a component to an item
+      tags:
+        - BomLines
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BomLineInput"
+      responses:
+        "200":
+          description: The BOM line that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BomLine"
+        "201":
+          description: The new BOM line.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BomLine"
+        default:
+          $ref: "#/components/responses/Error"
+  /bom-lines/{id}:
+    get:
+      operationId: getBomLine
+      summary: Read a BOM line
+      tags:
+        - BomLines
+        - Materials
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The BOM line.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BomLine"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateBomLine
+      summary: Change a BOM line's quantity
+      tags:
+        - BomLines
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BomLinePatch"
+      responses:
+        "200":
+          description: The updated BOM line.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BomLine"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteBomLine
+      summary: Remove a component from an item
+      tags:
+        - BomLines
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The BOM line no longer exists.
+        default:
+          $ref: "#/components/responses/Error"
   /departments:
     get:
       operationId: listDepartments
@@ -651,6 +804,157 @@ paths:
           description: The milestone no longer exists.
         default:
           $ref: "#/components/responses/Error"
+  /mrp-runs:
+    get:
+      operationId: listMrpRuns
+      summary: List the last five runs; the first is the latest
+      tags:
+        - MrpRuns
+        - PlanLines
+        - BomLines
+        - Materials
+        - StockMoves
+      x-roles:
+        - everyRole
+      responses:
+        "200":
+          description: Every retained run, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MrpRunPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createMrpRun
+      summary: Run MRP
+      tags:
+        - MrpRuns
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      responses:
+        "201":
+          description: The finished run.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MrpRun"
+        default:
+          $ref: "#/components/responses/Error"
+  /mrp-runs/{id}:
+    get:
+      operationId: getMrpRun
+      summary: Read a run
+      tags:
+        - MrpRuns
+        - PlanLines
+        - BomLines
+        - Materials
+        - StockMoves
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The run.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MrpRun"
+        default:
+          $ref: "#/components/responses/Error"
+  /mrp-runs/{id}/items:
+    get:
+      operationId: listMrpItems
+      summary: List a run's items, earliest planned release first; isShort=true is the
+        shortage list
+      tags:
+        - MrpRuns
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Query"
+        - name: isShort
+          in: query
+          schema:
+            type: boolean
+        - name: isLate
+          in: query
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: One page of items.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MrpItemPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /mrp-runs/{id}/items/{materialId}:
+    get:
+      operationId: getMrpItem
+      summary: Read an item's weekly table, the parent demand behind it and its
+        components
+      tags:
+        - MrpRuns
+        - PlanLines
+        - BomLines
+        - Materials
+        - StockMoves
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: materialId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The item's plan.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MrpItemDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /mrp-runs/{id}/items/{materialId}/demands:
+    get:
+      operationId: listMrpDemands
+      summary: List the parents that cause an item's gross requirement
+      tags:
+        - MrpRuns
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: materialId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of demands.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MrpDemandPage"
+        default:
+          $ref: "#/components/responses/Error"
   /nodes:
     get:
       operationId: listNodes
@@ -1138,6 +1442,150 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/TemplateVersion"
+        default:
+          $ref: "#/components/responses/Error"
+  /plan-lines:
+    get:
+      operationId: listPlanLines
+      summary: List plan lines by period; query searches the item's code and name
+      tags:
+        - PlanLines
+        - Materials
+        - SalesOrders
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+        - name: type
+          in: query
+          schema:
+            $ref: "#/components/schemas/PlanLineType"
+        - name: materialId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: fromPeriodKey
+          in: query
+          schema:
+            type: string
+            maxLength: 20
+        - name: toPeriodKey
+          in: query
+          schema:
+            type: string
+            maxLength: 20
+        - name: isOpen
+          in: query
+          description: Whether the line has a remaining quantity.
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: One page of plan lines.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PlanLinePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createPlanLine
+      summary: Create a plan line
+      tags:
+        - PlanLines
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PlanLineInput"
+      responses:
+        "200":
+          description: The plan line that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PlanLine"
+        "201":
+          description: The new plan line.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PlanLine"
+        default:
+          $ref: "#/components/responses/Error"
+  /plan-lines/{id}:
+    get:
+      operationId: getPlanLine
+      summary: Read a plan line
+      tags:
+        - PlanLines
+        - Materials
+        - SalesOrders
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The plan line.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PlanLine"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updatePlanLine
+      summary: Change a plan line's period or quantities
+      tags:
+        - PlanLines
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PlanLinePatch"
+      responses:
+        "200":
+          description: The updated plan line.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PlanLine"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deletePlanLine
+      summary: Delete a plan line
+      tags:
+        - PlanLines
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The plan line no longer exists.
         default:
           $ref: "#/components/responses/Error"
   /projects:
@@ -2208,6 +2656,140 @@ components:
             $ref: "#/components/schemas/AuditEntry"
         nextCursor:
           type: string
+    BomLineAction:
+      type: string
+      enum:
+        - edit
+        - delete
+    BomLineQuantity:
+      type: number
+      minimum: 0
+      exclusiveMinimum: true
+      maximum: 1000000000000000
+    BomProduct:
+      type: object
+      required:
+        - materialId
+        - itemCode
+        - itemName
+        - unit
+        - componentCount
+        - hasParents
+      properties:
+        materialId:
+          type: string
+          format: uuid
+        itemCode:
+          type: string
+        itemName:
+          type: string
+        unit:
+          type: string
+        componentCount:
+          type: integer
+        hasParents:
+          type: boolean
+    BomProductPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/BomProduct"
+        nextCursor:
+          type: string
+    BomLine:
+      type: object
+      required:
+        - id
+        - parentMaterialId
+        - parentItemCode
+        - parentItemName
+        - childMaterialId
+        - childItemCode
+        - childItemName
+        - childUnit
+        - qtyPer
+        - hasChildren
+        - hasParents
+        - allowedActions
+        - version
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentMaterialId:
+          type: string
+          format: uuid
+        parentItemCode:
+          type: string
+        parentItemName:
+          type: string
+        childMaterialId:
+          type: string
+          format: uuid
+        childItemCode:
+          type: string
+        childItemName:
+          type: string
+        childUnit:
+          type: string
+        qtyPer:
+          type: number
+        hasChildren:
+          type: boolean
+          description: The child has components of its own.
+        hasParents:
+          type: boolean
+          description: The parent is a component of another item.
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/BomLineAction"
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+    BomLinePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/BomLine"
+        nextCursor:
+          type: string
+    BomLineInput:
+      type: object
+      required:
+        - parentItemCode
+        - childItemCode
+        - qtyPer
+      properties:
+        id:
+          type: string
+          format: uuid
+        parentItemCode:
+          $ref: "#/components/schemas/Title"
+        childItemCode:
+          $ref: "#/components/schemas/Title"
+        qtyPer:
+          $ref: "#/components/schemas/BomLineQuantity"
+    BomLinePatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        qtyPer:
+          $ref: "#/components/schemas/BomLineQuantity"
     Department:
       type: object
       required:
@@ -2758,6 +3340,230 @@ components:
         dueDate:
           type: string
           format: date
+    MrpStaleReason:
+      type: string
+      description: What has changed since the run; the first that applies, in this order.
+      enum:
+        - superseded
+        - plan
+        - bom
+        - material
+        - stock
+        - week
+    MrpRun:
+      type: object
+      required:
+        - id
+        - number
+        - startPeriodKey
+        - periodCount
+        - itemCount
+        - shortageCount
+        - lateCount
+        - isStale
+        - createdBy
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        startPeriodKey:
+          type: string
+        periodCount:
+          type: integer
+        itemCount:
+          type: integer
+        shortageCount:
+          type: integer
+        lateCount:
+          type: integer
+        isStale:
+          type: boolean
+        staleReason:
+          $ref: "#/components/schemas/MrpStaleReason"
+        createdBy:
+          $ref: "#/components/schemas/UserSummary"
+        createdAt:
+          type: string
+          format: date-time
+    MrpRunPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MrpRun"
+    MrpItem:
+      type: object
+      description: A material as the run read it, with the totals of its plan.
+      required:
+        - materialId
+        - itemCode
+        - itemName
+        - unit
+        - onHand
+        - leadTimeWeeks
+        - safetyStock
+        - lotMultiple
+        - lowLevelCode
+        - totalNetRequirement
+        - isShort
+        - isLate
+      properties:
+        materialId:
+          type: string
+          format: uuid
+        itemCode:
+          type: string
+        itemName:
+          type: string
+        unit:
+          type: string
+        onHand:
+          type: integer
+        leadTimeWeeks:
+          type: integer
+        safetyStock:
+          type: number
+        lotMultiple:
+          type: number
+        lowLevelCode:
+          type: integer
+        totalNetRequirement:
+          type: number
+        firstReleasePeriodKey:
+          type: string
+          description: The week of the first planned release.
+        isShort:
+          type: boolean
+          description: Parent demand or safety stock needs a planned order.
+        isLate:
+          type: boolean
+          description: The first week holds an order that was due earlier.
+    MrpItemPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MrpItem"
+        nextCursor:
+          type: string
+    MrpPeriod:
+      type: object
+      required:
+        - periodKey
+        - masterSchedule
+        - grossRequirement
+        - firmReceipt
+        - projectedOnHand
+        - netRequirement
+        - plannedReceipt
+        - plannedRelease
+        - isLate
+      properties:
+        periodKey:
+          type: string
+        masterSchedule:
+          type: number
+          description: The part of grossRequirement that is the item's own MPS.
+        grossRequirement:
+          type: number
+        firmReceipt:
+          type: number
+        projectedOnHand:
+          type: number
+        netRequirement:
+          type: number
+        plannedReceipt:
+          type: number
+        plannedRelease:
+          type: number
+        isLate:
+          type: boolean
+    MrpDemandPeriod:
+      type: object
+      required:
+        - periodKey
+        - parentQuantity
+        - quantity
+      properties:
+        periodKey:
+          type: string
+        parentQuantity:
+          type: number
+          description: The parent's planned and firm releases.
+        quantity:
+          type: number
+          description: parentQuantity times qtyPer.
+    MrpDemand:
+      type: object
+      required:
+        - parent
+        - qtyPer
+        - totalQuantity
+        - periods
+      properties:
+        parent:
+          $ref: "#/components/schemas/MrpItem"
+        qtyPer:
+          type: number
+        totalQuantity:
+          type: number
+        periods:
+          type: array
+          items:
+            $ref: "#/components/schemas/MrpDemandPeriod"
+    MrpDemandPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MrpDemand"
+        nextCursor:
+          type: string
+    MrpComponent:
+      type: object
+      required:
+        - item
+        - qtyPer
+      properties:
+        item:
+          $ref: "#/components/schemas/MrpItem"
+        qtyPer:
+          type: number
+    MrpItemDetail:
+      type: object
+      required:
+        - run
+        - item
+        - periods
+        - demands
+        - components
+      properties:
+        run:
+          $ref: "#/components/schemas/MrpRun"
+        item:
+          $ref: "#/components/schemas/MrpItem"
+        periods:
+          type: array
+          items:
+            $ref: "#/components/schemas/MrpPeriod"
+        demands:
+          $ref: "#/components/schemas/MrpDemandPage"
+        components:
+          type: array
+          items:
+            $ref: "#/components/schemas/MrpComponent"
     NodeState:
       type: string
       enum:
@@ -3298,6 +4104,133 @@ components:
           maxItems: 100
           items:
             $ref: "#/components/schemas/TemplateFieldInput"
+    PlanLineType:
+      type: string
+      enum:
+        - sop
+        - forecast
+        - mps
+        - mrp
+    PlanLineAction:
+      type: string
+      enum:
+        - edit
+        - delete
+    PlanLineQuantity:
+      type: number
+      minimum: 0
+      maximum: 1000000000000000
+    PlanLinePeriodKey:
+      type: string
+      maxLength: 20
+      description: A month (2027-03) for sop and forecast, an ISO week (2027-W09) for
+        mps and mrp.
+    PlanLine:
+      type: object
+      required:
+        - id
+        - type
+        - materialId
+        - itemCode
+        - itemName
+        - unit
+        - periodKey
+        - quantity
+        - completedQuantity
+        - remainingQuantity
+        - isOverdue
+        - allowedActions
+        - version
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/PlanLineType"
+        materialId:
+          type: string
+          format: uuid
+        itemCode:
+          type: string
+        itemName:
+          type: string
+        unit:
+          type: string
+        periodKey:
+          type: string
+        quantity:
+          type: number
+        completedQuantity:
+          type: number
+        remainingQuantity:
+          type: number
+        isOverdue:
+          type: boolean
+          description: An mps or mrp line of a past week has a remainder.
+        forecastPeriodKey:
+          type: string
+          description: On mps lines; the month of the week's Thursday.
+        forecastQuantity:
+          type: number
+          description: On mps lines whose month has a forecast.
+        openOrderQuantity:
+          type: number
+          description: On mps lines; open sales orders due in the week.
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/PlanLineAction"
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+    PlanLinePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/PlanLine"
+        nextCursor:
+          type: string
+    PlanLineInput:
+      type: object
+      required:
+        - type
+        - itemCode
+        - periodKey
+        - quantity
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/PlanLineType"
+        itemCode:
+          $ref: "#/components/schemas/Title"
+        periodKey:
+          $ref: "#/components/schemas/PlanLinePeriodKey"
+        quantity:
+          $ref: "#/components/schemas/PlanLineQuantity"
+        completedQuantity:
+          $ref: "#/components/schemas/PlanLineQuantity"
+    PlanLinePatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        periodKey:
+          $ref: "#/components/schemas/PlanLinePeriodKey"
+        quantity:
+          $ref: "#/components/schemas/PlanLineQuantity"
+        completedQuantity:
+          $ref: "#/components/schemas/PlanLineQuantity"
     ProjectScope:
       type: string
       description: mine is what the caller owns or has a node in; team, the default,
