@@ -3,6 +3,7 @@ package model
 import (
 	"time"
 
+	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
 )
 
@@ -32,6 +33,9 @@ const (
 	ModuleOther              Module = "other"
 )
 
+// Modules lists every module.
+var Modules = []Module{ModuleProject, ModuleQualityImprovement, ModuleRDImprovement, ModuleChange, ModuleOther}
+
 // Message is one inbox row. At most one message exists per DeduplicationKey.
 type Message struct {
 	ID               uuid.UUID
@@ -46,4 +50,10 @@ type Message struct {
 	DeduplicationKey *string
 	CreatedAt        time.Time
 	UpdatedAt        time.Time
+}
+
+// DailyRun records that the scheduled job completed on a date of the organisation's calendar.
+type DailyRun struct {
+	OrgID   uuid.UUID  `gorm:"primaryKey"`
+	RunDate civil.Date `gorm:"primaryKey"`
 }

@@ -75,6 +75,7 @@ func (s *Server) Run(ctx context.Context) error {
 		s.Dependencies.Events.Run(ctx, s.Dependencies.DB, s.settings.DatabaseURL, func() { slog.Info("relaying events") })
 		return nil
 	})
+	group.Go(func() error { return RunJobs(ctx, s.Dependencies) })
 	group.Go(func() error {
 		if err := httpServer.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
 			return fmt.Errorf("serve HTTP: %w", err)
