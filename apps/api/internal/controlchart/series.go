@@ -24,7 +24,7 @@ const (
 type Point struct {
 	RecordID        uuid.UUID
 	EnteredAt       time.Time
-	Lot             string
+	Lot             *string
 	TemplateVersion int
 	IsOutOfSpec     bool
 	Readings        []float64
@@ -69,13 +69,13 @@ func LoadSeries(db *gorm.DB, window Window, fields ...Field) ([]Series, error) {
 		FieldIndex      int
 		ID              uuid.UUID
 		EnteredAt       time.Time
-		Lot             string
+		Lot             *string
 		TemplateVersion int
 		IsOutOfSpec     bool
 		Readings        []float64 `gorm:"serializer:json"`
 	}
 	err = db.Raw(`
-		SELECT field.index AS field_index, point.id, point.entered_at, point.lot, point.template_version,
+		SELECT field.index AS field_index, point.id, point.entered_at, nullif(point.lot, '') AS lot, point.template_version,
 			jsonb_exists(point.out_of_spec_keys, field.key) AS is_out_of_spec,
 			'[]'::jsonb || (point.field_values -> field.key) AS readings
 		FROM jsonb_to_recordset(CAST(? AS jsonb)) AS field(index integer, output_id uuid, key text)

@@ -1,0 +1,87 @@
+package report
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"rondel/internal/apperror"
+	"rondel/internal/database"
+	"rondel/internal/model"
+	"rondel/internal/policy"
+	"rondel/internal/visibility"
+)
+
+// NodeCounts describes the nodes of one user or of a department's users.
+type NodeCounts struct {
+	AssignedCount, CompletedCount, OverdueCount int
+}
+
+// MemberWorkload is one row of the department member table.
+type MemberWorkload struct {
+	model.UserSummary
+	Role model.Role
+	NodeCounts
+}
+
+// DepartmentPerformance is one department of the cross-department chart.
+type DepartmentPerformance struct {
+	ID   uuid.UUID
+	Name string
+	NodeCounts
+	// ParticipantCount is the number of active members with a node.
+	MemberCount, ParticipantCount int
+	// DueCount is the number of nodes whose due date has passed, or that are due today and done.
+	DueCount, OnTimeCount int
+}
+
+const nodeCountColumns = `count(nodes.id) AS assigned_count,
+	count(*) FILTER (WHERE nodes.state = 'done') AS completed_count,
+	count(*) FILTER (WHERE nodes.state <> 'done' AND nodes.due_date < @today) AS overdue_count`
+
+var memberKeyset = database.Keyset[MemberWorkload, string]{
+	Column:      "users.display_name",
+	GetPosition: func(member MemberWorkload) (string, uuid.UUID) { return member.DisplayName, member.ID },
+}
+
+var departmentKeyset = database.Keyset[DepartmentPerformance, string]{
+	Column:      "departments.name",
+	GetPosition: func(department DepartmentPerformance) (string, uuid.UUID) { return department.Name, department.ID },
+}
+
+// ListMemberWorkloads returns a department's users by name, with counts of the nodes that the actor
+// may view. A deactivated user is listed while they have unfinished nodes. A nil departmentID is the
+// actor's department or, for an actor without one, every department that the actor may monitor.
+func (s *Service) ListMemberWorkloads(ctx context.Context, actor policy.Actor, departmentID *uuid.UUID, request database.PageRequest) (database.Page[MemberWorkload], error) {
+	if departmentID == nil && (actor.DepartmentID != uuid.Nil || !actor.HasPlantWideAccess()) {
+		departmentID = &actor.DepartmentID
+	}
+	if departmentID != nil && !policy.CanMonitorDepartment(actor, *departmentID) {
+		return database.Page[MemberWorkload]{}, apperror.ErrForbidden
+	}
+	db := s.DB.WithContext(ctx)
+	counts := db.Table("nodes").Select(nodeCountColumns, map[string]any{"today": actor.ToLocalDate(s.Now())}).
+		Scopes(visibility.FilterProjectParts(actor, "nodes")).Where("nodes.owner_id = users.id")
+	query := db.Table("users").Select("users.id, users.display_name, users.active, users.role, counts.*").
+		Joins("CROSS JOIN LATERAL (?) counts", counts).
+		Scopes(database.InOrganisation(actor.OrgID), database.FilterEqual("users.department_id", departmentID)).
+		Where("(users.active OR counts.assigned_count > counts.completed_count)")
+	return memberKeyset.FindPage(query, request)
+}
+
+// ListDepartmentPerformance returns the departments by name. A node counts for its owner's department.
+func (s *Service) ListDepartmentPerformance(ctx context.Context, actor policy.Actor, request database.PageRequest) (database.Page[DepartmentPerformance], error) {
+	query := s.DB.WithContext(ctx).Table("departments").Select("departments.id, departments.name, counts.*").
+		Joins(`CROSS JOIN LATERAL (
+			SELECT `+nodeCountColumns+`,
+				count(DISTINCT users.id) FILTER (WHERE users.active) AS member_count,
+				count(DISTINCT nodes.owner_id) FILTER (WHERE users.active) AS participant_count,
+				count(*) FILTER (WHERE nodes.due_date < @today OR (nodes.due_date = @today AND nodes.state = 'done')) AS due_count,
+				count(*) FILTER (WHERE nodes.due_date <= @today AND nodes.state = 'done'
+					AND CAST(timezone(@timeZone, nodes.completed_at) AS date) <= nodes.due_date) AS on_time_count
+			FROM users LEFT JOIN nodes ON nodes.owner_id = users.id
+			WHERE users.department_id = departments.id
+		) counts`, map[string]any{"today": actor.ToLocalDate(s.Now()), "timeZone": actor.Location.String()}).
+		Scopes(database.InOrganisation(actor.OrgID))
+	return departmentKeyset.FindPage(query, request)
+}

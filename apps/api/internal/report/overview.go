@@ -1,0 +1,137 @@
+package report
+
+import (
+	"context"
+	"fmt"
+	"strings"
+	"time"
+
+	"cloud.google.com/go/civil"
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"rondel/internal/controlchart"
+	"rondel/internal/database"
+	"rondel/internal/policy"
+)
+
+// DefaultOverviewDayCount is the period of an overview whose request names none.
+const DefaultOverviewDayCount = 30
+
+const maxParetoLength = 10
+
+// QualityOverview holds the figures of the Check/Act tab.
+type QualityOverview struct {
+	Yield
+	// Days has one element per local day, oldest first.
+	Days   []DailyYield
+	Pareto []ParetoItem
+	// AwaitingReview is not limited to the period.
+	AwaitingReview  PendingActionPage
+	ViolatingFields []controlchart.ViolatingField
+}
+
+// Yield counts records that are not voided.
+type Yield struct {
+	RecordCount, OutOfSpecCount int
+}
+
+// DailyYield is the yield of one day.
+type DailyYield struct {
+	Date civil.Date
+	Yield
+}
+
+// ParetoItem counts the records in which one field is out of spec. CumulativePercent includes the
+// items before it, and is relative to all fields, listed or not.
+type ParetoItem struct {
+	OutputID          uuid.UUID
+	OutputTitle       string
+	FieldKey          string
+	FieldLabel        string
+	HasControlChart   bool
+	OutOfSpecCount    int
+	CumulativePercent float64
+}
+
+// ComputeFirstPassPercent returns the share of records in spec, or nil without records.
+func (yield Yield) ComputeFirstPassPercent() *float64 {
+	return ComputePercent(yield.RecordCount-yield.OutOfSpecCount, yield.RecordCount)
+}
+
+// GetQualityOverview covers the last dayCount days, today included, of one or every department.
+func (s *Service) GetQualityOverview(ctx context.Context, actor policy.Actor, departmentID *uuid.UUID, dayCount int) (overview QualityOverview, err error) {
+	db := s.DB.WithContext(ctx)
+	firstDate := actor.ToLocalDate(s.Now()).AddDays(1 - dayCount)
+	since := firstDate.In(actor.Location)
+	inDepartment := database.FilterEqual("department_id", departmentID)
+
+	if overview.Days, err = listDailyYields(db, actor, inDepartment, firstDate, dayCount); err != nil {
+		return overview, err
+	}
+	for _, day := range overview.Days {
+		overview.RecordCount += day.RecordCount
+		overview.OutOfSpecCount += day.OutOfSpecCount
+	}
+	if overview.Pareto, err = listParetoItems(db, actor, inDepartment, since); err != nil {
+		return overview, err
+	}
+	awaitingReview := selectRecordsAwaitingReview(db, actor).Scopes(inDepartment)
+	if overview.AwaitingReview, err = findPendingActions(db, awaitingReview, database.PageRequest{Limit: new(previewLength)}); err != nil {
+		return overview, err
+	}
+	overview.ViolatingFields, err = controlchart.ListViolatingFields(db, actor.OrgID, departmentID, since)
+	return overview, err
+}
+
+// listDailyYields reads the trigger-maintained counts, so its cost depends on dayCount and not on
+// the number of records.
+func listDailyYields(db *gorm.DB, actor policy.Actor, inDepartment database.Scope, firstDate civil.Date, dayCount int) ([]DailyYield, error) {
+	days := make([]DailyYield, dayCount)
+	midnights := make([]string, dayCount)
+	for index := range days {
+		days[index].Date = firstDate.AddDays(index)
+		midnights[index] = days[index].Date.In(actor.Location).Format(time.RFC3339)
+	}
+	var rows []struct {
+		DayIndex int
+		Yield
+	}
+	err := db.Table("quality_record_counts").
+		Select(`width_bucket(interval_start, CAST(string_to_array(?, ',') AS timestamptz[])) - 1 AS day_index,
+			sum(record_count) AS record_count, sum(out_of_spec_count) AS out_of_spec_count`, strings.Join(midnights, ",")).
+		Scopes(database.InOrganisation(actor.OrgID), inDepartment).Where("interval_start >= ?", firstDate.In(actor.Location)).
+		Group("day_index").Find(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("sum record counts since %s: %w", firstDate, err)
+	}
+	for _, row := range rows {
+		days[row.DayIndex].Yield = row.Yield
+	}
+	return days, nil
+}
+
+func listParetoItems(db *gorm.DB, actor policy.Actor, inDepartment database.Scope, since time.Time) ([]ParetoItem, error) {
+	counts := db.Table("quality_records").Select("output_id, field_key, count(*) AS out_of_spec_count").
+		Joins("CROSS JOIN jsonb_array_elements_text(out_of_spec_keys) field_key").
+		Scopes(database.InOrganisation(actor.OrgID), inDepartment).
+		Where("out_of_spec AND voided_at IS NULL AND entered_at >= ?", since).Group("output_id, field_key")
+	var items []ParetoItem
+	err := db.Raw(`
+		SELECT ranked.*, outputs.title AS output_title, field ->> 'label' AS field_label, field ->> 'type' = 'number' AS has_control_chart
+		FROM (
+			SELECT *, 100.0 * sum(out_of_spec_count) OVER ranking / sum(out_of_spec_count) OVER () AS cumulative_percent
+			FROM (?) counts WINDOW ranking AS (ORDER BY out_of_spec_count DESC, output_id, field_key)
+			ORDER BY cumulative_percent LIMIT ?
+		) ranked
+		JOIN outputs ON outputs.id = ranked.output_id
+		CROSS JOIN LATERAL (
+			SELECT field FROM template_versions, jsonb_array_elements(fields) field
+			WHERE output_id = ranked.output_id AND field ->> 'key' = ranked.field_key ORDER BY number DESC LIMIT 1
+		) definition
+		ORDER BY cumulative_percent`, counts, maxParetoLength).Scan(&items).Error
+	if err != nil {
+		return nil, fmt.Errorf("rank out-of-spec fields since %s: %w", since, err)
+	}
+	return items, nil
+}
