@@ -213,6 +213,132 @@ paths:
           description: The BOM line no longer exists.
         default:
           $ref: "#/components/responses/Error"
+  /outputs/{id}/control-chart:
+    get:
+      operationId: getControlChart
+      summary: Read the control chart of a template's number field
+      tags:
+        - ControlCharts
+        - Records
+        - Outputs
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: fieldKey
+          in: query
+          description: Defaults to the field of the latest rule violation message, else
+            the first number field.
+          schema:
+            $ref: "#/components/schemas/ShortText"
+        - name: limit
+          in: query
+          description: The number of latest points. Defaults to 100.
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 500
+        - name: from
+          in: query
+          schema:
+            type: string
+            format: date-time
+        - name: to
+          in: query
+          schema:
+            type: string
+            format: date-time
+      responses:
+        "200":
+          description: The chart.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ControlChart"
+        default:
+          $ref: "#/components/responses/Error"
+  /outputs/{id}/control-chart/baseline:
+    post:
+      operationId: fixControlChartBaseline
+      summary: Fix the control limits from a baseline
+      tags:
+        - ControlCharts
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ControlChartBaselineInput"
+      responses:
+        "200":
+          description: The chart.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ControlChart"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: releaseControlChartBaseline
+      summary: Let the control limits follow the shown data again
+      tags:
+        - ControlCharts
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: fieldKey
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/ShortText"
+      responses:
+        "200":
+          description: The chart.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ControlChart"
+        default:
+          $ref: "#/components/responses/Error"
+  /outputs/{id}/control-chart/rules:
+    post:
+      operationId: setControlChartRules
+      summary: Choose the Nelson rules of a chart
+      tags:
+        - ControlCharts
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ControlChartRulesInput"
+      responses:
+        "200":
+          description: The chart.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ControlChart"
+        default:
+          $ref: "#/components/responses/Error"
   /departments:
     get:
       operationId: listDepartments
@@ -458,6 +584,86 @@ paths:
         default:
           $ref: "#/components/responses/Error"
       security: []
+  /home:
+    get:
+      operationId: getHome
+      summary: Read the counts, pending actions and set-up checklist of Home
+      tags:
+        - Home
+        - Nodes
+        - Projects
+        - Outputs
+        - Records
+        - Boards
+        - Indicators
+        - StockMoves
+        - Changes
+        - Topics
+        - Messages
+        - Departments
+        - Users
+        - Invitations
+        - Organisation
+      x-roles:
+        - everyRole
+      responses:
+        "200":
+          description: The caller's Home.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Home"
+        default:
+          $ref: "#/components/responses/Error"
+  /pending-actions:
+    get:
+      operationId: listPendingActions
+      summary: List what awaits the caller's decision, newest first
+      tags:
+        - Home
+        - Records
+        - Nodes
+        - Projects
+        - Changes
+        - Topics
+        - Departments
+        - Users
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of pending actions.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PendingActionPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /do-summary:
+    get:
+      operationId: getDoSummary
+      summary: Read the figures of the Do tab
+      tags:
+        - Home
+        - Records
+        - Boards
+        - Indicators
+        - Changes
+        - SalesOrders
+      x-roles:
+        - everyRole
+      responses:
+        "200":
+          description: Counts of what the caller may view.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DoSummary"
+        default:
+          $ref: "#/components/responses/Error"
   /invitations:
     get:
       operationId: listInvitations
@@ -892,6 +1098,97 @@ paths:
       responses:
         "204":
           description: The milestone no longer exists.
+        default:
+          $ref: "#/components/responses/Error"
+  /monitoring/members:
+    get:
+      operationId: listMemberWorkloads
+      summary: List a department's members with their node counts
+      tags:
+        - Monitoring
+        - Nodes
+        - Projects
+        - Users
+      x-roles:
+        - lead
+        - head
+        - manager
+        - admin
+      parameters:
+        - name: departmentId
+          in: query
+          description: Defaults to the caller's department.
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of members, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberWorkloadPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /monitoring/departments:
+    get:
+      operationId: listDepartmentPerformance
+      summary: List participation and performance by department
+      tags:
+        - Monitoring
+        - Nodes
+        - Projects
+        - Users
+        - Departments
+      x-roles:
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of departments, by name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DepartmentPerformancePage"
+        default:
+          $ref: "#/components/responses/Error"
+  /monitoring/quality:
+    get:
+      operationId: getQualityOverview
+      summary: Read yield, Pareto, records awaiting review and rule violations
+      tags:
+        - Monitoring
+        - Records
+        - Outputs
+        - ControlCharts
+      x-roles:
+        - everyRole
+      parameters:
+        - name: departmentId
+          in: query
+          description: The templates' review department. Defaults to every department.
+          schema:
+            type: string
+            format: uuid
+        - name: dayCount
+          in: query
+          description: The length of the period, which ends today. Defaults to 30.
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 92
+      responses:
+        "200":
+          description: The overview.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/QualityOverview"
         default:
           $ref: "#/components/responses/Error"
   /mrp-runs:
@@ -2456,6 +2753,31 @@ paths:
                 $ref: "#/components/schemas/StockCount"
         default:
           $ref: "#/components/responses/Error"
+  /topics/{id}/effect:
+    get:
+      operationId: getTopicEffect
+      summary: Compare a topic's source before and after its last corrective task
+      tags:
+        - TopicEffects
+        - Topics
+        - Records
+        - Outputs
+        - Indicators
+        - Boards
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The evidence. `comparison` is absent when the topic has no source
+            with data.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TopicEffect"
+        default:
+          $ref: "#/components/responses/Error"
   /users:
     get:
       operationId: listUsers
@@ -2880,6 +3202,311 @@ components:
           $ref: "#/components/schemas/Version"
         qtyPer:
           $ref: "#/components/schemas/BomLineQuantity"
+    NelsonRule:
+      type: integer
+      minimum: 1
+      maximum: 8
+    ControlChartType:
+      type: string
+      enum:
+        - individuals
+        - xbar_r
+    ControlChartAction:
+      type: string
+      enum:
+        - fix_baseline
+        - release_baseline
+        - choose_rules
+    ControlChart:
+      type: object
+      description: The control limits are absent while there is no baseline and under
+        two readings.
+      required:
+        - outputId
+        - outputTitle
+        - reviewDepartmentId
+        - templateVersion
+        - field
+        - numberFields
+        - chartType
+        - subgroupSize
+        - points
+        - histogram
+        - rules
+        - ruleViolations
+        - capability
+        - allowedActions
+      properties:
+        outputId:
+          type: string
+          format: uuid
+        outputTitle:
+          type: string
+        projectTitle:
+          type: string
+        reviewDepartmentId:
+          type: string
+          format: uuid
+        templateVersion:
+          type: integer
+        field:
+          $ref: "#/components/schemas/ControlChartField"
+        numberFields:
+          type: array
+          description: Every field of the template that has a chart.
+          items:
+            $ref: "#/components/schemas/ControlChartField"
+        chartType:
+          $ref: "#/components/schemas/ControlChartType"
+        subgroupSize:
+          type: integer
+        centerLine:
+          type: number
+          format: double
+        lowerControlLimit:
+          type: number
+          format: double
+        upperControlLimit:
+          type: number
+          format: double
+        lowerSpecificationLimit:
+          type: number
+          format: double
+        upperSpecificationLimit:
+          type: number
+          format: double
+        rangeChart:
+          $ref: "#/components/schemas/ControlChartRangeLimits"
+        points:
+          type: array
+          description: Oldest first.
+          items:
+            $ref: "#/components/schemas/ControlChartPoint"
+        histogram:
+          type: array
+          items:
+            $ref: "#/components/schemas/HistogramBin"
+        rules:
+          type: array
+          items:
+            $ref: "#/components/schemas/NelsonRule"
+        ruleViolations:
+          type: array
+          description: Ordered by pointIndex, then by rule.
+          items:
+            $ref: "#/components/schemas/RuleViolation"
+        capability:
+          $ref: "#/components/schemas/Capability"
+        baseline:
+          $ref: "#/components/schemas/ControlChartBaseline"
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/ControlChartAction"
+    ControlChartField:
+      type: object
+      required:
+        - key
+        - label
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        unit:
+          type: string
+    ControlChartRangeLimits:
+      type: object
+      description: The lines of the moving range or R chart, whose values are
+        `points[].range`.
+      required:
+        - centerLine
+        - lowerControlLimit
+        - upperControlLimit
+      properties:
+        centerLine:
+          type: number
+          format: double
+        lowerControlLimit:
+          type: number
+          format: double
+        upperControlLimit:
+          type: number
+          format: double
+    ControlChartPoint:
+      type: object
+      description: "`value` is the mean of `readings`. The first point of an
+        individuals chart has no `range`."
+      required:
+        - recordId
+        - enteredAt
+        - templateVersion
+        - value
+        - readings
+        - outOfSpec
+        - isRangeOutOfControl
+        - violatedRules
+      properties:
+        recordId:
+          type: string
+          format: uuid
+        enteredAt:
+          type: string
+          format: date-time
+        lot:
+          type: string
+        templateVersion:
+          type: integer
+        value:
+          type: number
+          format: double
+        readings:
+          type: array
+          items:
+            type: number
+            format: double
+        range:
+          type: number
+          format: double
+        outOfSpec:
+          type: boolean
+          description: By the limits of the record's own template version.
+        isRangeOutOfControl:
+          type: boolean
+        violatedRules:
+          type: array
+          items:
+            $ref: "#/components/schemas/NelsonRule"
+    HistogramBin:
+      type: object
+      description: From `lower`, inclusive, to `upper`, exclusive. Constant readings
+        give one bin with equal bounds.
+      required:
+        - lower
+        - upper
+        - count
+      properties:
+        lower:
+          type: number
+          format: double
+        upper:
+          type: number
+          format: double
+        count:
+          type: integer
+    RuleViolation:
+      type: object
+      description: A pattern over `points` from `startIndex` to `pointIndex`, both
+        0-based and inclusive.
+      required:
+        - rule
+        - startIndex
+        - pointIndex
+        - recordId
+        - isUpward
+      properties:
+        rule:
+          $ref: "#/components/schemas/NelsonRule"
+        startIndex:
+          type: integer
+        pointIndex:
+          type: integer
+        recordId:
+          type: string
+          format: uuid
+        isUpward:
+          type: boolean
+          description: Rising for rule 3; otherwise above the centre line.
+    Capability:
+      type: object
+      description: A value that the readings and specification limits cannot define is
+        absent.
+      required:
+        - readingCount
+        - isPreliminary
+      properties:
+        readingCount:
+          type: integer
+        isPreliminary:
+          type: boolean
+        mean:
+          type: number
+          format: double
+        sigmaWithin:
+          type: number
+          format: double
+        sigmaOverall:
+          type: number
+          format: double
+        cp:
+          type: number
+          format: double
+        cpk:
+          type: number
+          format: double
+        pp:
+          type: number
+          format: double
+        ppk:
+          type: number
+          format: double
+    ControlChartBaseline:
+      type: object
+      required:
+        - readingCount
+        - from
+        - to
+        - fixedBy
+        - fixedAt
+      properties:
+        readingCount:
+          type: integer
+        from:
+          type: string
+          format: date-time
+        to:
+          type: string
+          format: date-time
+        fixedBy:
+          $ref: "#/components/schemas/UserSummary"
+        fixedAt:
+          type: string
+          format: date-time
+    ControlChartBaselineInput:
+      type: object
+      description: The latest 100 points up to `to` or, with `from`, the latest 500
+        between the two.
+      required:
+        - fieldKey
+      properties:
+        fieldKey:
+          $ref: "#/components/schemas/ShortText"
+        from:
+          type: string
+          format: date-time
+        to:
+          type: string
+          format: date-time
+        excludedRecordIds:
+          type: array
+          maxItems: 500
+          items:
+            type: string
+            format: uuid
+    ControlChartRulesInput:
+      type: object
+      required:
+        - fieldKey
+        - rules
+      properties:
+        fieldKey:
+          $ref: "#/components/schemas/ShortText"
+        rules:
+          type: array
+          maxItems: 8
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/NelsonRule"
     Department:
       type: object
       required:
@@ -3043,6 +3670,170 @@ components:
         file:
           type: string
           format: binary
+    Home:
+      type: object
+      required:
+        - today
+        - openNodeCount
+        - todayEntryCount
+        - openTopicCount
+        - unreadMessageCount
+        - pendingActions
+        - pendingActionCount
+      properties:
+        today:
+          type: string
+          format: date
+        openNodeCount:
+          type: integer
+        todayEntryCount:
+          type: integer
+        openTopicCount:
+          type: integer
+        unreadMessageCount:
+          type: integer
+        pendingActions:
+          type: array
+          description: The newest five.
+          items:
+            $ref: "#/components/schemas/PendingAction"
+        pendingActionCount:
+          type: integer
+        setupChecklist:
+          type: array
+          description: Present for an administrator until every step is done.
+          items:
+            $ref: "#/components/schemas/SetupStep"
+    SetupStepKey:
+      type: string
+      enum:
+        - create_department
+        - invite_people
+        - set_support_contact
+        - create_project
+        - create_template
+    SetupStep:
+      type: object
+      required:
+        - key
+        - isDone
+      properties:
+        key:
+          $ref: "#/components/schemas/SetupStepKey"
+        isDone:
+          type: boolean
+    PendingActionRefType:
+      type: string
+      enum:
+        - record
+        - node
+        - change
+        - topic
+    PendingAction:
+      type: object
+      description: A record to review, a node to accept, a change to approve or a
+        topic to close.
+      required:
+        - refType
+        - refId
+        - title
+        - waitingSince
+        - requester
+      properties:
+        refType:
+          $ref: "#/components/schemas/PendingActionRefType"
+        refId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          description: For a record, the title of its template.
+        waitingSince:
+          type: string
+          format: date-time
+        requester:
+          $ref: "#/components/schemas/UserSummary"
+        number:
+          type: integer
+          description: Of the change, the topic or the node's project.
+        projectTitle:
+          type: string
+        changeType:
+          type: string
+        topicKind:
+          type: string
+        lot:
+          type: string
+        failedField:
+          $ref: "#/components/schemas/PendingActionField"
+    PendingActionField:
+      type: object
+      description: A record's first out-of-spec field. `readings` is empty for a
+        yes/no field.
+      required:
+        - key
+        - label
+        - readings
+      properties:
+        key:
+          type: string
+        label:
+          type: string
+        unit:
+          type: string
+        readings:
+          type: array
+          items:
+            type: number
+            format: double
+    PendingActionPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/PendingAction"
+        totalCount:
+          type: integer
+        nextCursor:
+          type: string
+    DoSummary:
+      type: object
+      required:
+        - todayRecordCount
+        - awaitingReviewCount
+        - boardCount
+        - periodKey
+        - indicatorCount
+        - reportedIndicatorCount
+        - metIndicatorCount
+        - changeUnderReviewCount
+        - openOrderCount
+      properties:
+        todayRecordCount:
+          type: integer
+        awaitingReviewCount:
+          type: integer
+        boardCount:
+          type: integer
+        periodKey:
+          type: string
+          description: The previous month. A quarterly indicator is judged by the previous
+            quarter.
+        indicatorCount:
+          type: integer
+        reportedIndicatorCount:
+          type: integer
+          description: Indicators with an actual for that period.
+        metIndicatorCount:
+          type: integer
+        changeUnderReviewCount:
+          type: integer
+        openOrderCount:
+          type: integer
     Invitation:
       type: object
       required:
@@ -3558,6 +4349,207 @@ components:
         dueDate:
           type: string
           format: date
+    MemberWorkload:
+      type: object
+      required:
+        - user
+        - role
+        - assignedCount
+        - completedCount
+        - overdueCount
+      properties:
+        user:
+          $ref: "#/components/schemas/UserSummary"
+        role:
+          $ref: "#/components/schemas/Role"
+        assignedCount:
+          type: integer
+        completedCount:
+          type: integer
+        overdueCount:
+          type: integer
+    MemberWorkloadPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MemberWorkload"
+        nextCursor:
+          type: string
+    DepartmentPerformance:
+      type: object
+      description: A percentage is absent when its denominator, `memberCount` or
+        `dueCount`, is 0.
+      required:
+        - departmentId
+        - departmentName
+        - memberCount
+        - participantCount
+        - assignedCount
+        - completedCount
+        - overdueCount
+        - dueCount
+        - onTimeCount
+      properties:
+        departmentId:
+          type: string
+          format: uuid
+        departmentName:
+          type: string
+        memberCount:
+          type: integer
+        participantCount:
+          type: integer
+        participationPercent:
+          type: number
+          format: double
+        assignedCount:
+          type: integer
+        completedCount:
+          type: integer
+        overdueCount:
+          type: integer
+        dueCount:
+          type: integer
+        onTimeCount:
+          type: integer
+        performancePercent:
+          type: number
+          format: double
+    DepartmentPerformancePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/DepartmentPerformance"
+        nextCursor:
+          type: string
+    QualityOverview:
+      type: object
+      required:
+        - recordCount
+        - outOfSpecCount
+        - days
+        - pareto
+        - awaitingReviewCount
+        - awaitingReview
+        - violatingFields
+      properties:
+        recordCount:
+          type: integer
+        outOfSpecCount:
+          type: integer
+        firstPassYieldPercent:
+          type: number
+          format: double
+        days:
+          type: array
+          description: One item per day, oldest first.
+          items:
+            $ref: "#/components/schemas/DailyYield"
+        pareto:
+          type: array
+          description: The ten fields that were out of spec most often.
+          items:
+            $ref: "#/components/schemas/ParetoItem"
+        awaitingReviewCount:
+          type: integer
+        awaitingReview:
+          type: array
+          description: The newest five, whatever the period.
+          items:
+            $ref: "#/components/schemas/PendingAction"
+        violatingFields:
+          type: array
+          items:
+            $ref: "#/components/schemas/ViolatingField"
+    DailyYield:
+      type: object
+      description: A day without records has no percentage.
+      required:
+        - date
+        - recordCount
+        - outOfSpecCount
+      properties:
+        date:
+          type: string
+          format: date
+        recordCount:
+          type: integer
+        outOfSpecCount:
+          type: integer
+        firstPassYieldPercent:
+          type: number
+          format: double
+    ParetoItem:
+      type: object
+      required:
+        - outputId
+        - outputTitle
+        - fieldKey
+        - fieldLabel
+        - hasControlChart
+        - outOfSpecCount
+        - cumulativePercent
+      properties:
+        outputId:
+          type: string
+          format: uuid
+        outputTitle:
+          type: string
+        fieldKey:
+          type: string
+        fieldLabel:
+          type: string
+        hasControlChart:
+          type: boolean
+        outOfSpecCount:
+          type: integer
+        cumulativePercent:
+          type: number
+          format: double
+    ViolatingField:
+      type: object
+      description: "`rule`, `isUpward`, `value` and `enteredAt` describe the latest of
+        the `pointCount` violating points."
+      required:
+        - outputId
+        - outputTitle
+        - field
+        - hasBaseline
+        - pointCount
+        - rule
+        - isUpward
+        - value
+        - enteredAt
+      properties:
+        outputId:
+          type: string
+          format: uuid
+        outputTitle:
+          type: string
+        field:
+          $ref: "#/components/schemas/ControlChartField"
+        hasBaseline:
+          type: boolean
+        pointCount:
+          type: integer
+        rule:
+          $ref: "#/components/schemas/NelsonRule"
+        isUpward:
+          type: boolean
+        value:
+          type: number
+          format: double
+        enteredAt:
+          type: string
+          format: date-time
     MrpStaleReason:
       type: string
       description: What has changed since the run; the first that applies, in this order.
@@ -5334,6 +6326,98 @@ components:
             version_conflict.
         comment:
           $ref: "#/components/schemas/LongText"
+    TopicEffect:
+      type: object
+      properties:
+        correctedAt:
+          type: string
+          format: date-time
+          description: When the last corrective task was done. Until then, `after` has no
+            points.
+        comparison:
+          $ref: "#/components/schemas/EffectComparison"
+    EffectMetric:
+      type: string
+      enum:
+        - ppk
+        - mean
+        - pass_percent
+    EffectComparison:
+      type: object
+      required:
+        - label
+        - metric
+        - before
+        - after
+      properties:
+        label:
+          type: string
+          description: The name of the field, template, indicator or board.
+        unit:
+          type: string
+        metric:
+          $ref: "#/components/schemas/EffectMetric"
+        lowerSpecificationLimit:
+          type: number
+          format: double
+        upperSpecificationLimit:
+          type: number
+          format: double
+        target:
+          type: number
+          format: double
+        before:
+          $ref: "#/components/schemas/EffectSample"
+        after:
+          $ref: "#/components/schemas/EffectSample"
+        isImproved:
+          type: boolean
+          description: Absent unless both sides have a value.
+    EffectSample:
+      type: object
+      description: "`value` is the figure that `metric` names. Only a template's
+        number field has `capability`."
+      required:
+        - points
+      properties:
+        value:
+          type: number
+          format: double
+        mean:
+          type: number
+          format: double
+        passPercent:
+          type: number
+          format: double
+        capability:
+          $ref: "#/components/schemas/Capability"
+        points:
+          type: array
+          description: Oldest first.
+          items:
+            $ref: "#/components/schemas/EffectPoint"
+    EffectPoint:
+      type: object
+      description: "`isPassing` means in spec, target met or green. Without a number
+        field, `value` is 1 or 0."
+      required:
+        - enteredAt
+        - value
+        - isPassing
+      properties:
+        enteredAt:
+          type: string
+          format: date-time
+        value:
+          type: number
+          format: double
+        isPassing:
+          type: boolean
+        recordId:
+          type: string
+          format: uuid
+        periodKey:
+          type: string
     User:
       type: object
       required:
