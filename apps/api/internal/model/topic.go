@@ -1,6 +1,7 @@
 package model
 
 import (
+	"slices"
 	"time"
 
 	"cloud.google.com/go/civil"
@@ -25,6 +26,12 @@ func (kind TopicKind) Module() Module {
 		return ModuleRDImprovement
 	}
 	return ModuleQualityImprovement
+}
+
+// ListTopicKinds returns the kinds that belong to the module.
+func ListTopicKinds(module Module) []TopicKind {
+	kinds := []TopicKind{TopicRDSchedule, TopicRDDesign, TopicProcess, TopicInspection, TopicIndicator}
+	return slices.DeleteFunc(kinds, func(kind TopicKind) bool { return kind.Module() != module })
 }
 
 // TopicState is a step of a topic's workflow.
@@ -73,10 +80,16 @@ type Topic struct {
 	SourceType       *SourceType
 	SourceID         *uuid.UUID
 	SourceKey        *string
+	SourceTitle      string
+	SourceDetail     string
+	SourceEnteredAt  *time.Time
+	ReviewComment    *string `audit:"-"`
 	IsEffective      *bool
+	ClosedBy         *uuid.UUID   `audit:"-"`
 	ClosedAt         *time.Time   `audit:"-"`
 	Owner            *UserSummary `gorm:"foreignKey:OwnerID"`
 	Reviewer         *UserSummary `gorm:"foreignKey:ReviewerID"`
+	Closer           *UserSummary `gorm:"foreignKey:ClosedBy"`
 }
 
 // IsLocked reports whether the topic's content and tasks are read-only, which they are from submission.

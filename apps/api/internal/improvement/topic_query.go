@@ -1,0 +1,172 @@
+package improvement
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"rondel/internal/apperror"
+	"rondel/internal/database"
+	"rondel/internal/model"
+	"rondel/internal/policy"
+	"rondel/internal/visibility"
+)
+
+// Role is a user's part in a topic.
+type Role string
+
+// The roles in a topic.
+const (
+	RoleOwner       Role = "owner"
+	RoleParticipant Role = "participant"
+	RoleReviewer    Role = "reviewer"
+)
+
+var conditionByRole = map[Role]string{
+	RoleOwner:    "topics.owner_id = @userID",
+	RoleReviewer: "topics.reviewer_id = @userID",
+	RoleParticipant: `topics.id IN (SELECT topic_id FROM topic_participants WHERE user_id = @userID
+		UNION SELECT topic_id FROM topic_tasks WHERE owner_id = @userID)`,
+}
+
+// TopicFilter narrows a list. A nil or false field keeps every topic.
+type TopicFilter struct {
+	SearchText   *string
+	Module       *model.Module
+	Kind         *model.TopicKind
+	State        *model.TopicState
+	IsUnclosed   bool
+	Role         *Role
+	DepartmentID *uuid.UUID
+	SourceType   *model.SourceType
+	SourceID     *uuid.UUID
+	SourceKey    *string
+}
+
+// TopicView is a topic with the values derived for one actor.
+type TopicView struct {
+	model.Topic
+	DepartmentName string               `gorm:"->"`
+	TaskCount      int                  `gorm:"->"`
+	DoneTaskCount  int                  `gorm:"->"`
+	IsOverdue      bool                 `gorm:"-"`
+	IsUnassigned   bool                 `gorm:"-"`
+	IsYourTurn     bool                 `gorm:"-"`
+	WaitingFor     []model.UserSummary  `gorm:"-"`
+	AllowedActions []policy.TopicAction `gorm:"-"`
+}
+
+// TableName implements GORM's Tabler.
+func (TopicView) TableName() string { return "topics" }
+
+// TopicDetail is a topic with its parts.
+type TopicDetail struct {
+	TopicView
+	Participants  []model.UserSummary
+	Tasks         []TaskView
+	CanOpenSource bool
+	BlockedReason *string
+}
+
+var topicKeyset = database.Keyset[TopicView, int32]{
+	Column:       "topics.number",
+	IsDescending: true,
+	GetPosition:  func(topic TopicView) (int32, uuid.UUID) { return int32(topic.Number), topic.ID },
+}
+
+// ListTopics returns the topics that the actor may view, newest first.
+func (s *Service) ListTopics(ctx context.Context, actor policy.Actor, filter TopicFilter, request database.PageRequest) (database.Page[TopicView], error) {
+	query := selectTopicViews(s.DB.WithContext(ctx)).Scopes(visibility.FilterTopics(actor))
+	page, err := topicKeyset.FindPage(applyFilter(query, actor, filter), request)
+	for index := range page.Items {
+		s.deriveValues(actor, &page.Items[index])
+	}
+	return page, err
+}
+
+// GetTopic returns one topic that the actor may view.
+func (s *Service) GetTopic(ctx context.Context, actor policy.Actor, id uuid.UUID) (TopicDetail, error) {
+	return s.findDetail(ctx, actor, id, visibility.FilterTopics(actor))
+}
+
+func (s *Service) findDetail(ctx context.Context, actor policy.Actor, id uuid.UUID, scope database.Scope) (TopicDetail, error) {
+	db := s.DB.WithContext(ctx)
+	view, err := database.FindByID[TopicView](selectTopicViews(db).Joins("Closer").Scopes(scope), id)
+	if err != nil {
+		return TopicDetail{}, err
+	}
+	s.deriveValues(actor, &view)
+	detail := TopicDetail{TopicView: view}
+	if view.State == model.TopicInProgress {
+		detail.BlockedReason = findSubmissionBlocker(view.TaskCount-view.DoneTaskCount, *view.Reviewer)
+	}
+	if detail.Participants, err = findParticipants(db, id); err != nil {
+		return TopicDetail{}, err
+	}
+	var tasks []model.TopicTask
+	if err := selectTasks(db, id).Order("topic_tasks.created_at, topic_tasks.id").Find(&tasks).Error; err != nil {
+		return TopicDetail{}, fmt.Errorf("find tasks of topic %s: %w", id, err)
+	}
+	detail.Tasks = s.buildTaskViews(actor, view.Topic, tasks)
+	detail.CanOpenSource, err = canOpenSource(db, actor, view.Topic)
+	return detail, err
+}
+
+func (s *Service) deriveValues(actor policy.Actor, view *TopicView) {
+	view.AllowedActions = policy.ListTopicActions(actor, view.Topic)
+	if view.State == model.TopicClosed {
+		return
+	}
+	view.IsOverdue = view.DueDate.Before(actor.ToLocalDate(s.Now()))
+	view.IsUnassigned = !view.Owner.Active
+	nextUser := view.Owner
+	if view.State == model.TopicInReview {
+		nextUser = view.Reviewer
+	}
+	if nextUser.Active {
+		view.WaitingFor = []model.UserSummary{*nextUser}
+		view.IsYourTurn = nextUser.ID == actor.UserID
+	}
+}
+
+func selectTopicViews(db *gorm.DB) *gorm.DB {
+	return db.Joins("Owner").Joins("Reviewer").Select(`topics.*,
+		(SELECT name FROM departments WHERE id = topics.department_id) AS department_name,
+		(SELECT count(*) FROM topic_tasks WHERE topic_id = topics.id) AS task_count,
+		(SELECT count(*) FROM topic_tasks WHERE topic_id = topics.id AND done) AS done_task_count`)
+}
+
+func applyFilter(query *gorm.DB, actor policy.Actor, filter TopicFilter) *gorm.DB {
+	if filter.IsUnclosed {
+		query = query.Where("topics.state <> ?", model.TopicClosed)
+	}
+	if filter.Module != nil {
+		query = query.Where("topics.kind IN ?", model.ListTopicKinds(*filter.Module))
+	}
+	if filter.Role != nil {
+		query = query.Where(conditionByRole[*filter.Role], map[string]any{"userID": actor.UserID})
+	}
+	return query.Scopes(
+		database.Search(filter.SearchText, "topics.title", "'IT-' || topics.number::text"),
+		database.FilterEqual("topics.kind", filter.Kind),
+		database.FilterEqual("topics.state", filter.State),
+		database.FilterEqual("topics.department_id", filter.DepartmentID),
+		database.FilterEqual("topics.source_type", filter.SourceType),
+		database.FilterEqual("topics.source_id", filter.SourceID),
+		database.FilterEqual("topics.source_key", filter.SourceKey),
+	)
+}
+
+func canOpenSource(db *gorm.DB, actor policy.Actor, topic model.Topic) (bool, error) {
+	if topic.SourceType == nil {
+		return false, nil
+	}
+	err := visibility.Require(db, actor, model.Ref{Type: sourceKinds[*topic.SourceType].refType, ID: *topic.SourceID})
+	if errors.Is(err, apperror.ErrNotFound) {
+		return false, nil
+	}
+	return err == nil, err
+}
