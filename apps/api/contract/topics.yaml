@@ -247,7 +247,6 @@ components:
         - isOverdue
         - isUnassigned
         - isYourTurn
-        - waitingFor
         - problemStatement
         - rootCauseSteps
         - tasks
@@ -276,10 +275,7 @@ components:
         isOverdue: { type: boolean }
         isUnassigned: { type: boolean, description: It is not closed and its owner is deactivated. }
         isYourTurn: { type: boolean }
-        waitingFor:
-          type: array
-          description: Who takes the next step. Empty when closed, or when that user is deactivated.
-          items: { $ref: "#/components/schemas/UserSummary" }
+        waitingFor: { $ref: "#/components/schemas/UserSummary" }
         blockedReason: { type: string, description: Why the topic cannot be submitted yet. }
         problemStatement: { type: string }
         rootCauseSteps: { type: array, items: { type: string } }

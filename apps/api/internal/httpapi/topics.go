@@ -148,7 +148,7 @@ func toTopic(topic improvement.TopicDetail) openapi.Topic {
 		IsOverdue:        topic.IsOverdue,
 		IsUnassigned:     topic.IsUnassigned,
 		IsYourTurn:       topic.IsYourTurn,
-		WaitingFor:       convertAll(topic.WaitingFor, toUserSummary),
+		WaitingFor:       convertOptional(topic.WaitingFor, toUserSummary),
 		BlockedReason:    topic.BlockedReason,
 		ProblemStatement: topic.ProblemStatement,
 		RootCauseSteps:   topic.RootCauseSteps,

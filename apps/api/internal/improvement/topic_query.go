@@ -55,7 +55,7 @@ type TopicView struct {
 	IsOverdue      bool                 `gorm:"-"`
 	IsUnassigned   bool                 `gorm:"-"`
 	IsYourTurn     bool                 `gorm:"-"`
-	WaitingFor     []model.UserSummary  `gorm:"-"`
+	WaitingFor     *model.UserSummary   `gorm:"-"`
 	AllowedActions []policy.TopicAction `gorm:"-"`
 }
 
@@ -127,7 +127,7 @@ func (s *Service) deriveValues(actor policy.Actor, view *TopicView) {
 		nextUser = view.Reviewer
 	}
 	if nextUser.Active {
-		view.WaitingFor = []model.UserSummary{*nextUser}
+		view.WaitingFor = nextUser
 		view.IsYourTurn = nextUser.ID == actor.UserID
 	}
 }

@@ -83,8 +83,8 @@ type Topic struct {
 	SourceTitle      string
 	SourceDetail     string
 	SourceEnteredAt  *time.Time
-	ReviewComment    *string `audit:"-"`
-	IsEffective      *bool
+	ReviewComment    *string      `audit:"-"`
+	IsEffective      *bool        `audit:"-"`
 	ClosedBy         *uuid.UUID   `audit:"-"`
 	ClosedAt         *time.Time   `audit:"-"`
 	Owner            *UserSummary `gorm:"foreignKey:OwnerID"`
