@@ -213,6 +213,183 @@ paths:
           description: The BOM line no longer exists.
         default:
           $ref: "#/components/responses/Error"
+  /changes:
+    get:
+      operationId: listChanges
+      summary: List changes, newest first
+      tags:
+        - Changes
+        - Users
+        - Departments
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+        - name: state
+          in: query
+          schema:
+            $ref: "#/components/schemas/ChangeState"
+        - name: type
+          in: query
+          schema:
+            $ref: "#/components/schemas/ChangeType"
+        - name: productRef
+          in: query
+          description: Matches the whole value, ignoring case.
+          schema:
+            $ref: "#/components/schemas/ShortText"
+        - name: departmentId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: mine
+          in: query
+          description: Keeps the changes that the caller created.
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: One page of changes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChangePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createChange
+      summary: Create a draft change
+      tags:
+        - Changes
+      x-roles:
+        - everyRole
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChangeInput"
+      responses:
+        "200":
+          description: The change that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Change"
+        "201":
+          description: The new change.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Change"
+        default:
+          $ref: "#/components/responses/Error"
+  /changes/{id}:
+    get:
+      operationId: getChange
+      summary: Read a change with its checklist
+      tags:
+        - Changes
+        - Users
+        - Departments
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The change.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Change"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateChange
+      summary: Edit a draft, or record the change point and product status of an
+        approved change
+      tags:
+        - Changes
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChangePatch"
+      responses:
+        "200":
+          description: The updated change.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Change"
+        default:
+          $ref: "#/components/responses/Error"
+  /changes/{id}/transitions:
+    post:
+      operationId: transitionChange
+      summary: Submit, approve, reject, implement, close or revise a change
+      tags:
+        - Changes
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChangeTransition"
+      responses:
+        "200":
+          description: The change in its new state.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Change"
+        default:
+          $ref: "#/components/responses/Error"
+  /changes/{id}/checklist/{itemId}:
+    patch:
+      operationId: tickChangeChecklistItem
+      summary: Mark a related element as updated, or clear the mark
+      tags:
+        - Changes
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: itemId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChangeChecklistItemPatch"
+      responses:
+        "200":
+          description: The change, with its version unchanged.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Change"
+        default:
+          $ref: "#/components/responses/Error"
   /outputs/{id}/control-chart:
     get:
       operationId: getControlChart
@@ -2778,6 +2955,258 @@ paths:
                 $ref: "#/components/schemas/TopicEffect"
         default:
           $ref: "#/components/responses/Error"
+  /topics:
+    get:
+      operationId: listTopics
+      summary: List the improvement topics that the caller may view, newest first
+      tags:
+        - Topics
+        - Users
+        - Departments
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+        - name: module
+          in: query
+          schema:
+            $ref: "#/components/schemas/TopicModule"
+        - name: kind
+          in: query
+          schema:
+            $ref: "#/components/schemas/TopicKind"
+        - name: state
+          in: query
+          schema:
+            $ref: "#/components/schemas/TopicState"
+        - name: unclosed
+          in: query
+          schema:
+            type: boolean
+        - name: role
+          in: query
+          schema:
+            $ref: "#/components/schemas/TopicRole"
+        - name: departmentId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: sourceType
+          in: query
+          schema:
+            $ref: "#/components/schemas/TopicSourceType"
+        - name: sourceId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: sourceKey
+          in: query
+          schema:
+            $ref: "#/components/schemas/ShortText"
+      responses:
+        "200":
+          description: One page of topics.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TopicPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createTopic
+      summary: Create a topic
+      tags:
+        - Topics
+      x-roles:
+        - everyRole
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TopicInput"
+      responses:
+        "200":
+          description: The topic that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Topic"
+        "201":
+          description: The new topic.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Topic"
+        default:
+          $ref: "#/components/responses/Error"
+  /topics/{id}:
+    get:
+      operationId: getTopic
+      summary: Read a topic with its source, participants and tasks
+      tags:
+        - Topics
+        - Users
+        - Departments
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The topic.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Topic"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateTopic
+      summary: Edit a topic, or replace its deactivated owner or reviewer
+      tags:
+        - Topics
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TopicPatch"
+      responses:
+        "200":
+          description: The updated topic.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Topic"
+        default:
+          $ref: "#/components/responses/Error"
+  /topics/{id}/transitions:
+    post:
+      operationId: transitionTopic
+      summary: Start, submit, close or return a topic
+      tags:
+        - Topics
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TopicTransition"
+      responses:
+        "200":
+          description: The topic in its new state.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Topic"
+        default:
+          $ref: "#/components/responses/Error"
+  /topics/{id}/tasks:
+    get:
+      operationId: listTopicTasks
+      summary: List the tasks of a topic, oldest first
+      tags:
+        - Topics
+        - Users
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+      responses:
+        "200":
+          description: One page of tasks.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TopicTaskPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createTopicTask
+      summary: Add a task to a topic
+      tags:
+        - Topics
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TopicTaskInput"
+      responses:
+        "200":
+          description: The task that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TopicTask"
+        "201":
+          description: The new task.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TopicTask"
+        default:
+          $ref: "#/components/responses/Error"
+  /topic-tasks/{id}:
+    patch:
+      operationId: updateTopicTask
+      summary: Edit, reassign, complete or reopen a task
+      tags:
+        - Topics
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TopicTaskPatch"
+      responses:
+        "200":
+          description: The updated task.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TopicTask"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteTopicTask
+      summary: Delete a task
+      tags:
+        - Topics
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The task no longer exists.
+        default:
+          $ref: "#/components/responses/Error"
   /users:
     get:
       operationId: listUsers
@@ -3202,6 +3631,328 @@ components:
           $ref: "#/components/schemas/Version"
         qtyPer:
           $ref: "#/components/schemas/BomLineQuantity"
+    ChangeType:
+      type: string
+      enum:
+        - product
+        - process
+        - material
+        - document
+    ChangeState:
+      type: string
+      enum:
+        - draft
+        - under_review
+        - approved
+        - implemented
+        - closed
+        - rejected
+    ChangeAction:
+      type: string
+      enum:
+        - edit
+        - record_change_point
+        - tick_checklist
+        - submit
+        - approve
+        - reject
+        - implement
+        - close
+        - revise
+    ChangeChecklistTitles:
+      type: array
+      description: The related elements to update, in order. Replaces the whole checklist.
+      maxItems: 50
+      items:
+        $ref: "#/components/schemas/Title"
+    ChangeSummary:
+      type: object
+      required:
+        - id
+        - number
+        - title
+        - type
+        - productRef
+        - element
+        - state
+        - departmentId
+        - departmentName
+        - createdBy
+        - author
+        - isYourTurn
+        - allowedActions
+        - version
+        - createdAt
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+          description: Shown as CH-14.
+        title:
+          type: string
+        type:
+          $ref: "#/components/schemas/ChangeType"
+        productRef:
+          type: string
+        element:
+          type: string
+        state:
+          $ref: "#/components/schemas/ChangeState"
+        departmentId:
+          type: string
+          format: uuid
+        departmentName:
+          type: string
+        effectiveDate:
+          type: string
+          format: date
+        createdBy:
+          type: string
+          format: uuid
+        author:
+          $ref: "#/components/schemas/UserSummary"
+        isYourTurn:
+          type: boolean
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/ChangeAction"
+        version:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+    ChangePage:
+      type: object
+      required:
+        - items
+        - underReviewCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ChangeSummary"
+        nextCursor:
+          type: string
+        underReviewCount:
+          type: integer
+          description: In the organisation, whatever the filters.
+    Change:
+      type: object
+      required:
+        - id
+        - number
+        - title
+        - type
+        - productRef
+        - element
+        - description
+        - firstLot
+        - productStatus
+        - state
+        - departmentId
+        - departmentName
+        - createdBy
+        - author
+        - checklist
+        - isYourTurn
+        - waitingFor
+        - allowedActions
+        - version
+        - createdAt
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+          description: Shown as CH-14.
+        title:
+          type: string
+        type:
+          $ref: "#/components/schemas/ChangeType"
+        productRef:
+          type: string
+        element:
+          type: string
+        description:
+          type: string
+        effectiveDate:
+          type: string
+          format: date
+        firstLot:
+          type: string
+        productStatus:
+          type: string
+        state:
+          $ref: "#/components/schemas/ChangeState"
+        departmentId:
+          type: string
+          format: uuid
+        departmentName:
+          type: string
+        createdBy:
+          type: string
+          format: uuid
+        author:
+          $ref: "#/components/schemas/UserSummary"
+        checklist:
+          type: array
+          items:
+            $ref: "#/components/schemas/ChangeChecklistItem"
+        decision:
+          $ref: "#/components/schemas/ChangeDecision"
+        isYourTurn:
+          type: boolean
+        waitingFor:
+          type: array
+          description: Any one of them takes the next step. Empty when closed or nobody is
+            active.
+          items:
+            $ref: "#/components/schemas/UserSummary"
+        blockedReason:
+          type: string
+          description: Why the change cannot be decided or closed yet.
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/ChangeAction"
+        version:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+    ChangeDecision:
+      type: object
+      description: The approval or rejection. A rejection stays until the change is
+        submitted again.
+      required:
+        - isApproved
+        - decidedBy
+        - decidedAt
+      properties:
+        isApproved:
+          type: boolean
+        decidedBy:
+          $ref: "#/components/schemas/UserSummary"
+        decidedAt:
+          type: string
+          format: date-time
+        comment:
+          type: string
+    ChangeChecklistItem:
+      type: object
+      required:
+        - id
+        - title
+        - done
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        done:
+          type: boolean
+        completedBy:
+          $ref: "#/components/schemas/UserSummary"
+        completedAt:
+          type: string
+          format: date-time
+    ChangeChecklistItemPatch:
+      type: object
+      required:
+        - done
+      properties:
+        done:
+          type: boolean
+    ChangeInput:
+      type: object
+      required:
+        - title
+        - type
+        - productRef
+        - element
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          $ref: "#/components/schemas/Title"
+        type:
+          $ref: "#/components/schemas/ChangeType"
+        productRef:
+          $ref: "#/components/schemas/Title"
+        element:
+          $ref: "#/components/schemas/Title"
+        departmentId:
+          type: string
+          format: uuid
+        description:
+          $ref: "#/components/schemas/LongText"
+        effectiveDate:
+          type: string
+          format: date
+        firstLot:
+          $ref: "#/components/schemas/ShortText"
+        productStatus:
+          $ref: "#/components/schemas/ShortText"
+        checklistTitles:
+          $ref: "#/components/schemas/ChangeChecklistTitles"
+    ChangePatch:
+      type: object
+      description: After approval only effectiveDate, firstLot and productStatus are
+        accepted.
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        title:
+          $ref: "#/components/schemas/Title"
+        type:
+          $ref: "#/components/schemas/ChangeType"
+        productRef:
+          $ref: "#/components/schemas/Title"
+        element:
+          $ref: "#/components/schemas/Title"
+        departmentId:
+          type: string
+          format: uuid
+        description:
+          $ref: "#/components/schemas/LongText"
+        effectiveDate:
+          type: string
+          format: date
+          nullable: true
+        firstLot:
+          $ref: "#/components/schemas/ShortText"
+        productStatus:
+          $ref: "#/components/schemas/ShortText"
+        checklistTitles:
+          $ref: "#/components/schemas/ChangeChecklistTitles"
+    ChangeTransition:
+      type: object
+      required:
+        - state
+        - version
+      properties:
+        state:
+          $ref: "#/components/schemas/ChangeState"
+        version:
+          $ref: "#/components/schemas/Version"
+        comment:
+          $ref: "#/components/schemas/LongText"
     NelsonRule:
       type: integer
       minimum: 1
@@ -6418,6 +7169,523 @@ components:
           format: uuid
         periodKey:
           type: string
+    TopicKind:
+      type: string
+      enum:
+        - rd_schedule
+        - rd_design
+        - process
+        - inspection
+        - indicator
+    TopicModule:
+      type: string
+      enum:
+        - rd_improvement
+        - quality_improvement
+    TopicState:
+      type: string
+      enum:
+        - open
+        - in_progress
+        - in_review
+        - closed
+    TopicRole:
+      type: string
+      description: The caller's part in a topic. The owner of one of its tasks is a
+        participant.
+      enum:
+        - owner
+        - participant
+        - reviewer
+    TopicAction:
+      type: string
+      enum:
+        - edit
+        - reassign
+        - add_task
+        - start
+        - submit
+        - close
+        - return
+    TopicSourceType:
+      type: string
+      enum:
+        - record
+        - control_chart
+        - indicator
+        - node
+        - board
+    TopicTaskType:
+      type: string
+      enum:
+        - containment
+        - corrective
+        - preventive
+    TopicTaskAction:
+      type: string
+      enum:
+        - edit
+        - reassign
+        - complete
+        - reopen
+        - delete
+    TopicParticipantIds:
+      type: array
+      maxItems: 50
+      items:
+        type: string
+        format: uuid
+    TopicRootCauseSteps:
+      type: array
+      description: The answers to successive whys. The last is the root cause.
+      maxItems: 10
+      items:
+        type: string
+        minLength: 1
+        maxLength: 1000
+        pattern: \S
+    TopicSummary:
+      type: object
+      required:
+        - id
+        - number
+        - title
+        - kind
+        - module
+        - state
+        - departmentId
+        - departmentName
+        - ownerId
+        - owner
+        - reviewerId
+        - reviewer
+        - dueDate
+        - isOverdue
+        - isUnassigned
+        - isYourTurn
+        - taskCount
+        - doneTaskCount
+        - allowedActions
+        - version
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+          description: Shown as IT-21.
+        title:
+          type: string
+        kind:
+          $ref: "#/components/schemas/TopicKind"
+        module:
+          $ref: "#/components/schemas/TopicModule"
+        state:
+          $ref: "#/components/schemas/TopicState"
+        departmentId:
+          type: string
+          format: uuid
+        departmentName:
+          type: string
+        ownerId:
+          type: string
+          format: uuid
+        owner:
+          $ref: "#/components/schemas/UserSummary"
+        reviewerId:
+          type: string
+          format: uuid
+        reviewer:
+          $ref: "#/components/schemas/UserSummary"
+        dueDate:
+          type: string
+          format: date
+        isOverdue:
+          type: boolean
+        isUnassigned:
+          type: boolean
+        isYourTurn:
+          type: boolean
+        isEffective:
+          type: boolean
+        taskCount:
+          type: integer
+        doneTaskCount:
+          type: integer
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/TopicAction"
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+    TopicPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TopicSummary"
+        nextCursor:
+          type: string
+    Topic:
+      type: object
+      required:
+        - id
+        - number
+        - title
+        - kind
+        - module
+        - state
+        - departmentId
+        - departmentName
+        - ownerId
+        - owner
+        - reviewerId
+        - reviewer
+        - participantIds
+        - participants
+        - dueDate
+        - isOverdue
+        - isUnassigned
+        - isYourTurn
+        - problemStatement
+        - rootCauseSteps
+        - tasks
+        - taskCount
+        - doneTaskCount
+        - allowedActions
+        - version
+        - createdAt
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+          description: Shown as IT-21.
+        title:
+          type: string
+        kind:
+          $ref: "#/components/schemas/TopicKind"
+        module:
+          $ref: "#/components/schemas/TopicModule"
+        state:
+          $ref: "#/components/schemas/TopicState"
+        departmentId:
+          type: string
+          format: uuid
+        departmentName:
+          type: string
+        ownerId:
+          type: string
+          format: uuid
+        owner:
+          $ref: "#/components/schemas/UserSummary"
+        reviewerId:
+          type: string
+          format: uuid
+        reviewer:
+          $ref: "#/components/schemas/UserSummary"
+        participantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        participants:
+          type: array
+          items:
+            $ref: "#/components/schemas/UserSummary"
+        dueDate:
+          type: string
+          format: date
+        isOverdue:
+          type: boolean
+        isUnassigned:
+          type: boolean
+          description: It is not closed and its owner is deactivated.
+        isYourTurn:
+          type: boolean
+        waitingFor:
+          $ref: "#/components/schemas/UserSummary"
+        blockedReason:
+          type: string
+          description: Why the topic cannot be submitted yet.
+        problemStatement:
+          type: string
+        rootCauseSteps:
+          type: array
+          items:
+            type: string
+        source:
+          $ref: "#/components/schemas/TopicSource"
+        tasks:
+          type: array
+          items:
+            $ref: "#/components/schemas/TopicTask"
+        taskCount:
+          type: integer
+        doneTaskCount:
+          type: integer
+        reviewComment:
+          type: string
+          description: Given when it was last returned or closed.
+        isEffective:
+          type: boolean
+        closedBy:
+          $ref: "#/components/schemas/UserSummary"
+        closedAt:
+          type: string
+          format: date-time
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/TopicAction"
+        version:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+    TopicSource:
+      type: object
+      description: The source as it read when the topic was raised.
+      required:
+        - type
+        - id
+        - title
+        - detail
+        - canOpen
+      properties:
+        type:
+          $ref: "#/components/schemas/TopicSourceType"
+        id:
+          type: string
+          format: uuid
+        key:
+          type: string
+        title:
+          type: string
+          description: The name of the template, indicator, node or board.
+        detail:
+          type: string
+          description: Such as Bore diameter 12.08 mm. May be empty.
+        enteredAt:
+          type: string
+          format: date-time
+          description: When the value was entered.
+        canOpen:
+          type: boolean
+          description: It still exists and the caller may view it.
+    TopicSourceInput:
+      type: object
+      required:
+        - type
+        - id
+      properties:
+        type:
+          $ref: "#/components/schemas/TopicSourceType"
+        id:
+          type: string
+          format: uuid
+          description: For a control chart, the id of its output.
+        key:
+          type: string
+          maxLength: 200
+          description: >
+            The field key of a control chart (required) or record (by default
+            its first out-of-spec
+
+            field), or the period key of an indicator (by default its latest
+            actual).
+    TopicInput:
+      type: object
+      required:
+        - title
+        - kind
+        - dueDate
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          $ref: "#/components/schemas/Title"
+        kind:
+          $ref: "#/components/schemas/TopicKind"
+        dueDate:
+          type: string
+          format: date
+        departmentId:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        reviewerId:
+          type: string
+          format: uuid
+          description: By default the head, a manager or an administrator who is not the
+            owner.
+        participantIds:
+          $ref: "#/components/schemas/TopicParticipantIds"
+        problemStatement:
+          $ref: "#/components/schemas/LongText"
+        rootCauseSteps:
+          $ref: "#/components/schemas/TopicRootCauseSteps"
+        source:
+          $ref: "#/components/schemas/TopicSourceInput"
+    TopicPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        title:
+          $ref: "#/components/schemas/Title"
+        kind:
+          $ref: "#/components/schemas/TopicKind"
+        dueDate:
+          type: string
+          format: date
+        ownerId:
+          type: string
+          format: uuid
+        reviewerId:
+          type: string
+          format: uuid
+        participantIds:
+          $ref: "#/components/schemas/TopicParticipantIds"
+        problemStatement:
+          $ref: "#/components/schemas/LongText"
+        rootCauseSteps:
+          $ref: "#/components/schemas/TopicRootCauseSteps"
+    TopicTransition:
+      type: object
+      required:
+        - state
+        - version
+      properties:
+        state:
+          $ref: "#/components/schemas/TopicState"
+        version:
+          $ref: "#/components/schemas/Version"
+        comment:
+          $ref: "#/components/schemas/LongText"
+        isEffective:
+          type: boolean
+          description: The reviewer's verdict when closing.
+    TopicTask:
+      type: object
+      required:
+        - id
+        - topicId
+        - title
+        - type
+        - ownerId
+        - owner
+        - dueDate
+        - done
+        - isOverdue
+        - isUnassigned
+        - allowedActions
+        - version
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        topicId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        type:
+          $ref: "#/components/schemas/TopicTaskType"
+        ownerId:
+          type: string
+          format: uuid
+        owner:
+          $ref: "#/components/schemas/UserSummary"
+        dueDate:
+          type: string
+          format: date
+        done:
+          type: boolean
+        completedAt:
+          type: string
+          format: date-time
+        isOverdue:
+          type: boolean
+        isUnassigned:
+          type: boolean
+          description: It is not done and its owner is deactivated.
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/TopicTaskAction"
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+    TopicTaskPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TopicTask"
+        nextCursor:
+          type: string
+    TopicTaskInput:
+      type: object
+      description: By default a task is corrective, the caller's, and due with its topic.
+      required:
+        - title
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          $ref: "#/components/schemas/Title"
+        type:
+          $ref: "#/components/schemas/TopicTaskType"
+        ownerId:
+          type: string
+          format: uuid
+        dueDate:
+          type: string
+          format: date
+    TopicTaskPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        title:
+          $ref: "#/components/schemas/Title"
+        type:
+          $ref: "#/components/schemas/TopicTaskType"
+        ownerId:
+          type: string
+          format: uuid
+        dueDate:
+          type: string
+          format: date
+        done:
+          type: boolean
     User:
       type: object
       required:
