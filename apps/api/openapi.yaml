@@ -60,6 +60,178 @@ paths:
                 $ref: "#/components/schemas/AuditEntryPage"
         default:
           $ref: "#/components/responses/Error"
+  /boards:
+    get:
+      operationId: listBoards
+      summary: List boards by name, each with its last value
+      tags:
+        - Boards
+        - Departments
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+        - name: departmentId
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: One page of boards.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BoardPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createBoard
+      summary: Create a board
+      tags:
+        - Boards
+      x-roles:
+        - head
+        - manager
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BoardInput"
+      responses:
+        "200":
+          description: The board that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Board"
+        "201":
+          description: The new board.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Board"
+        default:
+          $ref: "#/components/responses/Error"
+  /boards/{id}:
+    get:
+      operationId: getBoard
+      summary: Read a board
+      tags:
+        - Boards
+        - Departments
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The board.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Board"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateBoard
+      summary: Edit a board
+      tags:
+        - Boards
+      x-roles:
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BoardPatch"
+      responses:
+        "200":
+          description: The updated board.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Board"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteBoard
+      summary: Delete a board with its history
+      tags:
+        - Boards
+      x-roles:
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The board no longer exists.
+        default:
+          $ref: "#/components/responses/Error"
+  /boards/{id}/values:
+    get:
+      operationId: listBoardValues
+      summary: List a board's values, newest first
+      tags:
+        - Boards
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+      responses:
+        "200":
+          description: One page of values.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BoardValuePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createBoardValue
+      summary: Enter a board value
+      tags:
+        - Boards
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BoardValueInput"
+      responses:
+        "200":
+          description: The value that already has this clientId.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BoardValue"
+        "201":
+          description: The new value.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BoardValue"
+        default:
+          $ref: "#/components/responses/Error"
   /bom-products:
     get:
       operationId: listBomProducts
@@ -839,6 +1011,182 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/DoSummary"
+        default:
+          $ref: "#/components/responses/Error"
+  /indicators:
+    get:
+      operationId: listIndicators
+      summary: List indicators by name, each with up to 12 periods
+      tags:
+        - Indicators
+        - Departments
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - $ref: "#/components/parameters/Query"
+        - name: departmentId
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: One page of indicators.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IndicatorPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createIndicator
+      summary: Create an indicator
+      tags:
+        - Indicators
+      x-roles:
+        - head
+        - manager
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/IndicatorInput"
+      responses:
+        "200":
+          description: The indicator that already has this id.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Indicator"
+        "201":
+          description: The new indicator.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Indicator"
+        default:
+          $ref: "#/components/responses/Error"
+  /indicators/{id}:
+    get:
+      operationId: getIndicator
+      summary: Read an indicator with up to 36 periods
+      tags:
+        - Indicators
+        - Departments
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The indicator.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Indicator"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateIndicator
+      summary: Edit an indicator
+      tags:
+        - Indicators
+      x-roles:
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/IndicatorPatch"
+      responses:
+        "200":
+          description: The updated indicator.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Indicator"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteIndicator
+      summary: Delete an indicator with its history
+      tags:
+        - Indicators
+      x-roles:
+        - head
+        - manager
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The indicator no longer exists.
+        default:
+          $ref: "#/components/responses/Error"
+  /indicators/{id}/actuals:
+    get:
+      operationId: listIndicatorActuals
+      summary: List an indicator's actuals, latest period first
+      tags:
+        - Indicators
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/UpdatedSince"
+        - name: includeReplaced
+          in: query
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: One page of actuals.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IndicatorActualPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createIndicatorActual
+      summary: Enter or replace the actual of a period
+      tags:
+        - Indicators
+      x-roles:
+        - everyRole
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/IndicatorActualInput"
+      responses:
+        "200":
+          description: The actual that already has this clientId.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IndicatorActual"
+        "201":
+          description: The new actual.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/IndicatorActual"
         default:
           $ref: "#/components/responses/Error"
   /invitations:
@@ -3497,6 +3845,191 @@ components:
             $ref: "#/components/schemas/AuditEntry"
         nextCursor:
           type: string
+    BoardStatus:
+      type: string
+      enum:
+        - green
+        - amber
+        - red
+    BoardAction:
+      type: string
+      enum:
+        - enterValue
+        - edit
+        - delete
+        - startTopic
+    Board:
+      type: object
+      description: The status and the last value are absent until a value is entered.
+      required:
+        - id
+        - departmentId
+        - departmentName
+        - name
+        - unit
+        - direction
+        - version
+        - updatedAt
+        - allowedActions
+      properties:
+        id:
+          type: string
+          format: uuid
+        departmentId:
+          type: string
+          format: uuid
+        departmentName:
+          type: string
+        name:
+          type: string
+        unit:
+          type: string
+        direction:
+          $ref: "#/components/schemas/TargetDirection"
+        amberThreshold:
+          type: number
+        redThreshold:
+          type: number
+        status:
+          $ref: "#/components/schemas/BoardStatus"
+        lastValue:
+          type: number
+        lastEnteredAt:
+          type: string
+          format: date-time
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/BoardAction"
+    BoardPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Board"
+        nextCursor:
+          type: string
+    BoardInput:
+      type: object
+      required:
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        departmentId:
+          type: string
+          format: uuid
+        name:
+          $ref: "#/components/schemas/Title"
+        unit:
+          $ref: "#/components/schemas/ShortText"
+        direction:
+          $ref: "#/components/schemas/TargetDirection"
+        amberThreshold:
+          $ref: "#/components/schemas/Decimal"
+        redThreshold:
+          $ref: "#/components/schemas/Decimal"
+    BoardPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        departmentId:
+          type: string
+          format: uuid
+        name:
+          $ref: "#/components/schemas/Title"
+        unit:
+          $ref: "#/components/schemas/ShortText"
+        direction:
+          $ref: "#/components/schemas/TargetDirection"
+        amberThreshold:
+          type: number
+          nullable: true
+          minimum: -1000000000000000
+          maximum: 1000000000000000
+        redThreshold:
+          type: number
+          nullable: true
+          minimum: -1000000000000000
+          maximum: 1000000000000000
+    BoardValue:
+      type: object
+      required:
+        - id
+        - clientId
+        - boardId
+        - value
+        - status
+        - enteredBy
+        - enteredByUser
+        - enteredAt
+        - receivedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        boardId:
+          type: string
+          format: uuid
+        value:
+          type: number
+        status:
+          $ref: "#/components/schemas/BoardStatus"
+        enteredBy:
+          type: string
+          format: uuid
+        enteredByUser:
+          $ref: "#/components/schemas/UserSummary"
+        enteredAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+    BoardValuePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/BoardValue"
+        nextCursor:
+          type: string
+    BoardValueInput:
+      type: object
+      description: The status is required for a board without thresholds, and ignored
+        otherwise.
+      required:
+        - clientId
+        - value
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        value:
+          $ref: "#/components/schemas/Decimal"
+        status:
+          $ref: "#/components/schemas/BoardStatus"
+        enteredAt:
+          type: string
+          format: date-time
     BomLineAction:
       type: string
       enum:
@@ -4585,6 +5118,223 @@ components:
           type: integer
         openOrderCount:
           type: integer
+    TargetDirection:
+      type: string
+      enum:
+        - higher
+        - lower
+    IndicatorPeriod:
+      type: string
+      enum:
+        - month
+        - quarter
+    IndicatorAction:
+      type: string
+      enum:
+        - enterActual
+        - edit
+        - delete
+        - startTopic
+    Indicator:
+      type: object
+      required:
+        - id
+        - departmentId
+        - departmentName
+        - name
+        - unit
+        - target
+        - direction
+        - period
+        - currentPeriodKey
+        - series
+        - version
+        - updatedAt
+        - allowedActions
+      properties:
+        id:
+          type: string
+          format: uuid
+        departmentId:
+          type: string
+          format: uuid
+        departmentName:
+          type: string
+        name:
+          type: string
+        unit:
+          type: string
+        target:
+          type: number
+        direction:
+          $ref: "#/components/schemas/TargetDirection"
+        period:
+          $ref: "#/components/schemas/IndicatorPeriod"
+        currentPeriodKey:
+          type: string
+          description: The latest period that accepts an actual.
+        latest:
+          $ref: "#/components/schemas/IndicatorPoint"
+        series:
+          type: array
+          items:
+            $ref: "#/components/schemas/IndicatorPoint"
+          description: Six or more consecutive periods, oldest first.
+        version:
+          type: integer
+        updatedAt:
+          type: string
+          format: date-time
+        allowedActions:
+          type: array
+          items:
+            $ref: "#/components/schemas/IndicatorAction"
+    IndicatorPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Indicator"
+        nextCursor:
+          type: string
+    IndicatorPoint:
+      type: object
+      description: A period without an actual has no value and no verdict, and the
+        current target.
+      required:
+        - periodKey
+        - target
+      properties:
+        periodKey:
+          type: string
+        target:
+          type: number
+        value:
+          type: number
+        isTargetMet:
+          type: boolean
+    IndicatorInput:
+      type: object
+      required:
+        - name
+        - target
+        - direction
+      properties:
+        id:
+          type: string
+          format: uuid
+        departmentId:
+          type: string
+          format: uuid
+        name:
+          $ref: "#/components/schemas/Title"
+        unit:
+          $ref: "#/components/schemas/ShortText"
+        target:
+          $ref: "#/components/schemas/Decimal"
+        direction:
+          $ref: "#/components/schemas/TargetDirection"
+        period:
+          $ref: "#/components/schemas/IndicatorPeriod"
+    IndicatorPatch:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          $ref: "#/components/schemas/Version"
+        departmentId:
+          type: string
+          format: uuid
+        name:
+          $ref: "#/components/schemas/Title"
+        unit:
+          $ref: "#/components/schemas/ShortText"
+        target:
+          $ref: "#/components/schemas/Decimal"
+        direction:
+          $ref: "#/components/schemas/TargetDirection"
+        period:
+          $ref: "#/components/schemas/IndicatorPeriod"
+    IndicatorActual:
+      type: object
+      required:
+        - id
+        - clientId
+        - indicatorId
+        - periodKey
+        - value
+        - target
+        - isTargetMet
+        - enteredBy
+        - enteredByUser
+        - enteredAt
+        - receivedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        indicatorId:
+          type: string
+          format: uuid
+        periodKey:
+          type: string
+        value:
+          type: number
+        target:
+          type: number
+        isTargetMet:
+          type: boolean
+        enteredBy:
+          type: string
+          format: uuid
+        enteredByUser:
+          $ref: "#/components/schemas/UserSummary"
+        enteredAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        replacedAt:
+          type: string
+          format: date-time
+    IndicatorActualPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/IndicatorActual"
+        nextCursor:
+          type: string
+    IndicatorActualInput:
+      type: object
+      required:
+        - clientId
+        - periodKey
+        - value
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        periodKey:
+          $ref: "#/components/schemas/ShortText"
+        value:
+          $ref: "#/components/schemas/Decimal"
+        replaceExisting:
+          type: boolean
+        enteredAt:
+          type: string
+          format: date-time
     Invitation:
       type: object
       required:
