@@ -37,15 +37,15 @@ CREATE TABLE mrp_runs (
     item_count integer NOT NULL DEFAULT 0,
     shortage_count integer NOT NULL DEFAULT 0,
     late_count integer NOT NULL DEFAULT 0,
-    -- A material or stock level with a lower transaction_id has not changed since the run read it.
-    oldest_transaction_id xid8 NOT NULL DEFAULT pg_snapshot_xmin(pg_current_snapshot()),
+    -- A material or stock level whose transaction_id is visible in it has not changed since the run.
+    input_snapshot pg_snapshot NOT NULL DEFAULT pg_current_snapshot(),
     created_by uuid NOT NULL REFERENCES users,
     created_at timestamptz NOT NULL DEFAULT now(),
     UNIQUE (org_id, number)
 );
 
 -- A row copies its inputs, so that a run stays explainable after they change. Each weekly series
--- is a JSON array of period_count exact numbers, which is a fifth of the size of a numeric[].
+-- is a JSON array of period_count exact numbers, which is smaller than a numeric[].
 CREATE TABLE mrp_run_items (
     run_id uuid NOT NULL REFERENCES mrp_runs ON DELETE CASCADE,
     material_id uuid NOT NULL,

@@ -25,6 +25,10 @@ type RunView struct {
 // TableName implements GORM's Tabler.
 func (RunView) TableName() string { return "mrp_runs" }
 
+// isWrittenSinceRunSQL starts with a range that the index on transaction_id can serve.
+const isWrittenSinceRunSQL = `transaction_id >= pg_snapshot_xmin(mrp_runs.input_snapshot)
+	AND NOT pg_visible_in_snapshot(transaction_id, mrp_runs.input_snapshot)`
+
 // runColumns takes the current week's key. Materials and stock levels are compared by value, and
 // only those written since the run, so the check needs nothing from a stock move.
 const runColumns = `mrp_runs.*, CASE
@@ -32,15 +36,15 @@ const runColumns = `mrp_runs.*, CASE
 	WHEN EXISTS (SELECT FROM mrp_input_changes WHERE org_id = mrp_runs.org_id AND reason = 'plan') THEN 'plan'
 	WHEN EXISTS (SELECT FROM mrp_input_changes WHERE org_id = mrp_runs.org_id AND reason = 'bom') THEN 'bom'
 	WHEN EXISTS (
-		SELECT FROM materials LEFT JOIN mrp_run_items item ON item.run_id = mrp_runs.id AND item.material_id = materials.id
-		WHERE materials.org_id = mrp_runs.org_id AND materials.transaction_id >= mrp_runs.oldest_transaction_id
-			AND (materials.lead_time_weeks <> item.lead_time_weeks OR materials.lot_multiple <> item.lot_multiple
-				OR ` + plannedSafetyStockSQL + ` <> coalesce(item.safety_stock, 0))
+		SELECT FROM materials WHERE org_id = mrp_runs.org_id AND ` + isWrittenSinceRunSQL + ` AND coalesce(
+			(SELECT (item.lead_time_weeks, item.lot_multiple, item.safety_stock)
+					<> (materials.lead_time_weeks, materials.lot_multiple, ` + plannedSafetyStockSQL + `)
+				FROM mrp_run_items item WHERE run_id = mrp_runs.id AND material_id = materials.id),
+			` + plannedSafetyStockSQL + ` > 0)
 	) THEN 'material'
 	WHEN EXISTS (
-		SELECT FROM stock_levels JOIN mrp_run_items item USING (material_id)
-		WHERE item.run_id = mrp_runs.id AND stock_levels.transaction_id >= mrp_runs.oldest_transaction_id
-			AND stock_levels.on_hand <> item.on_hand
+		SELECT FROM stock_levels WHERE ` + isWrittenSinceRunSQL + `
+			AND on_hand <> (SELECT on_hand FROM mrp_run_items WHERE run_id = mrp_runs.id AND material_id = stock_levels.material_id)
 	) THEN 'stock'
 	WHEN mrp_runs.start_period_key <> ? THEN 'week'
 	END AS stale_reason`

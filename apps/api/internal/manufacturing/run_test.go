@@ -154,3 +154,12 @@ func TestListMrpDemands_ContinuesFromTheItemDetail(t *testing.T) {
 
 	assert.Equal(t, []string{"P30"}, mapItems(actual.Items, func(demand openapi.MrpDemand) string { return demand.Parent.ItemCode }))
 }
+
+func TestCreateMrpRun_RefusesWhileAnotherRunHoldsTheLock(t *testing.T) {
+	f := newFactory(t)
+	tx := f.DB.Begin()
+	defer tx.Rollback()
+	require.NoError(t, tx.Exec("LOCK TABLE mrp_runs IN SHARE ROW EXCLUSIVE MODE").Error)
+
+	assert.Equal(t, "MRP is already running. Try again in a moment.", f.Lead.Post("/mrp-runs", nil).DecodeRefusal().Message)
+}
