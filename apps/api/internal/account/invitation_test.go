@@ -232,7 +232,3 @@ func TestAcceptInvitation_MakesInvitedHeadTheHeadOfVacantDepartment(t *testing.T
 	department := apitest.Decode[openapi.Department](plant.Admin.Get(buildDepartmentPath(plant.OtherDepartment.ID)))
 	assert.Equal(t, "Ari Silva", department.Head.DisplayName)
 }
-
-func signIn(plant *apitest.Plant, email, password string) apitest.Response {
-	return plant.Anonymous.Post("/auth/login", apitest.JSON{"email": email, "password": password})
-}
