@@ -94,7 +94,7 @@ func TestCreateNode_RejectsInvalidFields(t *testing.T) {
 		{"ownerId", f.Member.User.ID},
 		{"ownerId", f.AddOrganisation().Member.User.ID},
 		{"data", apitest.JSON{" ": "04"}},
-		{"data", apitest.JSON{"Gauge": "04", "Gauge ": "05"}},
+		{"data", apitest.JSON{"Gauge": "04", "Gauge ": "05"}}, //nolint:gocritic // The keys collide once trimmed.
 		{"data", tooManyFields},
 	}
 	for _, testCase := range cases {
