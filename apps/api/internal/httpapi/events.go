@@ -32,6 +32,13 @@ type tagsFrame struct {
 	Tags []string `json:"tags"`
 }
 
+const skipPublicationKey = "skipPublication"
+
+// skipPublication marks a write that has changed nothing, such as a preview.
+func skipPublication(c *echo.Context) {
+	c.Set(skipPublicationKey, true)
+}
+
 // publishChangedTags announces the tags of a successful write. Messages concern only the caller.
 func (s *server) publishChangedTags(operation operation) echo.MiddlewareFunc {
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
@@ -39,7 +46,7 @@ func (s *server) publishChangedTags(operation operation) echo.MiddlewareFunc {
 			return next
 		}
 		return func(c *echo.Context) error {
-			if err := next(c); err != nil {
+			if err := next(c); err != nil || c.Get(skipPublicationKey) != nil {
 				return err
 			}
 			actor := getActor(c.Request().Context())
