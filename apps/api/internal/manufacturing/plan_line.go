@@ -2,7 +2,6 @@ package manufacturing
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
@@ -42,7 +41,7 @@ func (s *Service) CreatePlanLine(ctx context.Context, actor policy.Actor, input 
 		CompletedQuantity: input.CompletedQuantity,
 	}
 	err = s.transactAsPlanner(ctx, actor, func(tx *gorm.DB) error {
-		if err := validatePlanLine(line, s.getCurrentWeek(actor)); err != nil {
+		if err := period.ValidatePlanLine(line, s.getCurrentWeek(actor)); err != nil {
 			return err
 		}
 		material, err := findActiveMaterial(tx, actor, "itemCode", input.ItemCode)
@@ -74,7 +73,7 @@ func (s *Service) UpdatePlanLine(ctx context.Context, actor policy.Actor, id uui
 		patch.Apply(&updated.PeriodKey, input.PeriodKey)
 		patch.Apply(&updated.Quantity, input.Quantity)
 		patch.Apply(&updated.CompletedQuantity, input.CompletedQuantity)
-		if err := validatePlanLine(updated, s.getCurrentWeek(actor)); err != nil {
+		if err := period.ValidatePlanLine(updated, s.getCurrentWeek(actor)); err != nil {
 			return err
 		}
 		ref := model.Ref{Type: model.RefPlanLine, ID: id}
@@ -93,21 +92,6 @@ func (s *Service) DeletePlanLine(ctx context.Context, actor policy.Actor, id uui
 		return err
 	}
 	return s.deleteRow(ctx, actor, &line.PlanLine, model.Ref{Type: model.RefPlanLine, ID: id}, line.ItemCode+" "+line.PeriodKey)
-}
-
-func validatePlanLine(line model.PlanLine, currentWeek period.Period) error {
-	kind := period.GetPlanKind(line.Type)
-	linePeriod, err := period.ParseAs(kind, line.PeriodKey)
-	switch {
-	case err != nil:
-		return apperror.NewInvalidField("periodKey", period.DescribeFormat(kind))
-	case kind == period.Week && linePeriod.Sub(currentWeek) >= MaxHorizonWeeks:
-		return apperror.NewInvalidField("periodKey", fmt.Sprintf(
-			"Planning covers %d weeks. Choose %s or earlier.", MaxHorizonWeeks, currentWeek.Add(MaxHorizonWeeks-1)))
-	case kind != period.Week && !line.CompletedQuantity.IsZero():
-		return apperror.NewInvalidField("completedQuantity", "Only MPS and MRP lines have a completed quantity.")
-	}
-	return nil
 }
 
 func translateDuplicatePeriod(err error) error {

@@ -83,9 +83,9 @@ func (input *runInput) readOrders(tx *gorm.DB, orgID uuid.UUID) error {
 		}
 		itemIndex := input.itemIndexByID[materialID]
 		order.PeriodIndex = periodIndexByKey[periodKey]
-		if order.PeriodIndex >= MaxHorizonWeeks {
+		if order.PeriodIndex >= period.MaxHorizonWeeks {
 			return apperror.Newf(apperror.ValidationFailed, "Planning covers %d weeks. Move or delete the line of %s in %s.",
-				MaxHorizonWeeks, input.materials[itemIndex].code, periodKey)
+				period.MaxHorizonWeeks, input.materials[itemIndex].code, periodKey)
 		}
 		input.PeriodCount = max(input.PeriodCount, order.PeriodIndex+1)
 		if item := &input.Items[itemIndex]; model.PlanType(planType) == model.PlanMPS {

@@ -19,9 +19,6 @@ import (
 	"rondel/internal/policy"
 )
 
-// MaxHorizonWeeks is the number of weeks that a run can cover, the current week included.
-const MaxHorizonWeeks = 104
-
 // Service holds the manufacturing planning rules.
 type Service struct {
 	core.Dependencies
