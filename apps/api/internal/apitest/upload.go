@@ -19,6 +19,11 @@ func (c *Client) UploadFile(parent model.Ref, fileName string, content []byte) R
 
 // PostFileForm sends the text fields and one file to POST /files.
 func (c *Client) PostFileForm(fields map[string]string, fileName string, content []byte) Response {
+	return c.PostForm("/files", fields, fileName, content)
+}
+
+// PostForm sends the text fields and one file as a multipart form.
+func (c *Client) PostForm(path string, fields map[string]string, fileName string, content []byte) Response {
 	var body bytes.Buffer
 	form := multipart.NewWriter(&body)
 	for name, value := range fields {
@@ -29,7 +34,7 @@ func (c *Client) PostFileForm(fields map[string]string, fileName string, content
 	_, err = part.Write(content)
 	assert.NoError(c.t, err)
 	assert.NoError(c.t, form.Close())
-	return c.Send(http.MethodPost, "/files", form.FormDataContentType(), &body)
+	return c.Send(http.MethodPost, path, form.FormDataContentType(), &body)
 }
 
 // CountStoredFiles returns the number of entries in the file directory.

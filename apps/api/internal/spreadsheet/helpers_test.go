@@ -2,7 +2,6 @@ package spreadsheet_test
 
 import (
 	"bytes"
-	"mime/multipart"
 	"net/http"
 	"testing"
 
@@ -17,28 +16,18 @@ import (
 type formFields = map[string]string
 
 // sendFile posts content to /imports/ followed by path.
-func sendFile(t testing.TB, caller *apitest.Client, path, content string, fields formFields) apitest.Response {
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	for name, value := range fields {
-		require.NoError(t, form.WriteField(name, value))
-	}
-	part, err := form.CreateFormFile("file", "upload")
-	require.NoError(t, err)
-	_, err = part.Write([]byte(content))
-	require.NoError(t, err)
-	require.NoError(t, form.Close())
-	return caller.Send(http.MethodPost, "/imports/"+path, form.FormDataContentType(), &body)
+func sendFile(caller *apitest.Client, path, content string, fields formFields) apitest.Response {
+	return caller.PostForm("/imports/"+path, fields, "upload", []byte(content))
 }
 
 func importFile(t testing.TB, plant *apitest.Plant, importType, content string) openapi.ImportResult {
 	t.Helper()
-	return apitest.Decode[openapi.ImportResult](sendFile(t, plant.Lead, importType, content, nil))
+	return apitest.Decode[openapi.ImportResult](sendFile(plant.Lead, importType, content, nil))
 }
 
 func previewFile(t testing.TB, plant *apitest.Plant, importType, content string, fields formFields) openapi.ImportResult {
 	t.Helper()
-	return apitest.Decode[openapi.ImportResult](sendFile(t, plant.Lead, importType+"?dryRun=true", content, fields))
+	return apitest.Decode[openapi.ImportResult](sendFile(plant.Lead, importType+"?dryRun=true", content, fields))
 }
 
 // newPlantWithItems returns a plant with the materials A, B and C.

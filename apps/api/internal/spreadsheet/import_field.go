@@ -13,11 +13,11 @@ import (
 )
 
 const (
-	maxTextLength = 200
+	maxTextLength    = 200
 	maxDecimalPlaces = 30
 	// The quantity bounds equal those of the contract's input schemas.
 	maxStockQuantity = 1_000_000_000
-	maxPlanQuantity = 1_000_000_000_000_000
+	maxPlanQuantity  = 1_000_000_000_000_000
 )
 
 // field is one value of an imported list.

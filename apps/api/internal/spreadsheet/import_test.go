@@ -21,7 +21,7 @@ var plannerStatuses = apitest.Statuses{Member: 403, Lead: 200, Head: 200, Manage
 func TestImportSpreadsheet_Roles(t *testing.T) {
 	plant := apitest.NewPlant(t)
 	plant.RunForEachRole(t, plannerStatuses, func(caller *apitest.Client) apitest.Response {
-		return sendFile(t, caller, "materials", "code,name\nA,Valve", nil)
+		return sendFile(caller, "materials", "code,name\nA,Valve", nil)
 	})
 }
 
@@ -70,7 +70,7 @@ func TestImportSpreadsheet_PreviewPublishesNoEvent(t *testing.T) {
 
 func TestImportSpreadsheet_OneBadRowStoresNothing(t *testing.T) {
 	plant := apitest.NewPlant(t)
-	refusal := sendFile(t, plant.Lead, "materials", "code,name,Stock\nA,Valve,1\n\nB,Seal,2.5\n", nil).DecodeRefusal()
+	refusal := sendFile(plant.Lead, "materials", "code,name,Stock\nA,Valve,1\n\nB,Seal,2.5\n", nil).DecodeRefusal()
 
 	assert.Equal(t, "Nothing was imported. Row 4, column “Stock”: Enter a whole number from 0 to 1,000,000,000.", refusal.Message)
 	assert.Contains(t, refusal.Fields, "rows.4.openingStock")
@@ -93,7 +93,7 @@ func TestImportSpreadsheet_ConcurrentRetriesBookOpeningStockOnce(t *testing.T) {
 	var requests sync.WaitGroup
 	for range 3 {
 		requests.Go(func() {
-			assert.Equal(t, http.StatusOK, sendFile(t, plant.Lead, "materials", "code,name,stock\nA,Valve,5", nil).Status)
+			assert.Equal(t, http.StatusOK, sendFile(plant.Lead, "materials", "code,name,stock\nA,Valve,5", nil).Status)
 		})
 	}
 	requests.Wait()
@@ -169,7 +169,7 @@ func TestImportSpreadsheet_NamesRowAndFieldOfEachIssue(t *testing.T) {
 
 func TestImportSpreadsheet_RefusesCycleWithinFile(t *testing.T) {
 	plant := newPlantWithItems(t)
-	refusal := sendFile(t, plant.Lead, "bom-lines", "parent,child,qty\nA,B,1\nB,C,1\nC,A,1", nil).DecodeRefusal()
+	refusal := sendFile(plant.Lead, "bom-lines", "parent,child,qty\nA,B,1\nB,C,1\nC,A,1", nil).DecodeRefusal()
 	assert.Equal(t, apperror.BomCycle, refusal.Code)
 	assert.Zero(t, plant.CountRows(&model.BomLine{}))
 }
@@ -202,9 +202,9 @@ func TestImportSpreadsheet_AsksAboutAmbiguityAndAppliesAnswer(t *testing.T) {
 			ambiguities := previewFile(t, plant, "sales-orders", content, nil).Ambiguities
 			require.Len(t, ambiguities, 1)
 			assert.EqualValues(t, testCase.option, ambiguities[0].Option)
-			assert.Contains(t, sendFile(t, plant.Lead, "sales-orders", content, nil).DecodeRefusal().Fields, testCase.option)
+			assert.Contains(t, sendFile(plant.Lead, "sales-orders", content, nil).DecodeRefusal().Fields, testCase.option)
 
-			sendFile(t, plant.Lead, "sales-orders", content, formFields{testCase.option: testCase.choice})
+			sendFile(plant.Lead, "sales-orders", content, formFields{testCase.option: testCase.choice})
 			actual := queryTexts(t, plant, "SELECT concat_ws(' ', customer, quantity, due_date) FROM sales_orders")
 			assert.Equal(t, []string{testCase.expected}, actual)
 		})
@@ -214,7 +214,7 @@ func TestImportSpreadsheet_AsksAboutAmbiguityAndAppliesAnswer(t *testing.T) {
 func TestImportSpreadsheet_PlacesDateInPeriodOfPlanType(t *testing.T) {
 	plant := newPlantWithItems(t)
 	for _, planType := range []string{"forecast", "mps"} {
-		sendFile(t, plant.Lead, "plan-lines", "item,date,qty\nA,2027-03-10,5", formFields{"planType": planType})
+		sendFile(plant.Lead, "plan-lines", "item,date,qty\nA,2027-03-10,5", formFields{"planType": planType})
 	}
 	assert.Equal(t, []string{"2027-03", "2027-W10"}, queryTexts(t, plant, "SELECT period_key FROM plan_lines ORDER BY type"))
 }
@@ -234,13 +234,13 @@ func TestImportSpreadsheet_RefusesInvalidOptions(t *testing.T) {
 		{"mapping": "code"}, {"mapping": `{"colour":1}`}, {"mapping": `{"code":9,"name":{}}`}, {"excludedRows": "two"},
 		{"encoding": "ebcdic"}, {"dateOrder": "dym"}, {"headerRow": "40"}, {"planType": "budget"},
 	} {
-		assert.Equal(t, http.StatusBadRequest, sendFile(t, plant.Lead, "materials", "code,name\nA,Valve", fields).Status, fields)
+		assert.Equal(t, http.StatusBadRequest, sendFile(plant.Lead, "materials", "code,name\nA,Valve", fields).Status, fields)
 	}
 }
 
 func TestImportSpreadsheet_RefusesFileAboveSizeLimit(t *testing.T) {
 	plant := apitest.NewPlant(t)
-	response := sendFile(t, plant.Lead, "materials", strings.Repeat("x", 20<<20+1), nil)
+	response := sendFile(plant.Lead, "materials", strings.Repeat("x", 20<<20+1), nil)
 	assert.Equal(t, http.StatusRequestEntityTooLarge, response.Status)
 	assert.Contains(t, response.DecodeRefusal().Message, "20 MB")
 }
@@ -255,7 +255,7 @@ func TestImportSpreadsheet_ImportsRoverPartsListThroughMapping(t *testing.T) {
 	assert.Equal(t, []int{19, 47}, previewFile(t, plant, "materials", string(content), fields).IssueRows)
 
 	fields["excludedRows"] = "47"
-	result := apitest.Decode[openapi.ImportResult](sendFile(t, plant.Lead, "materials", string(content), fields))
+	result := apitest.Decode[openapi.ImportResult](sendFile(plant.Lead, "materials", string(content), fields))
 	assert.Equal(t, []int{58, 1, 1}, []int{result.NewCount, result.DuplicateCount, result.ExcludedCount})
 	assert.Equal(t, "1310 Series Hyper Hub (8mm REX™ Bore)", findMaterial(t, plant, "1310-0016-4008").Name)
 }

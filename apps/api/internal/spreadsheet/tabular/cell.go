@@ -68,8 +68,8 @@ func getStoredNumber(rawValue, text string) string {
 		return ""
 	}
 	number := formatFloat(value)
-	// An unformatted number never shows trailing zeros, so 1.250 was typed as text.
-	if rawValue == text && strings.HasSuffix(text, "0") && len(number) < len(text) {
+	// An unformatted number is displayed in canonical form, so 1.250 was typed as text.
+	if rawValue == text && number != text {
 		return ""
 	}
 	return number

@@ -109,12 +109,16 @@ func parseRows(text, delimiter string) iter.Seq[Row] {
 			}
 			offset := reader.InputOffset()
 			texts, err := reader.Read()
-			if err != nil || hasMergedRows(texts, delimiter) {
+			if err != nil {
 				texts, text, reader = splitLine(line, delimiter), remainder, nil
 			} else {
 				text = text[reader.InputOffset()-offset:]
 			}
-			if !yield(Row{Number: rowNumber, Texts: texts}) {
+			row := Row{Number: rowNumber, Texts: texts}
+			if hasMergedRows(texts, delimiter) {
+				row.Defect = "A quotation mark in this row is not closed, so the next rows are read as part of it. Remove or close it."
+			}
+			if !yield(row) {
 				return
 			}
 		}
@@ -123,12 +127,13 @@ func parseRows(text, delimiter string) iter.Seq[Row] {
 
 // hasMergedRows reports whether a multi-line cell has the shape of whole rows, which happens when
 // one row has a stray opening quotation mark and a later row ends the same column with an inch mark.
+// A delimiter that a space follows is taken for punctuation.
 func hasMergedRows(texts []string, delimiter string) bool {
 	delimitersPerRow := len(texts) - 1
+	countDelimiters := func(text string) int { return strings.Count(text, delimiter) - strings.Count(text, delimiter+" ") }
 	for index, text := range texts {
 		firstLine, _, isMultiline := strings.Cut(text, "\n")
-		if isMultiline && delimitersPerRow > 0 && strings.Count(firstLine, delimiter) >= delimitersPerRow-index &&
-			strings.Count(text, delimiter) >= delimitersPerRow {
+		if isMultiline && delimitersPerRow > 0 && countDelimiters(firstLine) >= delimitersPerRow-index && countDelimiters(text) >= delimitersPerRow {
 			return true
 		}
 	}
