@@ -69,6 +69,7 @@ CREATE TRIGGER quality_records_count_void AFTER UPDATE OF voided_at ON quality_r
     FOR EACH ROW WHEN (OLD.voided_at IS NULL AND NEW.voided_at IS NOT NULL)
     EXECUTE FUNCTION subtract_voided_record();
 
-CREATE INDEX quality_records_pareto_index ON quality_records (org_id, entered_at)
-    WHERE out_of_spec AND voided_at IS NULL;
+-- Without it, the newest records awaiting review in all departments are found by scanning every record.
+CREATE INDEX quality_records_review_queue_index ON quality_records (org_id, entered_at, id)
+    WHERE review_requested AND reviewed_at IS NULL AND voided_at IS NULL;
 CREATE INDEX nodes_pending_acceptance_index ON nodes (project_id) WHERE state = 'submitted';

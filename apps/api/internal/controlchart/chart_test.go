@@ -178,12 +178,13 @@ func TestGetControlChart_ShowsTheLatest100PointsByDefaultAnd500AtMost(t *testing
 	assert.Equal(t, http.StatusBadRequest, plant.Member.Get(buildChartPath(output)+"?limit=501").Status)
 }
 
-func BenchmarkAnalysis(b *testing.B) {
+func BenchmarkRecordReads(b *testing.B) {
 	for _, recordCount := range []int{100_000, 1_000_000} {
 		plant := apitest.NewPlant(b)
 		output := plant.InsertTemplate(apitest.BoreField)
 		plant.InsertRecordHistory(output, recordCount)
-		for _, request := range []struct{ name, path string }{{"chart", buildChartPath(output)}, {"overview", "/monitoring/quality"}} {
+		requests := []struct{ name, path string }{{"chart", buildChartPath(output)}, {"overview", "/monitoring/quality"}, {"home", "/home"}, {"do", "/do-summary"}}
+		for _, request := range requests {
 			b.Run(fmt.Sprintf("%s/records=%d", request.name, recordCount), func(b *testing.B) {
 				for b.Loop() {
 					require.Equal(b, http.StatusOK, plant.Head.Get(request.path).Status)

@@ -9,7 +9,7 @@ import (
 	"rondel/internal/model"
 )
 
-func insertNode(plant *apitest.Plant, owner *apitest.Client, state model.NodeState, dueDayOffset int, completedAt *time.Time) model.Node {
+func insertNode(plant *apitest.Plant, owner *apitest.Client, state model.NodeState, dueDayOffset int, completedAt *time.Time) {
 	project := model.Project{
 		Entity: plant.NewEntity(), DepartmentID: plant.Department.ID, Number: plant.CountRows(&model.Project{}) + 1,
 		Title: "Valve housing", OwnerID: plant.Lead.User.ID, StartDate: apitest.Today, DueDate: apitest.Today,
@@ -19,7 +19,6 @@ func insertNode(plant *apitest.Plant, owner *apitest.Client, state model.NodeSta
 		DueDate: apitest.Today.AddDays(dueDayOffset), State: state, Data: map[string]string{}, CompletedAt: completedAt,
 	}
 	plant.Insert(&project, &node)
-	return node
 }
 
 func insertSubmittedChange(plant *apitest.Plant, author *apitest.Client) {

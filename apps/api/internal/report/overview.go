@@ -97,8 +97,9 @@ func listDailyYields(db *gorm.DB, actor policy.Actor, inDepartment database.Scop
 		DayIndex int
 		Yield
 	}
+	// The subquery makes PostgreSQL parse the midnights once instead of once per row.
 	err := db.Table("quality_record_counts").
-		Select(`width_bucket(interval_start, CAST(string_to_array(?, ',') AS timestamptz[])) - 1 AS day_index,
+		Select(`width_bucket(interval_start, (SELECT CAST(string_to_array(?, ',') AS timestamptz[]))) - 1 AS day_index,
 			sum(record_count) AS record_count, sum(out_of_spec_count) AS out_of_spec_count`, strings.Join(midnights, ",")).
 		Scopes(database.InOrganisation(actor.OrgID), inDepartment).Where("interval_start >= ?", firstDate.In(actor.Location)).
 		Group("day_index").Find(&rows).Error
