@@ -186,8 +186,7 @@ components:
           { type: number, nullable: true, minimum: -1000000000000000, maximum: 1000000000000000 }
     BoardValue:
       type: object
-      required:
-        [id, clientId, boardId, value, status, enteredBy, enteredByUser, enteredAt, receivedAt]
+      required: [id, clientId, boardId, value, status, enteredBy, author, enteredAt, receivedAt]
       properties:
         id: { type: string, format: uuid }
         clientId: { type: string, format: uuid }
@@ -195,7 +194,7 @@ components:
         value: { type: number }
         status: { $ref: "#/components/schemas/BoardStatus" }
         enteredBy: { type: string, format: uuid }
-        enteredByUser: { $ref: "#/components/schemas/UserSummary" }
+        author: { $ref: "#/components/schemas/UserSummary" }
         enteredAt: { type: string, format: date-time }
         receivedAt: { type: string, format: date-time }
     BoardValuePage:

@@ -213,7 +213,7 @@ components:
           target,
           isTargetMet,
           enteredBy,
-          enteredByUser,
+          author,
           enteredAt,
           receivedAt,
         ]
@@ -226,7 +226,7 @@ components:
         target: { type: number }
         isTargetMet: { type: boolean }
         enteredBy: { type: string, format: uuid }
-        enteredByUser: { $ref: "#/components/schemas/UserSummary" }
+        author: { $ref: "#/components/schemas/UserSummary" }
         enteredAt: { type: string, format: date-time }
         receivedAt: { type: string, format: date-time }
         replacedAt: { type: string, format: date-time }

@@ -81,7 +81,7 @@ components:
           quantity,
           reason,
           by,
-          byUser,
+          author,
           at,
           receivedAt,
         ]
@@ -98,7 +98,7 @@ components:
         reason: { $ref: "#/components/schemas/StockMoveReason" }
         comment: { type: string }
         by: { type: string, format: uuid }
-        byUser: { $ref: "#/components/schemas/UserSummary" }
+        author: { $ref: "#/components/schemas/UserSummary" }
         at: { type: string, format: date-time }
         receivedAt: { type: string, format: date-time }
     StockMovePage:

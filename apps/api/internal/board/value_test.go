@@ -97,7 +97,7 @@ func TestCreateBoardValue_AddsLateValueToHistoryOnly(t *testing.T) {
 	history := apitest.Decode[openapi.BoardValuePage](plant.Member.Get(path + "/values")).Items
 	require.Len(t, history, 2)
 	assert.Equal(t, "268", history[1].Value.String())
-	assert.Equal(t, "Test lead", history[1].EnteredByUser.DisplayName)
+	assert.Equal(t, "Test lead", history[1].Author.DisplayName)
 }
 
 func TestCreateBoardValue_ReplacesValueFromAClockThatRunsAhead(t *testing.T) {

@@ -109,15 +109,15 @@ func toBoard(actor policy.Actor, view board.View) openapi.Board {
 
 func toBoardValue(value board.ValueView) openapi.BoardValue {
 	return openapi.BoardValue{
-		ID:            value.ID,
-		ClientID:      value.ClientID,
-		BoardID:       value.BoardID,
-		Value:         value.Value,
-		Status:        openapi.BoardStatus(value.Status),
-		EnteredBy:     value.EnteredBy,
-		EnteredByUser: toUserSummary(*value.Author),
-		EnteredAt:     value.EnteredAt,
-		ReceivedAt:    value.ReceivedAt,
+		ID:         value.ID,
+		ClientID:   value.ClientID,
+		BoardID:    value.BoardID,
+		Value:      value.Value,
+		Status:     openapi.BoardStatus(value.Status),
+		EnteredBy:  value.EnteredBy,
+		Author:     toUserSummary(*value.Author),
+		EnteredAt:  value.EnteredAt,
+		ReceivedAt: value.ReceivedAt,
 	}
 }
 

@@ -107,18 +107,18 @@ func toIndicator(actor policy.Actor, view indicator.View) openapi.Indicator {
 
 func toIndicatorActual(actual indicator.ActualView) openapi.IndicatorActual {
 	return openapi.IndicatorActual{
-		ID:            actual.ID,
-		ClientID:      actual.ClientID,
-		IndicatorID:   actual.IndicatorID,
-		Value:         actual.Value,
-		PeriodKey:     actual.PeriodKey,
-		Target:        actual.Target,
-		IsTargetMet:   actual.IsTargetMet,
-		ReplacedAt:    actual.ReplacedAt,
-		EnteredBy:     actual.EnteredBy,
-		EnteredByUser: toUserSummary(*actual.Author),
-		EnteredAt:     actual.EnteredAt,
-		ReceivedAt:    actual.ReceivedAt,
+		ID:          actual.ID,
+		ClientID:    actual.ClientID,
+		IndicatorID: actual.IndicatorID,
+		Value:       actual.Value,
+		PeriodKey:   actual.PeriodKey,
+		Target:      actual.Target,
+		IsTargetMet: actual.IsTargetMet,
+		ReplacedAt:  actual.ReplacedAt,
+		EnteredBy:   actual.EnteredBy,
+		Author:      toUserSummary(*actual.Author),
+		EnteredAt:   actual.EnteredAt,
+		ReceivedAt:  actual.ReceivedAt,
 	}
 }
 

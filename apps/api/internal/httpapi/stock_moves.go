@@ -63,7 +63,7 @@ func toStockMove(move inventory.MoveView) openapi.StockMove {
 		Reason:       openapi.StockMoveReason(move.Reason),
 		Comment:      omitBlankText(move.Comment),
 		By:           move.BookedBy,
-		ByUser:       toUserSummary(*move.Author),
+		Author:       toUserSummary(*move.Author),
 		At:           move.BookedAt,
 		ReceivedAt:   move.ReceivedAt,
 	}

@@ -96,7 +96,7 @@ func TestCreateIndicatorActual_KeepsReplacedActualAsHistory(t *testing.T) {
 	current := apitest.Decode[openapi.IndicatorActualPage](plant.Member.Get(path + "/actuals")).Items
 	history := apitest.Decode[openapi.IndicatorActualPage](plant.Member.Get(path + "/actuals?includeReplaced=true")).Items
 	require.Len(t, current, 1)
-	assert.Equal(t, "Test lead", current[0].EnteredByUser.DisplayName)
+	assert.Equal(t, "Test lead", current[0].Author.DisplayName)
 	require.Len(t, history, 2)
 	assert.NotNil(t, history[1].ReplacedAt)
 }

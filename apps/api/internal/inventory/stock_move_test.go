@@ -67,7 +67,7 @@ func TestCreateStockMove_ReturnsTheMoveAsListedWithNewStock(t *testing.T) {
 	move := bookMove(plant, material, "out", 2)
 
 	assert.Equal(t, 1, move.OnHand)
-	assert.Equal(t, "Test member", move.ByUser.DisplayName)
+	assert.Equal(t, "Test member", move.Author.DisplayName)
 	assert.Equal(t, listMoves(plant, "")[0], move)
 }
 
