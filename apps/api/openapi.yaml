@@ -4174,7 +4174,7 @@ components:
         - value
         - status
         - enteredBy
-        - enteredByUser
+        - author
         - enteredAt
         - receivedAt
       properties:
@@ -4194,7 +4194,7 @@ components:
         enteredBy:
           type: string
           format: uuid
-        enteredByUser:
+        author:
           $ref: "#/components/schemas/UserSummary"
         enteredAt:
           type: string
@@ -5471,7 +5471,7 @@ components:
         - target
         - isTargetMet
         - enteredBy
-        - enteredByUser
+        - author
         - enteredAt
         - receivedAt
       properties:
@@ -5495,7 +5495,7 @@ components:
         enteredBy:
           type: string
           format: uuid
-        enteredByUser:
+        author:
           $ref: "#/components/schemas/UserSummary"
         enteredAt:
           type: string
@@ -8137,7 +8137,7 @@ components:
         - quantity
         - reason
         - by
-        - byUser
+        - author
         - at
         - receivedAt
       properties:
@@ -8170,7 +8170,7 @@ components:
         by:
           type: string
           format: uuid
-        byUser:
+        author:
           $ref: "#/components/schemas/UserSummary"
         at:
           type: string
