@@ -215,7 +215,8 @@ components:
         key: { type: string }
         label: { type: string }
         required: { type: boolean }
-        columnIndex: { type: integer, description: "The column in use: suggested, or from mapping." }
+        columnIndex:
+          { type: integer, description: "The column in use: suggested, or from mapping." }
     ImportAmbiguity:
       type: object
       description: Send the request again with a choice's value in the form part that option names.

@@ -8,6 +8,7 @@ import (
 	"github.com/shopspring/decimal"
 	"golang.org/x/text/language"
 	"golang.org/x/text/message"
+	"golang.org/x/text/unicode/norm"
 
 	"rondel/internal/spreadsheet/tabular"
 )
@@ -64,7 +65,12 @@ var (
 const textHint = "Use at most 200 characters."
 
 func parseText(cell tabular.Cell) []tabular.Candidate {
-	return []tabular.Candidate{{Value: cell.GetText()}}
+	return []tabular.Candidate{{Value: normalizeText(cell.GetText())}}
+}
+
+// normalizeText removes differences that a reader cannot see and a search would not match.
+func normalizeText(text string) string {
+	return strings.ReplaceAll(norm.NFC.String(text), "\u00a0", " ")
 }
 
 func isStorableText(text string) bool {

@@ -82,7 +82,7 @@ func (job *importJob) mergeStoredRows() error {
 		for index, field := range job.fields {
 			if record.isNew() {
 				record.values[index] = cmp.Or(record.values[index], field.defaultValue)
-			} else if field.isKey || record.values[index] == "" {
+			} else if field.isKey || record.values[index] == "" || record.values[index] == normalizeText(record.stored[index]) {
 				record.values[index] = record.stored[index]
 			}
 		}

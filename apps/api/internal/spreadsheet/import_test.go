@@ -118,6 +118,12 @@ func TestImportSpreadsheet_BlankCellKeepsStoredValue(t *testing.T) {
 	assert.Equal(t, "m", findMaterial(t, plant, "A").Unit)
 }
 
+func TestImportSpreadsheet_IgnoresInvisibleTextDifferences(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	plant.Lead.Post("/materials", apitest.JSON{"code": "A", "name": "Düse\u00a0M4"})
+	assert.Equal(t, 1, importFile(t, plant, "materials", "code,name\nA,Du\u0308se M4").UnchangedCount)
+}
+
 func TestImportSpreadsheet_RecordsHistoryOfChangedFields(t *testing.T) {
 	plant := newPlantWithItems(t)
 	importFile(t, plant, "materials", "code,name\nA,Ball valve")
