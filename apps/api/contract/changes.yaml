@@ -175,7 +175,8 @@ components:
       properties:
         items: { type: array, items: { $ref: "#/components/schemas/ChangeSummary" } }
         nextCursor: { type: string }
-        underReviewCount: { type: integer, description: "In the organisation, whatever the filters." }
+        underReviewCount:
+          { type: integer, description: "In the organisation, whatever the filters." }
     Change:
       type: object
       required:
@@ -223,7 +224,8 @@ components:
           type: array
           description: Any one of them takes the next step. Empty when closed or nobody is active.
           items: { $ref: "#/components/schemas/UserSummary" }
-        blockedReason: { type: string, description: Why the change cannot be decided or closed yet. }
+        blockedReason:
+          { type: string, description: Why the change cannot be decided or closed yet. }
         allowedActions: { type: array, items: { $ref: "#/components/schemas/ChangeAction" } }
         version: { type: integer }
         createdAt: { type: string, format: date-time }

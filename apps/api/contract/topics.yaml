@@ -308,7 +308,8 @@ components:
       required: [type, id]
       properties:
         type: { $ref: "#/components/schemas/TopicSourceType" }
-        id: { type: string, format: uuid, description: "For a control chart, the id of its output." }
+        id:
+          { type: string, format: uuid, description: "For a control chart, the id of its output." }
         key:
           type: string
           maxLength: 200
