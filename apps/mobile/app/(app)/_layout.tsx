@@ -1,0 +1,3 @@
+export { MemberStack as default } from "@/shell/stacks";
+
+export const unstable_settings = { anchor: "(tabs)" };

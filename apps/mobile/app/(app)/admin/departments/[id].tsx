@@ -1,0 +1,1 @@
+export { EditDepartmentScreen as default } from "@/features/admin";

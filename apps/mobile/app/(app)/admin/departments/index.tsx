@@ -1,0 +1,1 @@
+export { DepartmentListScreen as default } from "@/features/admin";

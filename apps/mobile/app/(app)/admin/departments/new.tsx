@@ -1,0 +1,1 @@
+export { NewDepartmentScreen as default } from "@/features/admin";

@@ -1,0 +1,3 @@
+export { OnboardingStack as default } from "@/shell/stacks";
+
+export const unstable_settings = { anchor: "welcome" };

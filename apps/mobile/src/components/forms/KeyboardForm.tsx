@@ -1,0 +1,41 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { useState } from "react";
+import { View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  KeyboardToolbar,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+const toolbarHeight = 42;
+/** Keeps a field's error message in view too. */
+const focusedFieldMargin = 48;
+
+/**
+ * Keeps the focused field and the footer above the keyboard. Its toolbar supplies the Next and Done
+ * keys that numeric keypads lack.
+ */
+export function KeyboardForm({ footer, children }: PropsWithChildren<{ footer?: ReactNode }>) {
+  const bottomInset = useSafeAreaInsets().bottom;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        style={{ flex: 1 }}
+        contentContainerStyle={{ flexGrow: 1 }}
+        keyboardShouldPersistTaps="handled"
+        bottomOffset={toolbarHeight + footerHeight + focusedFieldMargin}
+        extraKeyboardSpace={toolbarHeight}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: bottomInset - toolbarHeight }}>
+        <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
+      </KeyboardStickyView>
+      {isKeyboardVisible && <KeyboardToolbar />}
+    </>
+  );
+}

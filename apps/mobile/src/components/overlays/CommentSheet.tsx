@@ -1,0 +1,51 @@
+import { View } from "react-native";
+import { z } from "zod";
+import { zLongText } from "@/api";
+import { Button } from "../Button";
+import { TextField } from "../forms/TextField";
+import { useAppForm } from "../forms/useAppForm";
+import { InlineMessage } from "../InlineMessage";
+import { Sheet } from "./Sheet";
+
+const schema = z.object({ comment: zLongText.trim().min(1) });
+
+type CommentSheetProps = {
+  title: string;
+  fieldLabel: string;
+  submitLabel: string;
+  isDestructive?: boolean;
+  /** When it rejects, the sheet stays open with the message and the typed text. */
+  onSubmit: (comment: string) => Promise<unknown>;
+  onClose: () => void;
+};
+
+/** Asks for the comment that a rejection, return or void needs. */
+export function CommentSheet({
+  title,
+  fieldLabel,
+  submitLabel,
+  isDestructive,
+  onSubmit,
+  onClose,
+}: CommentSheetProps) {
+  const form = useAppForm({
+    schema,
+    defaultValues: { comment: "" },
+    save: ({ comment }) => onSubmit(comment),
+    onSaved: onClose,
+  });
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View className="gap-3 px-4">
+        <TextField control={form.control} name="comment" label={fieldLabel} multiline />
+        {form.errorMessage ? <InlineMessage text={form.errorMessage} /> : null}
+        <Button
+          variant={isDestructive ? "danger" : "primary"}
+          label={submitLabel}
+          isLoading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "../Button";
+import { Text } from "../Text";
+import { Sheet } from "./Sheet";
+
+export type Confirmation = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+};
+
+type ConfirmSheetProps = Confirmation & { onAnswer: (isConfirmed: boolean) => void };
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onAnswer,
+}: ConfirmSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={title} onClose={() => onAnswer(false)}>
+      <View className="gap-3 px-4">
+        <Text color="neutral" className="mb-2">
+          {message}
+        </Text>
+        <Button
+          variant={isDestructive ? "danger" : "primary"}
+          label={confirmLabel}
+          onPress={() => onAnswer(true)}
+        />
+        <Button
+          variant="secondary"
+          label={cancelLabel ?? t("cancel")}
+          onPress={() => onAnswer(false)}
+        />
+      </View>
+    </Sheet>
+  );
+}

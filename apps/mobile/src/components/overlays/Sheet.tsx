@@ -1,0 +1,108 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
+import { Portal } from "@gorhom/portal";
+import X from "lucide-react-native/icons/x";
+import { useEffect, useEffectEvent, type PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors } from "@/theme/tokens";
+import { IconButton } from "../IconButton";
+import { SafeArea } from "../layout/SafeArea";
+import { Text } from "../Text";
+
+const topMargin = 48;
+const tallSnapPoints = ["100%"];
+
+type SheetProps = PropsWithChildren<{
+  title: string;
+  onClose: () => void;
+  /** Takes the full height; its child is then a scrollable of @gorhom/bottom-sheet. */
+  isTall?: boolean;
+}>;
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.4}
+    />
+  );
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. It renders above the navigator, so state that a
+ * text input shows must live in a component inside the sheet.
+ */
+export function Sheet({ title, onClose, isTall, children }: SheetProps) {
+  const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
+  const topInset = useSafeAreaInsets().top + topMargin;
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const closeOnBackButton = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () =>
+      closeOnBackButton(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  const heading = (
+    <View className="flex-row items-center pb-1 pl-4 pr-2">
+      <Text role="heading" variant="title" numberOfLines={2} className="flex-1">
+        {title}
+      </Text>
+      <IconButton icon={X} label={t("close")} onPress={onClose} />
+    </View>
+  );
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          accessible={false}
+          enablePanDownToClose
+          enableDynamicSizing={!isTall}
+          snapPoints={isTall ? tallSnapPoints : undefined}
+          maxDynamicContentSize={windowHeight - topInset - keyboardHeight}
+          topInset={topInset}
+          bottomInset={keyboardHeight}
+          backdropComponent={Backdrop}
+          backgroundStyle={{
+            borderRadius: 16,
+            borderBottomLeftRadius: 0,
+            borderBottomRightRadius: 0,
+          }}
+          handleIndicatorStyle={{ width: 36, backgroundColor: colors["control-border"] }}
+          onClose={onClose}
+        >
+          {isTall ? (
+            <SafeArea edge="bottom" className="flex-1">
+              {heading}
+              {children}
+            </SafeArea>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <SafeArea edge="bottom">
+                {heading}
+                <View className="pb-4">{children}</View>
+              </SafeArea>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+import { useCreateDepartmentMutation, zDepartmentInput } from "@/api";
+import { FieldGroup, FormScreen, goBack, TextField, useAppForm } from "@/components";
+
+const schema = zDepartmentInput.pick({ name: true });
+
+export function NewDepartmentScreen() {
+  const { t } = useTranslation("admin");
+  const [createDepartment] = useCreateDepartmentMutation();
+  const form = useAppForm({
+    schema,
+    defaultValues: { name: "" },
+    draftKey: "newDepartment",
+    save: (values, { id }) => createDepartment({ departmentInput: { ...values, id } }).unwrap(),
+    onSaved: goBack,
+  });
+
+  return (
+    <FormScreen title={t("departments.new")} form={form} submitLabel={t("departments.create")}>
+      <FieldGroup>
+        <TextField
+          control={form.control}
+          name="name"
+          label={t("departments.name")}
+          onSubmitEditing={form.submit}
+        />
+      </FieldGroup>
+    </FormScreen>
+  );
+}

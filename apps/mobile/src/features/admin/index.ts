@@ -1,0 +1,3 @@
+export { DepartmentListScreen } from "./DepartmentListScreen";
+export { EditDepartmentScreen } from "./EditDepartmentScreen";
+export { NewDepartmentScreen } from "./NewDepartmentScreen";

@@ -1,0 +1,21 @@
+export const adminStrings = {
+  title: "Admin",
+  departments: {
+    title: "Departments",
+    new: "New department",
+    edit: "Edit department",
+    create: "Create department",
+    emptyTitle: "No departments yet",
+    emptyMessage: "Departments group your people, projects, boards and indicators.",
+    memberCount_one: "1 member",
+    memberCount_other: "{{count}} members",
+    headedBy: "Head: {{name}}",
+    noHead: "No head",
+    name: "Name",
+    head: "Head",
+    headHint: "The head reviews this department's out-of-spec records.",
+    delete: "Delete department",
+    deleteQuestion: "Delete {{name}}?",
+    deleteMessage: "Only a department without members or data can be deleted.",
+  },
+} as const;

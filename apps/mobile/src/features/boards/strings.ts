@@ -1,0 +1,1 @@
+export const boardsStrings = {} as const;

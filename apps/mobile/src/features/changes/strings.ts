@@ -1,0 +1,1 @@
+export const changesStrings = {} as const;

@@ -1,0 +1,2 @@
+export { DepartmentField, useDepartmentSource } from "./DepartmentField";
+export { toPickedUser, UserField, useUserSource } from "./UserField";

@@ -1,0 +1,4 @@
+export const directoryStrings = {
+  noUsers: "Nobody can be chosen here yet.",
+  noDepartments: "There are no departments yet. An administrator can add them.",
+} as const;

@@ -1,0 +1,1 @@
+export const indicatorsStrings = {} as const;

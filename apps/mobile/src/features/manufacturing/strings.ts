@@ -1,0 +1,1 @@
+export const manufacturingStrings = {} as const;

@@ -1,0 +1,1 @@
+export const outputsStrings = {} as const;

@@ -1,0 +1,1 @@
+export const projectsStrings = {} as const;

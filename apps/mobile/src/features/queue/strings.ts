@@ -1,0 +1,1 @@
+export const queueStrings = {} as const;

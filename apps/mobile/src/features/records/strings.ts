@@ -1,0 +1,1 @@
+export const recordsStrings = {} as const;

@@ -1,0 +1,1 @@
+export const scanStrings = {} as const;

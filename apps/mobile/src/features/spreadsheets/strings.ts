@@ -1,0 +1,1 @@
+export const spreadsheetsStrings = {} as const;

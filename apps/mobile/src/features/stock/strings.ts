@@ -1,0 +1,1 @@
+export const stockStrings = {} as const;

@@ -1,0 +1,5 @@
+export { useDates } from "./DateFormatterProvider";
+export * from "./dates";
+export * from "./html";
+export * from "./numbers";
+export * from "./text";

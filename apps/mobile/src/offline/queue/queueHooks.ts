@@ -1,0 +1,20 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { useAppSelector } from "@/store/hooks";
+import type { RootState } from "@/store/types";
+import type { QueueEntry } from "./queueEntry";
+import { selectQueueEntries, selectQueueEntry } from "./queueSlice";
+
+export const selectEntriesOfCurrentServer = createSelector(
+  [selectQueueEntries, (state: RootState) => state.session.serverUrl],
+  (entries, serverUrl) => entries.filter((entry) => entry.account.serverUrl === serverUrl),
+);
+
+/** Returns every user's entries for the current server, oldest first. */
+export function useQueueEntries(): QueueEntry[] {
+  return useAppSelector(selectEntriesOfCurrentServer);
+}
+
+/** Returns the entry that a form was opened to correct. */
+export function useQueueEntry(clientId: string | undefined): QueueEntry | undefined {
+  return useAppSelector((state) => (clientId ? selectQueueEntry(state, clientId) : undefined));
+}

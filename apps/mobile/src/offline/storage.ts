@@ -1,0 +1,39 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { z } from "zod";
+
+/** Android reads about 2 MB per key, and a character takes up to 3 bytes. */
+const chunkPattern = /[^]{1,500000}/gu;
+
+function getChunkKey(key: string, chunkIndex: number) {
+  return `${key}#${chunkIndex}`;
+}
+
+/** Stores a value of any size as JSON. The key itself holds the number of chunks. */
+export async function writeStored(key: string, value: unknown): Promise<void> {
+  const chunks = JSON.stringify(value).match(chunkPattern) ?? [];
+  await AsyncStorage.multiSet([
+    ...chunks.map((chunk, index): [string, string] => [getChunkKey(key, index), chunk]),
+    [key, String(chunks.length)],
+  ]);
+}
+
+/** Returns undefined for a value that is missing, damaged or not of the schema. */
+export async function readStored<Value>(
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Value | undefined> {
+  try {
+    const chunkCount = Number(await AsyncStorage.getItem(key));
+    if (chunkCount === 0) return undefined;
+    const chunkKeys = Array.from({ length: chunkCount }, (_, index) => getChunkKey(key, index));
+    const chunks = await AsyncStorage.multiGet(chunkKeys);
+    return schema.parse(JSON.parse(chunks.map(([, chunk]) => chunk).join("")));
+  } catch {
+    return undefined;
+  }
+}
+
+export async function removeStored(keyPrefix: string): Promise<void> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}

@@ -1,0 +1,18 @@
+import { File, Paths } from "expo-file-system";
+import * as Print from "expo-print";
+import * as Sharing from "expo-sharing";
+import type { Printer } from "../types";
+
+/** A4 in points. expo-print defaults to US Letter. */
+const pageSize = { width: 595, height: 842 };
+
+export const devicePrinter: Printer = {
+  print: (html) => Print.printAsync({ html, ...pageSize }),
+
+  async sharePdf(html, fileName) {
+    const { uri } = await Print.printToFileAsync({ html, ...pageSize });
+    const namedFile = new File(Paths.cache, fileName.replace(/[^\p{L}\p{N} ._-]/gu, "_"));
+    await new File(uri).move(namedFile, { overwrite: true });
+    await Sharing.shareAsync(namedFile.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
+  },
+};

@@ -1,0 +1,3 @@
+export * from "./sessionHooks";
+export { serverChosen } from "./sessionSlice";
+export * from "./sessionThunks";

@@ -1,0 +1,29 @@
+import { Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { FeedbackProvider } from "@/components";
+import { useConnectivityMonitor } from "@/offline/useConnectivityMonitor";
+import { useAppSelector } from "@/store/hooks";
+
+/** Guards the three parts of the app: signed out, outside the organisation, and inside it. */
+export function RootNavigator() {
+  const isSignedIn = useAppSelector((state) => state.session.user !== undefined);
+  const isMember = useAppSelector((state) => state.session.user?.orgId !== undefined);
+  useConnectivityMonitor();
+
+  return (
+    <FeedbackProvider>
+      <StatusBar style="light" />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={isMember}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={isSignedIn && !isMember}>
+          <Stack.Screen name="(onboarding)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+    </FeedbackProvider>
+  );
+}

@@ -1,0 +1,33 @@
+import { router, type ErrorBoundaryProps } from "expo-router";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Unlink from "lucide-react-native/icons/unlink";
+import { useTranslation } from "react-i18next";
+import { EmptyState, SafeArea, ScrollScreen } from "@/components";
+
+export function NotFoundScreen() {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen title={t("states.notAvailable")}>
+      <EmptyState
+        icon={Unlink}
+        title={t("states.notAvailable")}
+        message={t("states.pageNotFound")}
+        action={{ label: t("states.goHome"), onPress: () => router.replace("/") }}
+      />
+    </ScrollScreen>
+  );
+}
+
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const { t } = useTranslation();
+  return (
+    <SafeArea edge="both" className="flex-1 justify-center bg-screen">
+      <EmptyState
+        icon={CircleAlert}
+        title={t("states.crashTitle")}
+        message={t("states.crashMessage")}
+        action={{ label: t("retry"), onPress: () => void retry() }}
+      />
+    </SafeArea>
+  );
+}

@@ -1,0 +1,16 @@
+import { combineSlices } from "@reduxjs/toolkit";
+import { baseApi } from "@/api/baseApi";
+import { connectivitySlice } from "@/offline/connectivitySlice";
+import { draftSlice } from "@/offline/draftSlice";
+import { queueSlice } from "@/offline/queue/queueSlice";
+import { responseCacheSlice } from "@/offline/responseCacheSlice";
+import { sessionSlice } from "@/session/sessionSlice";
+
+export const rootReducer = combineSlices(
+  baseApi,
+  connectivitySlice,
+  draftSlice,
+  queueSlice,
+  responseCacheSlice,
+  sessionSlice,
+);

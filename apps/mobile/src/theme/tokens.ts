@@ -1,0 +1,47 @@
+/** Every colour of the app. Tailwind classes, icons and charts all read this table. */
+export const colors = {
+  transparent: "transparent",
+  primary: "#1e40af",
+  "primary-pressed": "#1e3a8a",
+  tint: "#eff6ff",
+  "tint-border": "#bfdbfe",
+  screen: "#f9fafb",
+  surface: "#ffffff",
+  border: "#e5e7eb",
+  "control-border": "#d1d5db",
+  separator: "#f3f4f6",
+  text: "#111827",
+  secondary: "#6b7280",
+  faint: "#9ca3af",
+  neutral: "#374151",
+  "neutral-soft": "#f3f4f6",
+  info: "#1d4ed8",
+  "info-soft": "#dbeafe",
+  action: "#854d0e",
+  "action-soft": "#fef9c3",
+  success: "#15803d",
+  "success-soft": "#dcfce7",
+  "success-band": "#bbf7d0",
+  danger: "#b91c1c",
+  "danger-soft": "#fee2e2",
+  "danger-band": "#fecaca",
+  "danger-strong": "#dc2626",
+  warning: "#92400e",
+  "warning-soft": "#fffbeb",
+  "warning-border": "#fde68a",
+  "board-green": "#22c55e",
+  "board-amber": "#f59e0b",
+  "board-red": "#ef4444",
+  camera: "#1f2937",
+  "brand-blue": "#2563eb",
+  "brand-sky": "#60a5fa",
+} as const;
+
+export type ColorName = keyof typeof colors;
+
+export const fontFamilies = {
+  regular: "Inter_400Regular",
+  medium: "Inter_500Medium",
+  semibold: "Inter_600SemiBold",
+  bold: "Inter_700Bold",
+} as const;
