@@ -2236,7 +2236,7 @@ export type BoardValue = {
   value: number;
   status: BoardStatus;
   enteredBy: string;
-  enteredByUser: UserSummary;
+  author: UserSummary;
   enteredAt: string;
   receivedAt: string;
 };
@@ -2680,7 +2680,7 @@ export type IndicatorActual = {
   target: number;
   isTargetMet: boolean;
   enteredBy: string;
-  enteredByUser: UserSummary;
+  author: UserSummary;
   enteredAt: string;
   receivedAt: string;
   replacedAt?: string;
@@ -3607,7 +3607,7 @@ export type StockMove = {
   reason: StockMoveReason;
   comment?: string;
   by: string;
-  byUser: UserSummary;
+  author: UserSummary;
   at: string;
   receivedAt: string;
 };
