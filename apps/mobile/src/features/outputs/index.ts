@@ -1,0 +1,1 @@
+export { ProjectOutputs } from "./ProjectOutputs";
