@@ -1,4 +1,5 @@
 import Constants from "expo-constants";
+import { router } from "expo-router";
 import { Platform } from "react-native";
 import { deviceServices } from "@/services/device";
 import type { Services } from "@/services/types";
@@ -26,6 +27,8 @@ function getDevServerUrl(): string {
 const browserServices: Partial<Services> = {
   tokenStorage: browserTokenStorage,
   printer: browserPrinter,
+  // A browser has no URL scheme for the app, and opening the link would reload the page.
+  openDeepLink: (link) => Promise.resolve(router.push(link)),
   DatePicker: BrowserDatePicker,
 };
 

@@ -28,6 +28,8 @@ export type DatePickerProps = {
   onCancel: () => void;
 };
 
+export type DeepLink = { pathname: string; params?: Record<string, string> };
+
 /** What an entry point hands to the app. */
 export type Services = {
   /** The server that sign-in offers until the user chooses another. */
@@ -35,5 +37,7 @@ export type Services = {
   tokenStorage: TokenStorage;
   pushGateway: PushGateway;
   printer: Printer;
+  /** Opens a route of the app through the app's URL scheme. */
+  openDeepLink: (link: DeepLink) => Promise<unknown>;
   DatePicker: ComponentType<DatePickerProps>;
 };

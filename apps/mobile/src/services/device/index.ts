@@ -1,3 +1,4 @@
+import * as Linking from "expo-linking";
 import * as SecureStore from "expo-secure-store";
 import type { Services } from "../types";
 import { DeviceDatePicker } from "./DeviceDatePicker";
@@ -12,6 +13,8 @@ export const deviceServices: Services = {
   },
   // No push vendor is taken, so the app polls for messages.
   pushGateway: { register: () => Promise.resolve(false), onMessage: () => () => undefined },
+  openDeepLink: ({ pathname, params }) =>
+    Linking.openURL(Linking.createURL(pathname, { queryParams: params })),
   printer: devicePrinter,
   DatePicker: DeviceDatePicker,
 };
