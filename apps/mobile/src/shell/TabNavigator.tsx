@@ -7,6 +7,7 @@ import House from "lucide-react-native/icons/house";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components";
+import { useUnreadBadge } from "@/features/messages";
 import { colors, fontFamilies } from "@/theme/tokens";
 
 const tabBarHeight = 58;
@@ -22,6 +23,7 @@ const tabs = [
 export function TabNavigator() {
   const { t } = useTranslation();
   const bottomInset = useSafeAreaInsets().bottom;
+  const unreadBadge = useUnreadBadge();
   return (
     <Tabs
       screenOptions={{
@@ -44,6 +46,7 @@ export function TabNavigator() {
           name={name}
           options={{
             title: t(labelKey),
+            ...(name === "messages" && unreadBadge),
             tabBarIcon: ({ focused }) => (
               <Icon icon={icon} size={24} color={focused ? "primary" : "secondary"} />
             ),

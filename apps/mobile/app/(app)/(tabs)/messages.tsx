@@ -1,5 +1,1 @@
-import { ScrollScreen } from "@/components";
-
-export default function MessagesRoute() {
-  return <ScrollScreen isTab title="Messages" />;
-}
+export { MessagesScreen as default } from "@/features/messages";

@@ -1,1 +1,37 @@
-export const messagesStrings = {} as const;
+export const messagesStrings = {
+  title: "Messages",
+  unread: "Unread",
+  unreadCount: "{{count}} unread",
+  allRead: "You are up to date",
+  markRead: "Mark as read",
+  markAllRead: "Mark all as read",
+  markedAllRead: "All messages marked as read",
+  markModuleRead: "Mark these as read",
+  markedModuleRead: "{{module}} messages marked as read",
+  itemDeleted: "This item was deleted",
+  tabLabel: "Messages, {{count}} unread",
+  reminders: { title: "Reminders · {{total}}", showMore: "Show more", showFewer: "Show fewer" },
+  empty: {
+    title: "No messages yet",
+    message: "Review requests, approvals and reminders for you arrive here.",
+    unreadTitle: "Nothing unread",
+    unreadMessage: "You have read all of your messages.",
+    moduleMessage: "You have no messages under {{module}}.",
+  },
+  kinds: {
+    review_request: "Review request",
+    pending_approval: "Approval",
+    task_digest: "Weekly digest",
+    reminder: "Reminder",
+    assignment: "Assignment",
+    status_change: "Update",
+    rule_violation: "Chart signal",
+  },
+  modules: {
+    project: "Project management",
+    quality_improvement: "Quality improvement",
+    rd_improvement: "R&D improvement",
+    change: "Changes",
+    other: "Other",
+  },
+} as const;

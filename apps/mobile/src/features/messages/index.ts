@@ -1,0 +1,3 @@
+export { MessagesScreen } from "./MessagesScreen";
+export { ReminderStrip } from "./ReminderStrip";
+export { useUnreadBadge } from "./useUnreadBadge";
