@@ -39,6 +39,7 @@ export const commonStrings = {
     overdue_one: "1 day overdue",
     overdue_other: "{{count}} days overdue",
   },
+  periods: { quarter: "Q{{number}}", week: "Week {{number}}" },
   errors: {
     offline: "Needs a connection",
     timeout: "The server did not answer within 15 seconds. Try again.",

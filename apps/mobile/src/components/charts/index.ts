@@ -1,0 +1,6 @@
+export { Chart } from "./Chart";
+export { useChart } from "./ChartContext";
+export { ChartText } from "./ChartText";
+export { Legend } from "./Legend";
+export { Bars, LineSeries } from "./marks";
+export { Band, VerticalLine, type ReferenceLine } from "./references";

@@ -1,0 +1,1 @@
+export { IndicatorRow } from "./IndicatorRow";
