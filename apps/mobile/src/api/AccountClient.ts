@@ -2,7 +2,7 @@ import axios, { type AxiosInstance, type AxiosRequestConfig } from "axios";
 import i18next from "i18next";
 import { z } from "zod";
 import type { TokenStorage } from "@/services/types";
-import { toApiError, type ApiError } from "./apiError";
+import { toApiError, toThrowable } from "./apiError";
 import { zSession } from "./generated/zod.gen";
 
 export const requestTimeoutMs = 15_000;
@@ -107,8 +107,7 @@ export class AccountClient {
       this.tokens ??= stored ? zTokens.parse(JSON.parse(stored)) : undefined;
     }
     if (this.tokens) return this.tokens;
-    const error: ApiError = { code: "unauthenticated", message: i18next.t("errors.sessionEnded") };
-    throw Object.assign(new Error(), error);
+    throw toThrowable({ code: "unauthenticated", message: i18next.t("errors.sessionEnded") });
   }
 
   private refreshTokens(): Promise<void> {

@@ -15,6 +15,11 @@ export function createClientError(code: z.infer<typeof zClientErrorCode>): ApiEr
   return { code, message: i18next.t(`errors.${code}`) };
 }
 
+/** Wraps an ApiError in an Error, so that it can be thrown. */
+export function toThrowable(error: ApiError): Error {
+  return Object.assign(new Error(), error);
+}
+
 /** Converts anything that was thrown into an error that can be shown. */
 export function toApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) {
