@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { deviceServices } from "@/services/device";
 import type { Services } from "@/services/types";
 import { BrowserDatePicker } from "./BrowserDatePicker";
+import { browserFiles } from "./browserFiles";
 import { browserPrinter } from "./browserPrinter";
 import { browserTokenStorage } from "./browserTokenStorage";
 import { createFakePushGateway } from "./fakePushGateway";
@@ -27,6 +28,7 @@ function getDevServerUrl(): string {
 const browserServices: Partial<Services> = {
   tokenStorage: browserTokenStorage,
   printer: browserPrinter,
+  files: browserFiles,
   // A browser has no URL scheme for the app, and opening the link would reload the page.
   openDeepLink: (link) => Promise.resolve(router.push(link)),
   DatePicker: BrowserDatePicker,

@@ -1,1 +1,29 @@
-export const filesStrings = {} as const;
+export const filesStrings = {
+  title: "Files",
+  add: "Add a file",
+  none: "No files are attached.",
+  noneYet: "No files yet. Add a document or a photo of up to 20 MB.",
+  sources: {
+    document: "Choose a file",
+    camera: "Take a photo",
+    photoLibrary: "Choose from photos",
+  },
+  photoName: "Photo {{date}} {{time}}",
+  uploading: "Uploading",
+  uploadFailed: "{{name}} was not attached.",
+  downloading: "Downloading",
+  percent: "{{percent}}%",
+  cancel: "Cancel {{name}}",
+  delete: "Delete {{name}}",
+  deleteQuestion: "Delete {{name}}?",
+  deleteMessage: "The file is removed for everyone. This cannot be undone.",
+  deleted: "File deleted",
+  tooLarge: "{{name}} is larger than the limit of 20 MB.",
+  stalled: "The transfer stopped making progress. Check the connection and try again.",
+  cameraDenied: {
+    title: "Camera access is off",
+    message: "Allow Rondel to use the camera in Settings, or choose a photo from your library.",
+    confirmLabel: "Open Settings",
+  },
+  size: { bytes: "{{size}} B", kilobytes: "{{size}} KB", megabytes: "{{size}} MB" },
+} as const;

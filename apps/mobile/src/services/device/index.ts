@@ -2,6 +2,7 @@ import * as Linking from "expo-linking";
 import * as SecureStore from "expo-secure-store";
 import type { Services } from "../types";
 import { DeviceDatePicker } from "./DeviceDatePicker";
+import { deviceFiles } from "./deviceFiles";
 import { devicePrinter } from "./devicePrinter";
 
 export const deviceServices: Services = {
@@ -16,5 +17,6 @@ export const deviceServices: Services = {
   openDeepLink: ({ pathname, params }) =>
     Linking.openURL(Linking.createURL(pathname, { queryParams: params })),
   printer: devicePrinter,
+  files: deviceFiles,
   DatePicker: DeviceDatePicker,
 };

@@ -1,0 +1,4 @@
+export { Attachments } from "./Attachments";
+export { formatFileSize, getFileTile } from "./fileDisplay";
+export { TransferRow } from "./TransferRow";
+export { useFileTransfer } from "./useFileTransfer";

@@ -1,0 +1,1 @@
+export { useExportAction, useImportAction, type ExportFilters } from "./menuActions";
