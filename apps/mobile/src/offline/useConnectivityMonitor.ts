@@ -1,9 +1,8 @@
 import NetInfo from "@react-native-community/netinfo";
 import { useEffect } from "react";
 import { AppState } from "react-native";
-import { sendRequest } from "@/api/sendRequest";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { sendWaitingEntries } from "./queue/queueSender";
+import { checkServerAndSend } from "./queue/queueSender";
 
 const offlineCheckIntervalMs = 5000;
 const onlineCheckIntervalMs = 30_000;
@@ -22,11 +21,7 @@ export function useConnectivityMonitor() {
 
   useEffect(() => {
     if (!serverUrl) return;
-    const checkServer = () => {
-      void dispatch(sendRequest("getHealth", { url: "/health" }, undefined)).then(() =>
-        dispatch(sendWaitingEntries()),
-      );
-    };
+    const checkServer = () => void dispatch(checkServerAndSend());
     const intervalMs = isOnline ? onlineCheckIntervalMs : offlineCheckIntervalMs;
     const interval = setInterval(checkServer, intervalMs);
     // NetInfo calls its listener once on subscription.

@@ -1,1 +1,20 @@
-export const queueStrings = {} as const;
+export const queueStrings = {
+  title: "Unsent entries",
+  subtitle: "Stored on this phone",
+  emptyTitle: "Everything has been sent",
+  emptyMessage: "Entries that you make offline wait here until the connection returns.",
+  needsAttention: "Needs attention",
+  waiting: "Waiting to send",
+  statuses: { waiting: "Waiting", refused: "Refused", suspended: "Not sent" },
+  kinds: { stockMove: "Stock move", record: "Record", boardValue: "Board value", actual: "Actual" },
+  suspendedMessage: "The session of {{name}} ended before this was sent.",
+  unknownOutcome: "The server may already have this entry, so it cannot be changed or discarded.",
+  sendNow: "Send now",
+  correct: "Correct",
+  replace: "Replace",
+  replaceQuestion: "Replace?",
+  sendAsMine: "Send as mine",
+  discard: "Discard",
+  discardQuestion: "Discard this entry?",
+  discardMessage: "{{title}}: {{summary}}. It has not been saved anywhere else.",
+} as const;

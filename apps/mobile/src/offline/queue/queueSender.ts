@@ -37,6 +37,15 @@ export function sendWaitingEntries(): AppThunk<Promise<void>> {
   };
 }
 
+/** Sends the waiting entries even if the phone was offline. Resolves to the health check's error. */
+export function checkServerAndSend(): AppThunk<Promise<ApiError | undefined>> {
+  return async (dispatch) => {
+    const { error } = await dispatch(sendRequest("getHealth", { url: "/health" }, undefined));
+    await dispatch(sendWaitingEntries());
+    return error;
+  };
+}
+
 /** Ends the session of an author who has signed out, once none of their entries is waiting. */
 export function endUnusedSession({ account }: QueueEntry): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { clients }) => {
