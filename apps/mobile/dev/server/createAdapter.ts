@@ -2,7 +2,7 @@ import { AxiosError, AxiosHeaders, type AxiosAdapter } from "axios";
 import type { InMemoryServer } from "./InMemoryServer";
 
 /** What the network does with the next request. */
-export type NetworkCondition = "online" | "offline" | "responseLost" | "timeout";
+export type NetworkCondition = "online" | "offline" | "responseLost" | "responsePending" | "timeout";
 
 /** Connects axios to the in-memory server through a network whose condition a test controls. */
 export function createAdapter(
@@ -24,6 +24,7 @@ export function createAdapter(
         typeof config.data === "string" ? (JSON.parse(config.data) as Record<string, unknown>) : {},
       accessToken: String(config.headers.Authorization).replace("Bearer ", ""),
     });
+    if (condition === "responsePending") return new Promise(() => undefined);
     if (condition === "responseLost")
       throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
 
