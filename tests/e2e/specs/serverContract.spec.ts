@@ -25,15 +25,29 @@ const inMemoryServerTest = base.extend<{ connection: CreateAxiosDefaults }>({
 });
 
 function buildAccount(role: Role & keyof typeof emails): Me {
-  return { id: randomUUID(), email: emails[role], displayName: role, role, active: true, allowedActions: [] };
+  return {
+    id: randomUUID(),
+    email: emails[role],
+    displayName: role,
+    role,
+    active: true,
+    allowedActions: [],
+  };
 }
 
 function createClient(connection: CreateAxiosDefaults, accessToken = ""): AxiosInstance {
-  return axios.create({ ...connection, validateStatus: () => true, headers: { Authorization: `Bearer ${accessToken}` } });
+  return axios.create({
+    ...connection,
+    validateStatus: () => true,
+    headers: { Authorization: `Bearer ${accessToken}` },
+  });
 }
 
 async function signIn(connection: CreateAxiosDefaults, role: keyof typeof emails) {
-  const { data: session } = await createClient(connection).post<Session>("/auth/login", { email: emails[role], password });
+  const { data: session } = await createClient(connection).post<Session>("/auth/login", {
+    email: emails[role],
+    password,
+  });
   return { session, client: createClient(connection, session.accessToken) };
 }
 
@@ -41,16 +55,25 @@ function buildRefusal(status: number, code: ErrorBody["code"]) {
   return { status, data: { code, message: expect.any(String) } };
 }
 
-for (const [serverName, test] of [["real server", realServerTest], ["in-memory server", inMemoryServerTest]] as const) {
+for (const [serverName, test] of [
+  ["real server", realServerTest],
+  ["in-memory server", inMemoryServerTest],
+] as const) {
   test.describe(serverName, () => {
     test("signs in with an address in any case", async ({ connection }) => {
-      const response = await createClient(connection).post("/auth/login", { email: " JONAS@example.com", password });
+      const response = await createClient(connection).post("/auth/login", {
+        email: " JONAS@example.com",
+        password,
+      });
 
       expect(response).toMatchObject({ status: 200, data: { user: { role: "member" } } });
     });
 
     test("refuses a wrong password", async ({ connection }) => {
-      const response = await createClient(connection).post("/auth/login", { email: emails.member, password: "wrong" });
+      const response = await createClient(connection).post("/auth/login", {
+        email: emails.member,
+        password: "wrong",
+      });
 
       expect(response).toMatchObject(buildRefusal(401, "invalid_credentials"));
     });
@@ -63,9 +86,12 @@ for (const [serverName, test] of [["real server", realServerTest], ["in-memory s
       expect(response).toMatchObject(buildRefusal(401, "unauthenticated"));
     });
 
-    test("accepts the previous refresh token until its successor is used", async ({ connection }) => {
+    test("accepts the previous refresh token until its successor is used", async ({
+      connection,
+    }) => {
       const { session, client } = await signIn(connection, "member");
-      const refresh = (refreshToken: string) => client.post<Session>("/auth/refresh", { refreshToken });
+      const refresh = (refreshToken: string) =>
+        client.post<Session>("/auth/refresh", { refreshToken });
       await refresh(session.refreshToken);
 
       const repeated = await refresh(session.refreshToken);
@@ -86,7 +112,9 @@ for (const [serverName, test] of [["real server", realServerTest], ["in-memory s
     test("refuses an operation that the role lacks", async ({ connection }) => {
       const { client } = await signIn(connection, "member");
 
-      expect(await client.post("/departments", { name: "Paint" })).toMatchObject(buildRefusal(403, "forbidden"));
+      expect(await client.post("/departments", { name: "Paint" })).toMatchObject(
+        buildRefusal(403, "forbidden"),
+      );
     });
 
     test("names an invalid field", async ({ connection }) => {
@@ -101,7 +129,9 @@ for (const [serverName, test] of [["real server", realServerTest], ["in-memory s
     test("answers an unknown ID with not_found", async ({ connection }) => {
       const { client } = await signIn(connection, "member");
 
-      expect(await client.get(`/departments/${randomUUID()}`)).toMatchObject(buildRefusal(404, "not_found"));
+      expect(await client.get(`/departments/${randomUUID()}`)).toMatchObject(
+        buildRefusal(404, "not_found"),
+      );
     });
 
     test("refuses a stale version", async ({ connection }) => {

@@ -2,7 +2,8 @@ import { AxiosError, AxiosHeaders, type AxiosAdapter } from "axios";
 import type { InMemoryServer } from "./InMemoryServer";
 
 /** What the network does with the next request. */
-export type NetworkCondition = "online" | "offline" | "responseLost" | "responsePending" | "timeout";
+export type NetworkCondition =
+  "online" | "offline" | "responseLost" | "responsePending" | "timeout";
 
 /** Connects axios to the in-memory server through a network whose condition a test controls. */
 export function createAdapter(

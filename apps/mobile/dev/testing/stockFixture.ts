@@ -8,7 +8,13 @@ const materialId = createId();
 
 export function buildMoveEntry(direction: StockMove["direction"], quantity: number): EntryInput {
   const body = { materialId, direction, quantity };
-  return { kind: "stockMove", targetId: materialId, body, title: "O-ring", summary: `${direction} ${quantity}` };
+  return {
+    kind: "stockMove",
+    targetId: materialId,
+    body,
+    title: "O-ring",
+    summary: `${direction} ${quantity}`,
+  };
 }
 
 /** Makes the server keep the stock of one material, and returns its ledger. */
@@ -22,9 +28,20 @@ export function serveStock(server: InMemoryServer, onHand: number) {
     }
     ledger.onHand += direction === "in" ? quantity : -quantity;
     const move: StockMove = {
-      id: createId(), clientId, materialId, direction, quantity,
-      materialCode: "MAT-0012", materialName: "O-ring", unit: "pcs", onHand: ledger.onHand, reason: "booking",
-      by: user.id, author: user, at: anyTime, receivedAt: anyTime,
+      id: createId(),
+      clientId,
+      materialId,
+      direction,
+      quantity,
+      materialCode: "MAT-0012",
+      materialName: "O-ring",
+      unit: "pcs",
+      onHand: ledger.onHand,
+      reason: "booking",
+      by: user.id,
+      author: user,
+      at: anyTime,
+      receivedAt: anyTime,
     };
     ledger.moves.push(move);
     return move;

@@ -1,4 +1,3 @@
-import { TZDate } from "@date-fns/tz";
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
@@ -23,8 +22,22 @@ type Instant = string | number;
 
 /** Formats dates and times as they read in the organisation's time zone at the instant `now`. */
 export function createDateFormatter(timeZone: string, now: number) {
-  const toZonedDate = (instant: Instant) => new TZDate(new Date(instant), timeZone);
-  const toLocalDate = (instant: Instant) => toCalendarDate(toZonedDate(instant));
+  const dateFormat = new Intl.DateTimeFormat("en-GB", {
+    timeZone,
+    year: "numeric",
+    month: "2-digit",
+    day: "2-digit",
+  });
+  const timeFormat = new Intl.DateTimeFormat("en-GB", {
+    timeZone,
+    hour: "2-digit",
+    minute: "2-digit",
+    hourCycle: "h23",
+  });
+
+  /** Turns the DD/MM/YYYY of en-GB into YYYY-MM-DD. */
+  const toLocalDate = (instant: Instant) =>
+    dateFormat.format(new Date(instant)).split("/").reverse().join("-");
   const today = toLocalDate(now);
 
   /** Negative for a past date. */
@@ -46,7 +59,7 @@ export function createDateFormatter(timeZone: string, now: number) {
   };
 
   /** "08:12" */
-  const formatTime = (instant: Instant) => format(toZonedDate(instant), "HH:mm");
+  const formatTime = (instant: Instant) => timeFormat.format(new Date(instant));
 
   /** "Today 08:12" or "7 Jan 08:12" */
   const formatDateTime = (instant: Instant) =>
@@ -54,7 +67,7 @@ export function createDateFormatter(timeZone: string, now: number) {
 
   return {
     today,
-    currentHour: toZonedDate(now).getHours(),
+    currentHour: parseInt(formatTime(now), 10),
     toLocalDate,
     countDaysUntil,
     formatDate,

@@ -19,7 +19,9 @@ describe("dates", () => {
     ["2027-01-22", "Due 22 Jan"],
     ["2028-01-22", "Due 22 Jan 2028"],
   ])("describes the due date %s on 12 January as %s", (date, expected) => {
-    expect(createDateFormatter("UTC", Date.parse("2027-01-12T08:00:00Z")).formatDueDate(date)).toBe(expected);
+    expect(createDateFormatter("UTC", Date.parse("2027-01-12T08:00:00Z")).formatDueDate(date)).toBe(
+      expected,
+    );
   });
 
   it("shows a time in the organisation's zone", () => {

@@ -90,7 +90,11 @@ describe("messages", () => {
 
   it("are refetched when the push gateway delivers one", async () => {
     const pushGateway = createFakePushGateway();
-    const { server } = await renderApp({ path: "/messages", user: buildUser(), services: { pushGateway } });
+    const { server } = await renderApp({
+      path: "/messages",
+      user: buildUser(),
+      services: { pushGateway },
+    });
     await passTime(1000);
     const countBefore = server.listRequests("listMessages").length;
 

@@ -15,7 +15,9 @@ it("keeps each key under 2 MB", async () => {
 
   const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
 
-  expect(Math.max(...rows.map(([, text]) => Buffer.byteLength(text ?? "")))).toBeLessThan(2_000_000);
+  expect(Math.max(...rows.map(([, text]) => Buffer.byteLength(text ?? "")))).toBeLessThan(
+    2_000_000,
+  );
 });
 
 it("ignores a value of another shape", async () => {

@@ -25,7 +25,9 @@ describe("token refresh", () => {
     const { server, store } = await startPhone();
     server.sessions.expireAccessTokens();
 
-    const results = await Promise.all([1, 2, 3, 4, 5].map((limit) => readDepartments(store, limit)));
+    const results = await Promise.all(
+      [1, 2, 3, 4, 5].map((limit) => readDepartments(store, limit)),
+    );
 
     expect(server.listRequests("refreshSession")).toHaveLength(1);
     expect(results.map((result) => result.status)).toEqual(Array(5).fill("fulfilled"));
@@ -126,12 +128,16 @@ describe("stored responses", () => {
 });
 
 it("gives each server its own key that the keychain accepts", () => {
-  const keys = ["https://a.test:1", "https://a.test/1"].map((serverUrl) => getAccountKey({ serverUrl, userId: "u" }));
+  const keys = ["https://a.test:1", "https://a.test/1"].map((serverUrl) =>
+    getAccountKey({ serverUrl, userId: "u" }),
+  );
 
   expect(new Set(keys).size).toBe(2);
   expect(keys.join("")).toMatch(/^[\w.-]+$/);
 });
 
 it("has a response schema for every operation", () => {
-  expect(Object.keys(operations).filter((operationId) => !findResponseSchema(operationId))).toEqual([]);
+  expect(Object.keys(operations).filter((operationId) => !findResponseSchema(operationId))).toEqual(
+    [],
+  );
 });

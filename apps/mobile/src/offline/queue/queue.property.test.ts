@@ -11,7 +11,14 @@ const entryCount = 200;
 
 const stepArbitrary = fc.record({
   direction: fc.constantFrom("in", "out"),
-  network: fc.constantFrom("online", "online", "offline", "timeout", "responseLost", "responsePending"),
+  network: fc.constantFrom(
+    "online",
+    "online",
+    "offline",
+    "timeout",
+    "responseLost",
+    "responsePending",
+  ),
   checksServerFirst: fc.boolean(),
   expiresToken: fc.boolean(),
   restartsAfterwards: fc.boolean(),
@@ -36,10 +43,13 @@ it("applies each of 200 entries once or shows its refusal, through faults and re
       }
       if (step.expiresToken) phone.server.sessions.expireAccessTokens();
       phone.network = step.network;
-      store.dispatch(submitEntry(buildMoveEntry(step.direction, quantity))).catch(() => refusedInForm.push(quantity));
+      store
+        .dispatch(submitEntry(buildMoveEntry(step.direction, quantity)))
+        .catch(() => refusedInForm.push(quantity));
       await jest.advanceTimersByTimeAsync(3000);
       // A response that never arrives stands for an app that was killed during its request.
-      if (step.restartsAfterwards || step.network === "responsePending") store = await phone.startStore();
+      if (step.restartsAfterwards || step.network === "responsePending")
+        store = await phone.startStore();
     }
     phone.network = "online";
     await store.dispatch(checkServerAndSend());

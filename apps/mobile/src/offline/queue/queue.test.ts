@@ -47,7 +47,9 @@ describe("while online", () => {
   it("gives a refusal to the form and keeps nothing", async () => {
     const { store } = await startPhone(3);
 
-    await expect(store.dispatch(submitEntry(buildMoveEntry("out", 5)))).rejects.toThrow("Only 3 in stock");
+    await expect(store.dispatch(submitEntry(buildMoveEntry("out", 5)))).rejects.toThrow(
+      "Only 3 in stock",
+    );
     expect(listEntries(store)).toEqual([]);
   });
 
@@ -79,7 +81,9 @@ describe("after a disconnection", () => {
 
     await reconnect(phone, store);
 
-    expect(listEntries(store)).toMatchObject([{ status: "refused", refusal: { message: "Only 3 in stock" } }]);
+    expect(listEntries(store)).toMatchObject([
+      { status: "refused", refusal: { message: "Only 3 in stock" } },
+    ]);
     expect(ledger.onHand).toBe(5);
   });
 
@@ -121,7 +125,9 @@ describe("after a disconnection", () => {
     await store.dispatch(submitEntry(buildMoveEntry("out", 5)));
     await reconnect(phone, store);
 
-    await store.dispatch(submitEntry({ ...buildMoveEntry("out", 3), replacesClientId: getFirstClientId(store) }));
+    await store.dispatch(
+      submitEntry({ ...buildMoveEntry("out", 3), replacesClientId: getFirstClientId(store) }),
+    );
 
     expect(ledger.onHand).toBe(0);
     expect(listEntries(store)).toEqual([]);
@@ -163,7 +169,9 @@ describe("on a shared phone", () => {
     await reconnect(phone, store);
     await store.dispatch(startSession(phone.server.sessions.start(nextUser)));
 
-    await store.dispatch(submitEntry({ ...buildMoveEntry("in", 2), replacesClientId: getFirstClientId(store) }));
+    await store.dispatch(
+      submitEntry({ ...buildMoveEntry("in", 2), replacesClientId: getFirstClientId(store) }),
+    );
 
     expect(ledger.moves).toHaveLength(1);
     expect(listEntries(store)).toEqual([]);
