@@ -4,3 +4,6 @@ export { checkServerAndSend } from "./queue/queueSender";
 export { discardEntry, submitEntry, type EntryInput } from "./queue/queueThunks";
 export { useIsOnline } from "./useIsOnline";
 export { useBoardCatalogue, useIndicatorCatalogue, useTemplateCatalogue } from "./useCatalogueSync";
+export * from "./materials/materialHooks";
+export { findMaterialByScan, type CatalogueMaterial } from "./materials/materialIndex";
+export { selectWaitingQuantities, zQueuedMove } from "./materials/materialSelectors";

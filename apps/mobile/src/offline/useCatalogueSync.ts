@@ -1,4 +1,5 @@
 import { useCompleteList } from "@/api";
+import { useMaterialCatalogue } from "./materials/materialHooks";
 
 /** Each catalogue is one shared query, so a screen that uses its hook reads the phone's copy. */
 export function useTemplateCatalogue() {
@@ -18,4 +19,5 @@ export function useCatalogueSync() {
   useTemplateCatalogue();
   useBoardCatalogue();
   useIndicatorCatalogue();
+  useMaterialCatalogue();
 }

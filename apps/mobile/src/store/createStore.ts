@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 import { AccountClients } from "@/api/AccountClients";
 import { baseApi } from "@/api/baseApi";
 import { startCachePersistence } from "@/offline/cachePersistence";
+import { startMaterialPersistence } from "@/offline/materials/materialPersistence";
 import type { TokenStorage } from "@/services/types";
 import { startSessionPersistence } from "@/session/sessionPersistence";
 import { rootReducer } from "./rootReducer";
@@ -12,6 +13,7 @@ export function createStore(tokenStorage: TokenStorage) {
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkExtra>({ extra });
   startSessionPersistence(listeners.startListening);
   startCachePersistence(listeners.startListening);
+  startMaterialPersistence(listeners.startListening);
 
   return configureStore({
     reducer: rootReducer,

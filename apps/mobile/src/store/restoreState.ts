@@ -1,4 +1,5 @@
 import { restoreCache } from "@/offline/cachePersistence";
+import { restoreMaterialCatalogue } from "@/offline/materials/materialPersistence";
 import { restoreQueue } from "@/offline/queue/queueStorage";
 import { restoreSession } from "@/session/sessionPersistence";
 import type { AppThunk } from "./types";
@@ -7,6 +8,10 @@ import type { AppThunk } from "./types";
 export function restoreState(defaultServerUrl: string | undefined): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await dispatch(restoreSession(defaultServerUrl));
-    await Promise.all([dispatch(restoreQueue()), dispatch(restoreCache())]);
+    await Promise.all([
+      dispatch(restoreQueue()),
+      dispatch(restoreCache()),
+      dispatch(restoreMaterialCatalogue()),
+    ]);
   };
 }

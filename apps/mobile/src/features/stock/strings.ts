@@ -1,1 +1,3 @@
-export const stockStrings = {} as const;
+export const stockStrings = {
+  noMaterials: "There are no materials yet. They are added under Do, Stock.",
+} as const;

@@ -1,0 +1,30 @@
+import { clsx } from "clsx";
+import { useTranslation } from "react-i18next";
+import { Keyboard, Pressable, View } from "react-native";
+import { Text } from "@/components";
+
+/** The frame over the camera image. It turns green while a read is being handled. */
+export function Viewfinder({ isPaused }: { isPaused: boolean }) {
+  const { t } = useTranslation("scan");
+  return (
+    <Pressable
+      accessible={false}
+      onPress={() => Keyboard.dismiss()}
+      className="flex-1 items-center justify-center gap-4 overflow-hidden p-4"
+    >
+      <View
+        className={clsx(
+          "h-52 w-60 shrink rounded-[20px] border-[3px]",
+          isPaused ? "border-board-green" : "border-surface",
+        )}
+      />
+      {!isPaused && (
+        <View className="rounded-sheet bg-camera/80 px-4 py-2">
+          <Text color="surface" weight="medium" className="text-center">
+            {t("hint")}
+          </Text>
+        </View>
+      )}
+    </Pressable>
+  );
+}

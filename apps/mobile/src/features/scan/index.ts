@@ -1,0 +1,4 @@
+export { CodeEntry } from "./CodeEntry";
+export { ScanButton } from "./ScanButton";
+export { Scanner } from "./Scanner";
+export { useBackButton } from "./useBackButton";

@@ -1,0 +1,2 @@
+export { useMaterial, type CatalogueMaterial } from "@/offline";
+export { MaterialField, toPickedMaterial, useMaterialSource } from "./MaterialField";
