@@ -2,15 +2,27 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { z } from "zod";
 
 /** Android reads about 2 MB per key, and a character takes up to 3 bytes. */
-const chunkPattern = /[^]{1,500000}/gu;
+const maxChunkLength = 500_000;
 
 function getChunkKey(key: string, chunkIndex: number) {
   return `${key}#${chunkIndex}`;
 }
 
+/** Never splits a surrogate pair, whose halves would not survive encoding as UTF-8. */
+function splitIntoChunks(text: string): string[] {
+  const chunks: string[] = [];
+  for (let start = 0; start < text.length; ) {
+    const endsInsidePair = (text.codePointAt(start + maxChunkLength - 1) ?? 0) > 0xffff;
+    const end = start + maxChunkLength + (endsInsidePair ? 1 : 0);
+    chunks.push(text.slice(start, end));
+    start = end;
+  }
+  return chunks;
+}
+
 /** Stores a value of any size as JSON. The key itself holds the number of chunks. */
 export async function writeStored(key: string, value: unknown): Promise<void> {
-  const chunks = JSON.stringify(value).match(chunkPattern) ?? [];
+  const chunks = splitIntoChunks(JSON.stringify(value));
   await AsyncStorage.multiSet([
     ...chunks.map((chunk, index): [string, string] => [getChunkKey(key, index), chunk]),
     [key, String(chunks.length)],
