@@ -5873,6 +5873,9 @@ components:
         refId:
           type: string
           format: uuid
+        fieldKey:
+          type: string
+          description: The template field of a rule violation.
         text:
           type: string
         read:

@@ -87,6 +87,7 @@ components:
         module: { $ref: "#/components/schemas/MessageModule" }
         refType: { $ref: "#/components/schemas/RefType" }
         refId: { type: string, format: uuid }
+        fieldKey: { type: string, description: The template field of a rule violation. }
         text: { type: string }
         read: { type: boolean }
         isItemDeleted: { type: boolean }

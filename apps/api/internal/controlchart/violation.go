@@ -70,6 +70,7 @@ func sendViolation(tx *gorm.DB, events *realtime.Hub, actor policy.Actor, record
 		Kind:             model.MessageRuleViolation,
 		Module:           model.ModuleQualityImprovement,
 		Ref:              model.Ref{Type: model.RefOutput, ID: record.OutputID},
+		FieldKey:         &field.Key,
 		Text:             fmt.Sprintf("%s in %s: %s.", field.Label, output.Title, describeViolation(violation)),
 		DeduplicationKey: fmt.Sprintf("rule_violation:%s:%s:%s", record.OutputID, field.Key, today),
 	}, recipientIDs...)

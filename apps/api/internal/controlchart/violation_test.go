@@ -46,6 +46,24 @@ func TestNotifyViolations_MessagesTheHeadAboutADriftWithinSpecification(t *testi
 	assert.Equal(t, "Bore diameter in Final inspection: 6 points in a row are rising.", actual[0].Text)
 }
 
+func TestCreateQualityRecord_SendsAViolationMessageWithTheKeyOfEachField(t *testing.T) {
+	plant, output := createFixedChart(t)
+	for index, length := range []float64{40, 40.1, 39.9, 40} {
+		plant.InsertRecord(output, apitest.StartTime.Add(time.Duration(index-30)*time.Minute), apitest.JSON{"length": length})
+	}
+	require.Equal(t, http.StatusOK, plant.Lead.Post(buildChartPath(output)+"/baseline", apitest.JSON{"fieldKey": "length"}).Status)
+	enterReadings(t, plant, output, 12.045)
+	plant.FakeClock.Advance(time.Minute)
+
+	response := plant.Member.Post("/quality-records", apitest.JSON{"clientId": uuid.New(), "outputId": output.ID, "values": apitest.JSON{"length": 45}})
+
+	require.Equal(t, http.StatusCreated, response.Status, string(response.Body))
+	actual := apitest.Decode[openapi.MessagePage](plant.Head.Get("/messages?kind=rule_violation")).Items
+	require.Len(t, actual, 2)
+	assert.Equal(t, new("length"), actual[0].FieldKey)
+	assert.Equal(t, new("bore"), actual[1].FieldKey)
+}
+
 func TestNotifyViolations_SendsOneMessagePerFieldAndLocalDay(t *testing.T) {
 	plant, output := createFixedChart(t)
 	plant.SetTimeZone("America/Sao_Paulo")

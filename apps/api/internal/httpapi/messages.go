@@ -52,6 +52,7 @@ func toMessage(view message.View) openapi.Message {
 		Module:        openapi.MessageModule(view.Module),
 		RefType:       openapi.RefType(view.RefType),
 		RefID:         view.RefID,
+		FieldKey:      view.FieldKey,
 		Text:          view.Text,
 		Read:          view.Read,
 		IsItemDeleted: view.IsItemDeleted,

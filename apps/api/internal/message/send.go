@@ -20,6 +20,8 @@ type Draft struct {
 	Module model.Module
 	Ref    model.Ref
 	Text   string
+	// FieldKey names the template field when Ref is an output.
+	FieldKey *string
 	// IncludesActor also delivers to the actor, who is otherwise not told of their own action.
 	IncludesActor bool
 	// DeduplicationKey, when set, limits each recipient to one message with this key.
@@ -37,7 +39,7 @@ func Send(tx *gorm.DB, events *realtime.Hub, actor policy.Actor, draft Draft, re
 		isSkipped[recipientID] = true
 		message := model.Message{
 			ID: model.NewID(), OrgID: actor.OrgID, UserID: recipientID,
-			Kind: draft.Kind, Module: draft.Module, RefType: draft.Ref.Type, RefID: draft.Ref.ID, Text: draft.Text,
+			Kind: draft.Kind, Module: draft.Module, RefType: draft.Ref.Type, RefID: draft.Ref.ID, FieldKey: draft.FieldKey, Text: draft.Text,
 		}
 		if draft.DeduplicationKey != "" {
 			message.DeduplicationKey = new(draft.DeduplicationKey + ":" + recipientID.String())

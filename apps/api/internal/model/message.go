@@ -45,6 +45,7 @@ type Message struct {
 	Module           Module
 	RefType          RefType
 	RefID            uuid.UUID
+	FieldKey         *string
 	Text             string
 	Read             bool
 	DeduplicationKey *string

@@ -2809,6 +2809,8 @@ export type Message = {
   module: MessageModule;
   refType: RefType;
   refId: string;
+  /** The template field of a rule violation. */
+  fieldKey?: string;
   text: string;
   read: boolean;
   isItemDeleted: boolean;

@@ -1,0 +1,3 @@
+-- +goose Up
+
+ALTER TABLE messages ADD COLUMN field_key text;
