@@ -10,7 +10,7 @@ import { createLayout, type LayoutOptions } from "./layout";
 import { ReferenceLines, type ReferenceLine } from "./references";
 import { useTouchSelection } from "./useTouchSelection";
 
-type ChartProps = Pick<LayoutOptions, "pointCount" | "values" | "includesZero"> & {
+type ChartProps = Pick<LayoutOptions, "pointCount" | "values" | "includesZero" | "maxValue"> & {
   /** The text alternative. */
   label: string;
   height?: number;
@@ -43,6 +43,7 @@ export function Chart(props: PropsWithChildren<ChartProps>) {
     pointCount,
     values: [...props.values, ...referenceLines.map((line) => line.value)],
     includesZero: props.includesZero,
+    maxValue: props.maxValue,
     formatTick: formatTick || undefined,
     rightLabels: referenceLines.map((line) => line.label),
     hasAxisLabels: axisLabels !== undefined,

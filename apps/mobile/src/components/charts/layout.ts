@@ -16,6 +16,8 @@ export type LayoutOptions = {
   /** Every value that must fit. An undefined value is a gap. */
   values: readonly (number | undefined)[];
   includesZero?: boolean;
+  /** The top of the scale, such as 100 for a percentage. */
+  maxValue?: number;
   /** Returns the labels of the value axis. Without it the axis takes no room. */
   formatTick?: (value: number) => string;
   rightLabels: string[];
@@ -45,7 +47,8 @@ export function getDomain(
 export function createLayout(options: LayoutOptions) {
   const { width, height, pointCount, values, includesZero, formatTick, rightLabels } = options;
   const bottom = height - (options.hasAxisLabels ? labelHeight + 2 * labelGap : labelGap);
-  const scale = scaleLinear(getDomain(values, includesZero), [bottom, topMargin]);
+  const [min, max] = getDomain(values, includesZero);
+  const scale = scaleLinear([min, options.maxValue ?? max], [bottom, topMargin]);
   if (formatTick) scale.nice(tickCount);
 
   const hasOnlyIntegers = values.every((value) => value === undefined || Number.isInteger(value));
