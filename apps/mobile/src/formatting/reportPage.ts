@@ -38,8 +38,8 @@ function renderFactList(facts: ReportFact[], columnCount: number, className: str
   return html`<dl class="${className}" style="--column-count: ${columnCount}">${items}</dl>`;
 }
 
-export function renderReportFacts(facts: ReportFact[]): Html {
-  return renderFactList(facts, 4, "facts");
+export function renderReportFacts(facts: ReportFact[], columnCount = 4): Html {
+  return renderFactList(facts, columnCount, "facts");
 }
 
 /** One row of large figures in a box. */

@@ -1,5 +1,1 @@
-import { ScrollScreen } from "@/components";
-
-export default function CheckRoute() {
-  return <ScrollScreen isTab title="Check" />;
-}
+export { CheckActScreen as default } from "@/features/checkAct";

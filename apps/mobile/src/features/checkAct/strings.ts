@@ -1,1 +1,37 @@
-export const checkActStrings = {} as const;
+export const checkActStrings = {
+  title: "Check/Act",
+  allDepartments: "All departments",
+  chooseScope: "Filter by department",
+  scopeTitle: "Show records of",
+  dayCount: "{{count}} days",
+  yield: {
+    title: "First-pass yield",
+    inSpec_one: "{{passedCount}} of 1 record in spec",
+    inSpec_other: "{{passedCount}} of {{count}} records in spec",
+    outOfSpec: "{{count}} out of spec",
+    noRecords: "No records",
+    summary: "First-pass yield by day over the last {{count}} days: {{percent}} overall",
+    emptyTitle: "No records in the last {{count}} days",
+    emptyMessage:
+      "Yield, the fields that fail most and control chart signals appear as records are entered.",
+    enterRecord: "Enter a record",
+  },
+  review: { title: "Awaiting review", seeAll: "See all records awaiting review" },
+  signals: { title: "Control chart signals" },
+  pareto: {
+    title: "Most often out of spec",
+    summary: "Pareto chart of out-of-spec fields. {{field}} is first, with {{percent}} of all.",
+    count: "Records out of spec",
+    cumulative: "Running share",
+    point: "{{field}}: {{count}} · running share {{percent}}",
+  },
+  improve: {
+    title: "Improve and monitor",
+    quality: "Quality improvement",
+    qualityHint: "Process, inspection and indicator topics",
+    research: "R&D improvement",
+    researchHint: "Schedule and design topics",
+    monitoring: "Planning monitoring",
+    monitoringHint: "Workload, participation and performance",
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { ControlChartScreen as default } from "@/features/controlCharts";

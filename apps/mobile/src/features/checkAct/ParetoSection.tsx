@@ -1,0 +1,94 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { ParetoItem } from "@/api";
+import { Card, Row, Section, Text } from "@/components";
+import { Bars, Chart, Legend, LineSeries } from "@/components/charts";
+import { formatNumber } from "@/formatting";
+import { formatPercent } from "./formatPercent";
+
+function ParetoChart({ items, firstItem }: { items: ParetoItem[]; firstItem: ParetoItem }) {
+  const { t } = useTranslation("checkAct", { keyPrefix: "pareto" });
+  const counts = items.map((item) => item.outOfSpecCount);
+  // The axis ends at the total of all fields, listed or not, so the line starts on the first bar.
+  const totalCount = Math.round((firstItem.outOfSpecCount * 100) / firstItem.cumulativePercent);
+
+  function describeItem(index: number) {
+    const { fieldLabel, outOfSpecCount, cumulativePercent } = items[index] ?? firstItem;
+    return t("point", {
+      field: fieldLabel,
+      count: outOfSpecCount,
+      percent: formatPercent(cumulativePercent),
+    });
+  }
+
+  return (
+    <Card className="mb-2 gap-1 pt-2">
+      <Chart
+        label={t("summary", {
+          field: firstItem.fieldLabel,
+          percent: formatPercent(firstItem.cumulativePercent),
+        })}
+        height={160}
+        pointCount={items.length}
+        values={[totalCount]}
+        includesZero
+        axisLabels={items.map((_item, index) => String(index + 1))}
+        describePoint={describeItem}
+      >
+        <Bars values={counts} />
+        <LineSeries
+          color="board-amber"
+          values={items.map((item) => (item.cumulativePercent * totalCount) / 100)}
+        />
+      </Chart>
+      <Legend
+        items={[
+          { label: t("count"), color: "primary" },
+          { label: t("cumulative"), color: "board-amber" },
+        ]}
+      />
+    </Card>
+  );
+}
+
+/** A yes/no field has no control chart, so it opens its template's failed records. */
+function openItem({ outputId, fieldKey, hasControlChart }: ParetoItem, from: string | undefined) {
+  if (hasControlChart)
+    router.push({ pathname: `/outputs/${outputId}/chart`, params: { fieldKey } });
+  else router.push({ pathname: "/records", params: { outputId, verdict: "out_of_spec", from } });
+}
+
+export function ParetoSection({
+  items,
+  firstDate,
+}: {
+  items: ParetoItem[];
+  firstDate: string | undefined;
+}) {
+  const { t } = useTranslation("checkAct", { keyPrefix: "pareto" });
+  const [firstItem] = items;
+  if (!firstItem) return null;
+  return (
+    <Section title={t("title")}>
+      {items.length > 1 && <ParetoChart items={items} firstItem={firstItem} />}
+      {items.map((item, index) => (
+        <Row
+          key={`${item.outputId}/${item.fieldKey}`}
+          title={item.fieldLabel}
+          subtitle={item.outputTitle}
+          leading={
+            <View className="min-h-9 min-w-9 items-center justify-center rounded-full bg-info-soft">
+              <Text weight="semibold" color="info">
+                {index + 1}
+              </Text>
+            </View>
+          }
+          trailing={<Text weight="semibold">{formatNumber(item.outOfSpecCount)}</Text>}
+          hasChevron
+          onPress={() => openItem(item, firstDate)}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,1 @@
+export { CheckActScreen } from "./CheckActScreen";

@@ -1,0 +1,3 @@
+export { ControlChartScreen } from "./ControlChartScreen";
+export { ViolationIcon } from "./SignalSection";
+export { describeViolation } from "./signals";
