@@ -1,3 +1,4 @@
+export { addCatalogueFallback } from "./catalogueFallback";
 export type { EntryKind, QueueEntry } from "./queue/queueEntry";
 export * from "./queue/queueHooks";
 export { checkServerAndSend } from "./queue/queueSender";
