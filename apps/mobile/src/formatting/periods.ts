@@ -2,6 +2,7 @@ import { addMonths } from "date-fns/addMonths";
 import { addQuarters } from "date-fns/addQuarters";
 import { addWeeks } from "date-fns/addWeeks";
 import { format } from "date-fns/format";
+import { isMatch } from "date-fns/isMatch";
 import { parse } from "date-fns/parse";
 import i18next from "i18next";
 import { parseCalendarDate, toCalendarDate } from "./dates";
@@ -18,6 +19,10 @@ const kinds = {
 export function getPeriodKind(periodKey: string): PeriodKind {
   if (periodKey.includes("W")) return "week";
   return periodKey.includes("Q") ? "quarter" : "month";
+}
+
+export function isPeriodKey(text: string | undefined, kind: PeriodKind): text is string {
+  return text !== undefined && isMatch(text, kinds[kind].keyPattern);
 }
 
 function parsePeriodKey(periodKey: string): Date {

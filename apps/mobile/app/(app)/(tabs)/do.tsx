@@ -1,5 +1,1 @@
-import { ScrollScreen } from "@/components";
-
-export default function DoRoute() {
-  return <ScrollScreen isTab title="Do" />;
-}
+export { DoScreen as default } from "@/features/doHub";

@@ -1,0 +1,1 @@
+export { EditBoardScreen as default } from "@/features/boards";

@@ -1,0 +1,1 @@
+export { BoardValueScreen as default } from "@/features/boards";

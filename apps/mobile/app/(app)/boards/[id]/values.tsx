@@ -1,0 +1,1 @@
+export { BoardValueListScreen as default } from "@/features/boards";

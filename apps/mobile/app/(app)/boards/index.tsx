@@ -1,0 +1,1 @@
+export { BoardListScreen as default } from "@/features/boards";

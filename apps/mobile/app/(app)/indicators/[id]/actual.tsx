@@ -1,0 +1,1 @@
+export { ActualScreen as default } from "@/features/indicators";

@@ -1,0 +1,1 @@
+export { ActualListScreen as default } from "@/features/indicators";

@@ -1,0 +1,1 @@
+export { EditIndicatorScreen as default } from "@/features/indicators";

@@ -1,0 +1,1 @@
+export { IndicatorListScreen as default } from "@/features/indicators";

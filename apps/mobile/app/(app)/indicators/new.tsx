@@ -1,0 +1,1 @@
+export { NewIndicatorScreen as default } from "@/features/indicators";

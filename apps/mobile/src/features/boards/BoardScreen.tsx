@@ -1,0 +1,100 @@
+import { router } from "expo-router";
+import Lightbulb from "lucide-react-native/icons/lightbulb";
+import Pencil from "lucide-react-native/icons/pencil";
+import Plus from "lucide-react-native/icons/plus";
+import Trash from "lucide-react-native/icons/trash";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useApiQuery, useDeleteBoardMutation, type Board, type Query } from "@/api";
+import { ActionBar, Callout, Card, goBack, QueryGate, ScrollScreen, useAction } from "@/components";
+import { History } from "@/features/history";
+import { joinDetails } from "@/formatting";
+import { BoardChart } from "./BoardChart";
+import { BoardReading } from "./BoardReading";
+import { ThresholdSection, ValueSection } from "./boardSections";
+import { StatusChip } from "./StatusChip";
+import { useBoard } from "./useBoard";
+
+const chartValueCount = 36;
+
+export function BoardScreen() {
+  const { t } = useTranslation("boards");
+  const query = useBoard();
+  return (
+    <QueryGate query={query} title={t("board")}>
+      {(board) => <BoardDetail board={board} query={query} />}
+    </QueryGate>
+  );
+}
+
+function BoardDetail({ board, query }: { board: Board; query: Query<Board> }) {
+  const { t } = useTranslation(["boards", "common"]);
+  const { id, name, departmentName, direction, allowedActions } = board;
+  const values = useApiQuery("listBoardValues", { id, limit: chartValueCount });
+  const entries = values.data?.items ?? [];
+  const [deleteBoard] = useDeleteBoardMutation();
+  const deletion = useAction();
+
+  const confirmDeletion = () =>
+    deletion.run(() => deleteBoard({ id }).unwrap().then(goBack), {
+      successMessage: t("deleted"),
+      confirmation: {
+        title: t("deleteQuestion", { name }),
+        message: t("deleteMessage"),
+        confirmLabel: t("common:delete"),
+        isDestructive: true,
+      },
+    });
+
+  return (
+    <ScrollScreen
+      title={name}
+      subtitle={joinDetails(departmentName, t(`directions.${direction}`))}
+      query={query}
+      menu={[
+        allowedActions.includes("edit") && {
+          label: t("edit"),
+          icon: Pencil,
+          onPress: () => router.push(`/boards/${id}/edit`),
+        },
+        allowedActions.includes("delete") && {
+          label: t("delete"),
+          icon: Trash,
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
+      ]}
+      footer={
+        allowedActions.includes("enterValue") && (
+          <ActionBar
+            primary={{
+              label: t("values.enter"),
+              icon: Plus,
+              onPress: () => router.push(`/boards/${id}/value`),
+            }}
+          />
+        )
+      }
+    >
+      <View className="gap-2 pt-3">
+        <Card className="gap-3">
+          <View className="flex-row items-center justify-between gap-3">
+            <BoardReading board={board} />
+            <StatusChip status={board.status} />
+          </View>
+          {entries.length > 0 && <BoardChart board={board} entries={entries} />}
+        </Card>
+        {allowedActions.includes("startTopic") && (
+          <Callout
+            icon={Lightbulb}
+            label={t("startTopic")}
+            onPress={() => router.push(`/topics/new?sourceType=board&sourceId=${id}`)}
+          />
+        )}
+      </View>
+      <ThresholdSection board={board} />
+      <ValueSection board={board} query={values} />
+      <History refType="board" refId={id} />
+    </ScrollScreen>
+  );
+}

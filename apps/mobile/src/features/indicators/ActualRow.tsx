@@ -1,0 +1,45 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import type { Indicator, IndicatorActual } from "@/api";
+import { Chip, Row, Text } from "@/components";
+import { formatPeriod, formatQuantity, joinDetails, useDates } from "@/formatting";
+import { getVerdict, verdictStyles } from "./verdict";
+
+export function openActualForm(indicatorId: string, periodKey?: string) {
+  router.push({ pathname: `/indicators/${indicatorId}/actual`, params: { periodKey } });
+}
+
+type ActualRowProps = { actual: IndicatorActual; indicator: Indicator };
+
+/** Pressing a current actual opens the form that replaces it. */
+export function ActualRow({ actual, indicator }: ActualRowProps) {
+  const { t } = useTranslation("indicators");
+  const dates = useDates();
+  const { periodKey, value, target, author, enteredAt, replacedAt } = actual;
+  const verdict = getVerdict(actual);
+  const canReplace = !replacedAt && indicator.allowedActions.includes("enterActual");
+  return (
+    <Row
+      title={formatPeriod(periodKey)}
+      subtitle={joinDetails(
+        author.displayName,
+        dates.formatRelativeDate(dates.toLocalDate(enteredAt)),
+        target !== indicator.target &&
+          t("earlierTarget", { target: formatQuantity(target, indicator.unit) }),
+      )}
+      onPress={canReplace ? () => openActualForm(indicator.id, periodKey) : undefined}
+      trailing={
+        <>
+          <Text weight="semibold" color={replacedAt ? "secondary" : "text"} className="shrink">
+            {formatQuantity(value, indicator.unit)}
+          </Text>
+          {replacedAt ? (
+            <Chip label={t("actuals.replaced")} />
+          ) : (
+            <Chip tone={verdictStyles[verdict].tone} label={t(`verdicts.${verdict}`)} />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import { router } from "expo-router";
+import Pencil from "lucide-react-native/icons/pencil";
+import Plus from "lucide-react-native/icons/plus";
+import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useDeleteIndicatorMutation, type Indicator, type Query } from "@/api";
+import { ActionBar, goBack, QueryGate, ScrollScreen, useAction } from "@/components";
+import { History } from "@/features/history";
+import { useExportAction } from "@/features/spreadsheets";
+import { joinDetails } from "@/formatting";
+import { openActualForm } from "./ActualRow";
+import { IndicatorTrend } from "./IndicatorTrend";
+import { RecentActuals } from "./RecentActuals";
+import { useIndicator } from "./useIndicator";
+
+export function IndicatorScreen() {
+  const { t } = useTranslation("indicators");
+  const query = useIndicator();
+  return (
+    <QueryGate query={query} title={t("indicator")}>
+      {(indicator) => <IndicatorDetail indicator={indicator} query={query} />}
+    </QueryGate>
+  );
+}
+
+function IndicatorDetail({ indicator, query }: { indicator: Indicator; query: Query<Indicator> }) {
+  const { t } = useTranslation(["indicators", "common"]);
+  const { id, name, departmentName, period, direction, series, allowedActions } = indicator;
+  const [selectedKey, setSelectedKey] = useState<string>();
+  const [deleteIndicator] = useDeleteIndicatorMutation();
+  const deletion = useAction();
+  const exportAction = useExportAction("actuals", { indicatorId: id });
+  const selectedGap = series.find(
+    (point) => point.periodKey === selectedKey && point.value === undefined,
+  );
+
+  const confirmDeletion = () =>
+    deletion.run(() => deleteIndicator({ id }).unwrap().then(goBack), {
+      successMessage: t("deleted"),
+      confirmation: {
+        title: t("deleteQuestion", { name }),
+        message: t("deleteMessage"),
+        confirmLabel: t("common:delete"),
+        isDestructive: true,
+      },
+    });
+
+  return (
+    <ScrollScreen
+      title={name}
+      subtitle={joinDetails(departmentName, t(`periods.${period}`), t(`directions.${direction}`))}
+      query={query}
+      menu={[
+        allowedActions.includes("edit") && {
+          label: t("edit"),
+          icon: Pencil,
+          onPress: () => router.push(`/indicators/${id}/edit`),
+        },
+        exportAction,
+        allowedActions.includes("delete") && {
+          label: t("delete"),
+          icon: Trash,
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
+      ]}
+      footer={
+        allowedActions.includes("enterActual") && (
+          <ActionBar
+            primary={{
+              label: t("actuals.add"),
+              icon: Plus,
+              onPress: () => openActualForm(id, selectedGap?.periodKey),
+            }}
+          />
+        )
+      }
+    >
+      <IndicatorTrend indicator={indicator} selectedKey={selectedKey} onSelect={setSelectedKey} />
+      <RecentActuals indicator={indicator} />
+      <History refType="indicator" refId={id} />
+    </ScrollScreen>
+  );
+}
