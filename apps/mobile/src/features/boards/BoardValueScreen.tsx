@@ -64,7 +64,10 @@ function ValueForm({ board }: { board: Board }) {
             enteredAt: correctedEntry?.capturedAt ?? new Date().toISOString(),
           },
           title: board.name,
-          summary: joinDetails(formatQuantity(value, board.unit), status && t(`statuses.${status}`)),
+          summary: joinDetails(
+            formatQuantity(value, board.unit),
+            status && t(`statuses.${status}`),
+          ),
           replacesClientId: correctedEntry?.clientId,
         }),
       ),

@@ -32,7 +32,10 @@ function BoardForm({ board }: { board: Board }) {
     },
     version: board.version,
     save: ({ amberThreshold = null, redThreshold = null, ...values }, { version }) =>
-      updateBoard({ id, boardPatch: { ...values, amberThreshold, redThreshold, version } }).unwrap(),
+      updateBoard({
+        id,
+        boardPatch: { ...values, amberThreshold, redThreshold, version },
+      }).unwrap(),
     onSaved: goBack,
   });
 

@@ -16,7 +16,9 @@ export function listThresholds({ amberThreshold, redThreshold }: Thresholds) {
     { status: "amber", value: amberThreshold },
     { status: "red", value: redThreshold },
   ] as const;
-  return thresholds.flatMap(({ status, value }) => (value === undefined ? [] : [{ status, value }]));
+  return thresholds.flatMap(({ status, value }) =>
+    value === undefined ? [] : [{ status, value }],
+  );
 }
 
 /** Returns the worst threshold that a typed value passes. The stored status is the server's. */

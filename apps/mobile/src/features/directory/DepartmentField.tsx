@@ -1,10 +1,23 @@
 import { useTranslation } from "react-i18next";
 import type { FieldValues } from "react-hook-form";
 import { usePagedList, type Department } from "@/api";
-import { PickerField, type PickerFieldProps, type PickerSource } from "@/components";
+import {
+  PickerField,
+  type PickedItem,
+  type PickerFieldProps,
+  type PickerSource,
+} from "@/components";
 
 function useDepartments(query: string | undefined) {
   return usePagedList("listDepartments", { query });
+}
+
+/** The department of a user or an item, as the value of a DepartmentField. */
+export function toPickedDepartment(owner: {
+  departmentId?: string;
+  departmentName?: string;
+}): PickedItem | null {
+  return owner.departmentId ? { id: owner.departmentId, label: owner.departmentName ?? "" } : null;
 }
 
 export function useDepartmentSource(): PickerSource<Department> {

@@ -1,3 +1,3 @@
-export { DepartmentField, useDepartmentSource } from "./DepartmentField";
+export { DepartmentField, toPickedDepartment, useDepartmentSource } from "./DepartmentField";
 export { toPickedUser, UserField, useUserSource } from "./UserField";
 export { useDepartmentGroups } from "./useDepartmentGroups";

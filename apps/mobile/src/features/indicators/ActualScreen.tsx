@@ -2,21 +2,8 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Indicator } from "@/api";
-import {
-  FieldGroup,
-  FormScreen,
-  goBack,
-  QueryGate,
-  useAppForm,
-  useFeedback,
-} from "@/components";
-import {
-  addPeriods,
-  getPeriodKey,
-  isPeriodKey,
-  toNumberText,
-  useDates,
-} from "@/formatting";
+import { FieldGroup, FormScreen, goBack, QueryGate, useAppForm, useFeedback } from "@/components";
+import { addPeriods, getPeriodKey, isPeriodKey, toNumberText, useDates } from "@/formatting";
 import { useQueueEntry } from "@/offline";
 import { actualSchema, PeriodField, ValueField } from "./actualFields";
 import { useKnownValues, zQueuedActual } from "./queuedActuals";
@@ -47,8 +34,13 @@ function ActualForm({ indicator }: { indicator: Indicator }) {
     const queued = zQueuedActual.safeParse(correctedEntry?.body).data;
     const previousKey = addPeriods(currentKey, -1);
     const dueKey = knownValues.get(previousKey) === undefined ? previousKey : currentKey;
-    const linkedKey = isPeriodKey(params.periodKey, indicator.period) ? params.periodKey : undefined;
-    return { periodKey: queued?.periodKey ?? linkedKey ?? dueKey, value: toNumberText(queued?.value) };
+    const linkedKey = isPeriodKey(params.periodKey, indicator.period)
+      ? params.periodKey
+      : undefined;
+    return {
+      periodKey: queued?.periodKey ?? linkedKey ?? dueKey,
+      value: toNumberText(queued?.value),
+    };
   });
   const form = useAppForm({
     schema: actualSchema,

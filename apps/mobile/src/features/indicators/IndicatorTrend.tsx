@@ -80,7 +80,8 @@ function PeriodFigure({ point, indicator }: { point: IndicatorPoint; indicator: 
         <Text variant="caption">
           {joinDetails(
             formatPeriod(periodKey),
-            hasEarlierTarget && t("earlierTarget", { target: formatQuantity(target, indicator.unit) }),
+            hasEarlierTarget &&
+              t("earlierTarget", { target: formatQuantity(target, indicator.unit) }),
           )}
         </Text>
         <Text variant="figure" color={value === undefined ? "secondary" : "text"}>
