@@ -102,8 +102,40 @@ paths:
           schema: { type: boolean }
         - name: mine
           in: query
-          description: quality-records.
+          description: quality-records, changes.
           schema: { type: boolean }
+        - name: changeState
+          in: query
+          description: changes.
+          schema: { $ref: "#/components/schemas/ChangeState" }
+        - name: changeType
+          in: query
+          description: changes.
+          schema: { $ref: "#/components/schemas/ChangeType" }
+        - name: productRef
+          in: query
+          description: changes.
+          schema: { $ref: "#/components/schemas/ShortText" }
+        - name: module
+          in: query
+          description: topics.
+          schema: { $ref: "#/components/schemas/TopicModule" }
+        - name: kind
+          in: query
+          description: topics.
+          schema: { $ref: "#/components/schemas/TopicKind" }
+        - name: topicState
+          in: query
+          description: topics.
+          schema: { $ref: "#/components/schemas/TopicState" }
+        - name: unclosed
+          in: query
+          description: topics.
+          schema: { type: boolean }
+        - name: role
+          in: query
+          description: topics.
+          schema: { $ref: "#/components/schemas/TopicRole" }
         - name: indicatorId
           in: query
           description: actuals.

@@ -44,6 +44,22 @@ paths:
         "200":
           description: The topic that already has this id.
           content: *topic
+  /topic-defaults:
+    get:
+      operationId: getTopicDefaults
+      summary: Suggest the first values of a new topic, from its source if it has one
+      tags: [Topics, Departments]
+      x-roles: [everyRole]
+      parameters:
+        - { name: sourceType, in: query, schema: { $ref: "#/components/schemas/TopicSourceType" } }
+        - { name: sourceId, in: query, schema: { type: string, format: uuid } }
+        - { name: sourceKey, in: query, schema: { $ref: "#/components/schemas/ShortText" } }
+      responses:
+        "200":
+          description: The suggested values.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/TopicDefaults" }
   /topics/{id}:
     get:
       operationId: getTopic
@@ -316,6 +332,17 @@ components:
           description: |
             The field key of a control chart (required) or record (by default its first out-of-spec
             field), or the period key of an indicator (by default its latest actual).
+    TopicDefaults:
+      type: object
+      description: "`title`, `kind` and `source` need `sourceType` and `sourceId`."
+      required: [canChooseDepartment]
+      properties:
+        title: { type: string }
+        kind: { $ref: "#/components/schemas/TopicKind" }
+        source: { $ref: "#/components/schemas/TopicSource" }
+        departmentId: { type: string, format: uuid }
+        departmentName: { type: string }
+        canChooseDepartment: { type: boolean }
     TopicInput:
       type: object
       required: [title, kind, dueDate]

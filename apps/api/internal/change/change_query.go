@@ -4,25 +4,15 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"rondel/internal/changefilter"
 	"rondel/internal/database"
 	"rondel/internal/model"
 	"rondel/internal/policy"
 )
-
-// Filter narrows a list. A nil or false field keeps every change.
-type Filter struct {
-	SearchText   *string
-	State        *model.ChangeState
-	Type         *model.ChangeType
-	ProductRef   *string
-	DepartmentID *uuid.UUID
-	IsMine       bool
-}
 
 // View is a change with the values derived for one actor.
 type View struct {
@@ -50,9 +40,9 @@ var changeKeyset = database.Keyset[View, int32]{
 }
 
 // ListChanges returns the organisation's changes, newest first.
-func (s *Service) ListChanges(ctx context.Context, actor policy.Actor, filter Filter, request database.PageRequest) (database.Page[View], error) {
+func (s *Service) ListChanges(ctx context.Context, actor policy.Actor, filter changefilter.Filter, request database.PageRequest) (database.Page[View], error) {
 	db := s.DB.WithContext(ctx)
-	page, err := changeKeyset.FindPage(applyFilter(selectViews(db, actor), actor, filter), request)
+	page, err := changeKeyset.FindPage(selectViews(db).Scopes(filter.BuildScope(actor)), request)
 	if err != nil {
 		return page, err
 	}
@@ -77,7 +67,7 @@ func (s *Service) CountUnderReview(ctx context.Context, actor policy.Actor) (int
 // GetChange returns one change.
 func (s *Service) GetChange(ctx context.Context, actor policy.Actor, id uuid.UUID) (Detail, error) {
 	db := s.DB.WithContext(ctx)
-	view, err := database.FindByID[View](selectViews(db, actor).Joins("Decider"), id)
+	view, err := database.FindByID[View](selectViews(db).Joins("Decider").Scopes(database.InOrganisation(actor.OrgID)), id)
 	if err != nil {
 		return Detail{}, err
 	}
@@ -109,22 +99,7 @@ func deriveValues(actor policy.Actor, view *View, candidates []approver) {
 	view.IsYourTurn = slices.ContainsFunc(view.WaitingFor, func(user model.UserSummary) bool { return user.ID == actor.UserID })
 }
 
-func selectViews(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	return db.Joins("Author").Scopes(database.InOrganisation(actor.OrgID)).
+func selectViews(db *gorm.DB) *gorm.DB {
+	return db.Joins("Author").
 		Select("changes.*, (SELECT name FROM departments WHERE id = changes.department_id) AS department_name")
-}
-
-func applyFilter(query *gorm.DB, actor policy.Actor, filter Filter) *gorm.DB {
-	if filter.IsMine {
-		query = query.Where("changes.created_by = ?", actor.UserID)
-	}
-	if filter.ProductRef != nil {
-		query = query.Where("lower(changes.product_ref) = lower(?)", strings.TrimSpace(*filter.ProductRef))
-	}
-	return query.Scopes(
-		database.Search(filter.SearchText, "changes.title", "changes.product_ref", "changes.element", "'CH-' || changes.number::text"),
-		database.FilterEqual("changes.state", filter.State),
-		database.FilterEqual("changes.type", filter.Type),
-		database.FilterEqual("changes.department_id", filter.DepartmentID),
-	)
 }

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"rondel/internal/change"
+	"rondel/internal/changefilter"
 	"rondel/internal/database"
 	"rondel/internal/model"
 	"rondel/internal/openapi"
@@ -11,7 +12,7 @@ import (
 
 func (s *server) ListChanges(ctx context.Context, request openapi.ListChangesRequestObject) (openapi.ListChangesResponseObject, error) {
 	params := request.Params
-	filter := change.Filter{
+	filter := changefilter.Filter{
 		SearchText:   params.Query,
 		State:        convertOptionalEnum[model.ChangeState](params.State),
 		Type:         convertOptionalEnum[model.ChangeType](params.Type),

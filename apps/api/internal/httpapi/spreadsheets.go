@@ -9,10 +9,12 @@ import (
 
 	"github.com/labstack/echo/v5"
 
+	"rondel/internal/changefilter"
 	"rondel/internal/model"
 	"rondel/internal/openapi"
 	"rondel/internal/recordfilter"
 	"rondel/internal/spreadsheet"
+	"rondel/internal/topicfilter"
 )
 
 func init() {
@@ -76,6 +78,23 @@ func (s *server) ExportSpreadsheet(ctx context.Context, request openapi.ExportSp
 			AwaitingReview: getValueOrZero(params.AwaitingReview),
 			Mine:           getValueOrZero(params.Mine),
 			Query:          params.Query,
+		},
+		Changes: changefilter.Filter{
+			SearchText:   params.Query,
+			State:        convertOptionalEnum[model.ChangeState](params.ChangeState),
+			Type:         convertOptionalEnum[model.ChangeType](params.ChangeType),
+			ProductRef:   params.ProductRef,
+			DepartmentID: params.DepartmentID,
+			IsMine:       getValueOrZero(params.Mine),
+		},
+		Topics: topicfilter.Filter{
+			SearchText:   params.Query,
+			Module:       convertOptionalEnum[model.Module](params.Module),
+			Kind:         convertOptionalEnum[model.TopicKind](params.Kind),
+			State:        convertOptionalEnum[model.TopicState](params.TopicState),
+			IsUnclosed:   getValueOrZero(params.Unclosed),
+			Role:         convertOptionalEnum[topicfilter.Role](params.Role),
+			DepartmentID: params.DepartmentID,
 		},
 		PlanType:    convertOptionalEnum[model.PlanType](params.Type),
 		IndicatorID: params.IndicatorID,

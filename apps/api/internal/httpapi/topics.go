@@ -9,17 +9,18 @@ import (
 	"rondel/internal/improvement"
 	"rondel/internal/model"
 	"rondel/internal/openapi"
+	"rondel/internal/topicfilter"
 )
 
 func (s *server) ListTopics(ctx context.Context, request openapi.ListTopicsRequestObject) (openapi.ListTopicsResponseObject, error) {
 	params := request.Params
-	filter := improvement.TopicFilter{
+	filter := topicfilter.Filter{
 		SearchText:   params.Query,
 		Module:       convertOptionalEnum[model.Module](params.Module),
 		Kind:         convertOptionalEnum[model.TopicKind](params.Kind),
 		State:        convertOptionalEnum[model.TopicState](params.State),
 		IsUnclosed:   getValueOrZero(params.Unclosed),
-		Role:         convertOptionalEnum[improvement.Role](params.Role),
+		Role:         convertOptionalEnum[topicfilter.Role](params.Role),
 		DepartmentID: params.DepartmentID,
 		SourceType:   convertOptionalEnum[model.SourceType](params.SourceType),
 		SourceID:     params.SourceID,
@@ -31,6 +32,25 @@ func (s *server) ListTopics(ctx context.Context, request openapi.ListTopicsReque
 		return nil, err
 	}
 	return openapi.ListTopics200JSONResponse{Items: convertAll(page.Items, toTopicSummary), NextCursor: page.NextCursor}, nil
+}
+
+func (s *server) GetTopicDefaults(ctx context.Context, request openapi.GetTopicDefaultsRequestObject) (openapi.GetTopicDefaultsResponseObject, error) {
+	var source *improvement.Source
+	if params := request.Params; params.SourceType != nil && params.SourceID != nil {
+		source = &improvement.Source{Type: model.SourceType(*params.SourceType), ID: *params.SourceID, Key: params.SourceKey}
+	}
+	defaults, err := s.improvements.GetTopicDefaults(ctx, getActor(ctx), source)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.GetTopicDefaults200JSONResponse{
+		Title:               omitZeroValue(defaults.Title),
+		Kind:                omitZeroValue(openapi.TopicKind(defaults.Kind)),
+		Source:              toTopicSource(defaults.Topic, true),
+		DepartmentID:        omitZeroValue(defaults.DepartmentID),
+		DepartmentName:      omitZeroValue(defaults.DepartmentName),
+		CanChooseDepartment: defaults.CanChooseDepartment,
+	}, nil
 }
 
 func (s *server) GetTopic(ctx context.Context, request openapi.GetTopicRequestObject) (openapi.GetTopicResponseObject, error) {
@@ -152,7 +172,7 @@ func toTopic(topic improvement.TopicDetail) openapi.Topic {
 		BlockedReason:    topic.BlockedReason,
 		ProblemStatement: topic.ProblemStatement,
 		RootCauseSteps:   topic.RootCauseSteps,
-		Source:           toTopicSource(topic),
+		Source:           toTopicSource(topic.Topic, topic.CanOpenSource),
 		Tasks:            convertAll(topic.Tasks, toTopicTask),
 		TaskCount:        topic.TaskCount,
 		DoneTaskCount:    topic.DoneTaskCount,
@@ -167,7 +187,7 @@ func toTopic(topic improvement.TopicDetail) openapi.Topic {
 	}
 }
 
-func toTopicSource(topic improvement.TopicDetail) *openapi.TopicSource {
+func toTopicSource(topic model.Topic, canOpen bool) *openapi.TopicSource {
 	if topic.SourceType == nil {
 		return nil
 	}
@@ -178,6 +198,6 @@ func toTopicSource(topic improvement.TopicDetail) *openapi.TopicSource {
 		Title:     topic.SourceTitle,
 		Detail:    topic.SourceDetail,
 		EnteredAt: topic.SourceEnteredAt,
-		CanOpen:   topic.CanOpenSource,
+		CanOpen:   canOpen,
 	}
 }

@@ -32,36 +32,44 @@ type sourceDescription struct {
 	title     string
 	details   []string
 	enteredAt *time.Time
+	// fieldLabel and departmentID only serve the defaults of a new topic.
+	fieldLabel   string
+	departmentID uuid.UUID
 }
 
 var sourceKinds = map[model.SourceType]struct {
-	refType  model.RefType
-	describe func(db *gorm.DB, source Source) (sourceDescription, error)
+	refType     model.RefType
+	topicKind   model.TopicKind
+	titleSuffix string
+	describe    func(db *gorm.DB, source Source) (sourceDescription, error)
 }{
-	model.SourceRecord:       {model.RefRecord, describeRecord},
-	model.SourceControlChart: {model.RefOutput, describeControlChart},
-	model.SourceIndicator:    {model.RefIndicator, describeIndicator},
-	model.SourceNode:         {model.RefNode, describeNode},
-	model.SourceBoard:        {model.RefBoard, describeBoard},
+	model.SourceRecord:       {model.RefRecord, model.TopicInspection, "out of spec", describeRecord},
+	model.SourceControlChart: {model.RefOutput, model.TopicProcess, "variation", describeControlChart},
+	model.SourceIndicator:    {model.RefIndicator, model.TopicIndicator, "off target", describeIndicator},
+	model.SourceNode:         {model.RefNode, model.TopicRDSchedule, "behind plan", describeNode},
+	model.SourceBoard:        {model.RefBoard, model.TopicProcess, "off target", describeBoard},
 }
 
-func attachSource(db *gorm.DB, actor policy.Actor, topic *model.Topic, source Source) error {
+func describeSource(db *gorm.DB, actor policy.Actor, source Source) (sourceDescription, error) {
 	kind := sourceKinds[source.Type]
 	err := visibility.Require(db, actor, model.Ref{Type: kind.refType, ID: source.ID})
 	if errors.Is(err, apperror.ErrNotFound) {
-		return apperror.NewInvalidField("source.id", "The source was deleted, or you are not allowed to see it.")
+		return sourceDescription{}, apperror.NewInvalidField("source.id", "The source was deleted, or you are not allowed to see it.")
 	}
 	if err != nil {
-		return err
+		return sourceDescription{}, err
 	}
 	description, err := kind.describe(db, source)
 	if err != nil {
-		return fmt.Errorf("describe source %s %s: %w", source.Type, source.ID, err)
+		return sourceDescription{}, fmt.Errorf("describe source %s %s: %w", source.Type, source.ID, err)
 	}
+	return description, nil
+}
+
+func attachSource(topic *model.Topic, source Source, description sourceDescription) {
 	topic.SourceType, topic.SourceID, topic.SourceKey = &source.Type, &source.ID, description.key
 	topic.SourceTitle, topic.SourceEnteredAt = description.title, description.enteredAt
 	topic.SourceDetail = strings.Join(description.details, " · ")
-	return nil
 }
 
 func describeRecord(db *gorm.DB, source Source) (sourceDescription, error) {
@@ -73,7 +81,7 @@ func describeRecord(db *gorm.DB, source Source) (sourceDescription, error) {
 	if err != nil {
 		return sourceDescription{}, err
 	}
-	description := sourceDescription{key: source.Key, title: output.Title, enteredAt: &record.EnteredAt}
+	description := sourceDescription{key: source.Key, title: output.Title, enteredAt: &record.EnteredAt, departmentID: record.DepartmentID}
 	if description.key == nil && len(record.OutOfSpecKeys) > 0 {
 		description.key = &record.OutOfSpecKeys[0]
 	}
@@ -82,6 +90,7 @@ func describeRecord(db *gorm.DB, source Source) (sourceDescription, error) {
 		if err != nil {
 			return sourceDescription{}, err
 		}
+		description.fieldLabel = field.Label
 		description.details = []string{strings.TrimSpace(field.Label + " " + formatFieldValue(field, record.FieldValues[field.Key]))}
 	}
 	if record.Lot != "" {
@@ -106,7 +115,9 @@ func describeControlChart(db *gorm.DB, source Source) (sourceDescription, error)
 	if field.Type != model.FieldNumber {
 		return sourceDescription{}, errNotNumeric
 	}
-	return sourceDescription{key: source.Key, title: output.Title, details: []string{field.Label}}, nil
+	return sourceDescription{
+		key: source.Key, title: output.Title, details: []string{field.Label}, fieldLabel: field.Label, departmentID: output.ReviewDepartmentID,
+	}, nil
 }
 
 func describeIndicator(db *gorm.DB, source Source) (sourceDescription, error) {
@@ -121,11 +132,13 @@ func describeIndicator(db *gorm.DB, source Source) (sourceDescription, error) {
 		if source.Key != nil {
 			return sourceDescription{}, apperror.NewInvalidField("source.key", "Choose a period that has an actual.")
 		}
-		return sourceDescription{title: indicator.Name}, nil
+		return sourceDescription{title: indicator.Name, departmentID: indicator.DepartmentID}, nil
 	}
 	result := appendUnit(actual.Value.String(), indicator.Unit) + " against a target of " + appendUnit(actual.Target.String(), indicator.Unit)
 	details := []string{formatPeriod(actual.PeriodKey), result}
-	return sourceDescription{key: &actual.PeriodKey, title: indicator.Name, details: details, enteredAt: &actual.EnteredAt}, err
+	return sourceDescription{
+		key: &actual.PeriodKey, title: indicator.Name, details: details, enteredAt: &actual.EnteredAt, departmentID: indicator.DepartmentID,
+	}, err
 }
 
 func describeNode(db *gorm.DB, source Source) (sourceDescription, error) {
@@ -134,7 +147,7 @@ func describeNode(db *gorm.DB, source Source) (sourceDescription, error) {
 		return sourceDescription{}, err
 	}
 	project, err := database.FindByID[model.Project](db, node.ProjectID)
-	return sourceDescription{title: node.Title, details: []string{project.Title}}, err
+	return sourceDescription{title: node.Title, details: []string{project.Title}, departmentID: project.DepartmentID}, err
 }
 
 func describeBoard(db *gorm.DB, source Source) (sourceDescription, error) {
@@ -145,10 +158,10 @@ func describeBoard(db *gorm.DB, source Source) (sourceDescription, error) {
 	var latest model.BoardValue
 	err = db.Where("board_id = ?", source.ID).Order("entered_at DESC, id DESC").Take(&latest).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return sourceDescription{title: board.Name}, nil
+		return sourceDescription{title: board.Name, departmentID: board.DepartmentID}, nil
 	}
 	detail := fmt.Sprintf("%s (%s)", appendUnit(latest.Value.String(), board.Unit), latest.Status)
-	return sourceDescription{title: board.Name, details: []string{detail}, enteredAt: &latest.EnteredAt}, err
+	return sourceDescription{title: board.Name, details: []string{detail}, enteredAt: &latest.EnteredAt, departmentID: board.DepartmentID}, err
 }
 
 func findField(db *gorm.DB, outputID uuid.UUID, versionNumber int, key string) (model.TemplateField, error) {

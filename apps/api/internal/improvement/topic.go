@@ -145,7 +145,8 @@ func buildTopic(db *gorm.DB, actor policy.Actor, input TopicInput) (model.Topic,
 	if err := validateAssignees(db, model.Topic{}, topic); err != nil || input.Source == nil {
 		return topic, err
 	}
-	err = attachSource(db, actor, &topic, *input.Source)
+	description, err := describeSource(db, actor, *input.Source)
+	attachSource(&topic, *input.Source, description)
 	return topic, err
 }
 

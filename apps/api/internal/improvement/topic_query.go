@@ -12,39 +12,9 @@ import (
 	"rondel/internal/database"
 	"rondel/internal/model"
 	"rondel/internal/policy"
+	"rondel/internal/topicfilter"
 	"rondel/internal/visibility"
 )
-
-// Role is a user's part in a topic.
-type Role string
-
-// The roles in a topic.
-const (
-	RoleOwner       Role = "owner"
-	RoleParticipant Role = "participant"
-	RoleReviewer    Role = "reviewer"
-)
-
-var conditionByRole = map[Role]string{
-	RoleOwner:    "topics.owner_id = @userID",
-	RoleReviewer: "topics.reviewer_id = @userID",
-	RoleParticipant: `topics.id IN (SELECT topic_id FROM topic_participants WHERE user_id = @userID
-		UNION SELECT topic_id FROM topic_tasks WHERE owner_id = @userID)`,
-}
-
-// TopicFilter narrows a list. A nil or false field keeps every topic.
-type TopicFilter struct {
-	SearchText   *string
-	Module       *model.Module
-	Kind         *model.TopicKind
-	State        *model.TopicState
-	IsUnclosed   bool
-	Role         *Role
-	DepartmentID *uuid.UUID
-	SourceType   *model.SourceType
-	SourceID     *uuid.UUID
-	SourceKey    *string
-}
 
 // TopicView is a topic with the values derived for one actor.
 type TopicView struct {
@@ -78,9 +48,9 @@ var topicKeyset = database.Keyset[TopicView, int32]{
 }
 
 // ListTopics returns the topics that the actor may view, newest first.
-func (s *Service) ListTopics(ctx context.Context, actor policy.Actor, filter TopicFilter, request database.PageRequest) (database.Page[TopicView], error) {
-	query := selectTopicViews(s.DB.WithContext(ctx)).Scopes(visibility.FilterTopics(actor))
-	page, err := topicKeyset.FindPage(applyFilter(query, actor, filter), request)
+func (s *Service) ListTopics(ctx context.Context, actor policy.Actor, filter topicfilter.Filter, request database.PageRequest) (database.Page[TopicView], error) {
+	query := selectTopicViews(s.DB.WithContext(ctx)).Scopes(filter.BuildScope(actor))
+	page, err := topicKeyset.FindPage(query, request)
 	for index := range page.Items {
 		s.deriveValues(actor, &page.Items[index])
 	}
@@ -137,27 +107,6 @@ func selectTopicViews(db *gorm.DB) *gorm.DB {
 		(SELECT name FROM departments WHERE id = topics.department_id) AS department_name,
 		(SELECT count(*) FROM topic_tasks WHERE topic_id = topics.id) AS task_count,
 		(SELECT count(*) FROM topic_tasks WHERE topic_id = topics.id AND done) AS done_task_count`)
-}
-
-func applyFilter(query *gorm.DB, actor policy.Actor, filter TopicFilter) *gorm.DB {
-	if filter.IsUnclosed {
-		query = query.Where("topics.state <> ?", model.TopicClosed)
-	}
-	if filter.Module != nil {
-		query = query.Where("topics.kind IN ?", model.ListTopicKinds(*filter.Module))
-	}
-	if filter.Role != nil {
-		query = query.Where(conditionByRole[*filter.Role], map[string]any{"userID": actor.UserID})
-	}
-	return query.Scopes(
-		database.Search(filter.SearchText, "topics.title", "'IT-' || topics.number::text"),
-		database.FilterEqual("topics.kind", filter.Kind),
-		database.FilterEqual("topics.state", filter.State),
-		database.FilterEqual("topics.department_id", filter.DepartmentID),
-		database.FilterEqual("topics.source_type", filter.SourceType),
-		database.FilterEqual("topics.source_id", filter.SourceID),
-		database.FilterEqual("topics.source_key", filter.SourceKey),
-	)
 }
 
 func canOpenSource(db *gorm.DB, actor policy.Actor, topic model.Topic) (bool, error) {

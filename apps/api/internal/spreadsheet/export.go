@@ -14,10 +14,12 @@ import (
 	"gorm.io/gorm"
 
 	"rondel/internal/apperror"
+	"rondel/internal/changefilter"
 	"rondel/internal/model"
 	"rondel/internal/policy"
 	"rondel/internal/recordfilter"
 	"rondel/internal/spreadsheet/tabular"
+	"rondel/internal/topicfilter"
 )
 
 // maxExportRowCount equals the import limit, so that every exported list can be imported.
@@ -28,6 +30,8 @@ var errExportTooLarge = apperror.New(apperror.ValidationFailed, "This list has m
 // ExportFilter narrows an export. Each list reads the fields that apply to it, also from Filter.
 type ExportFilter struct {
 	recordfilter.Filter
+	Changes     changefilter.Filter
+	Topics      topicfilter.Filter
 	PlanType    *model.PlanType
 	IndicatorID *uuid.UUID
 	RunID       *uuid.UUID

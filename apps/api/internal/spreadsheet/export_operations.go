@@ -66,11 +66,7 @@ func exportActuals(request exportRequest) (tabular.Sheet, error) {
 func exportChanges(request exportRequest) (tabular.Sheet, error) {
 	return listExport{
 		title: "Changes",
-		rows: request.db.Table("changes").Scopes(
-			database.InOrganisation(request.actor.OrgID),
-			database.FilterEqual("changes.department_id", request.filter.DepartmentID),
-			database.Search(request.filter.Query, "changes.title", "changes.product_ref"),
-		),
+		rows:  request.db.Table("changes").Scopes(request.filter.Changes.BuildScope(request.actor)),
 		joins: "JOIN departments ON departments.id = changes.department_id JOIN users ON users.id = changes.created_by",
 		order: "changes.number",
 		columns: []exportColumn{
@@ -94,11 +90,7 @@ func exportChanges(request exportRequest) (tabular.Sheet, error) {
 func exportTopics(request exportRequest) (tabular.Sheet, error) {
 	return listExport{
 		title: "Topics",
-		rows: request.db.Table("topics").Scopes(
-			visibility.FilterTopics(request.actor),
-			database.FilterEqual("topics.department_id", request.filter.DepartmentID),
-			database.Search(request.filter.Query, "topics.title"),
-		),
+		rows:  request.db.Table("topics").Scopes(request.filter.Topics.BuildScope(request.actor)),
 		joins: `JOIN departments ON departments.id = topics.department_id
 			JOIN users owner ON owner.id = topics.owner_id JOIN users reviewer ON reviewer.id = topics.reviewer_id`,
 		order: "topics.number",

@@ -175,3 +175,23 @@ func TestExportSpreadsheet_RefusesListAboveRowLimit(t *testing.T) {
 		SELECT gen_random_uuid(), org_id, 'sop', id, number, 1 FROM materials, generate_series(0, 100000) number WHERE code = 'A'`).Error)
 	assert.Contains(t, plant.Member.Get("/exports/plan-lines").DecodeRefusal().Message, "100,000")
 }
+
+func TestExportSpreadsheet_AppliesChangeAndTopicFilters(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	insertWorkflowRows(plant, plant.Department)
+
+	for path, expectedRowCount := range map[string]int{
+		"changes?changeState=under_review&changeType=process&query=CH-14": 1,
+		"changes?changeState=draft":                                       0,
+		"changes?changeType=product":                                      0,
+		"changes?productRef=Shaft":                                        0,
+		"changes?mine=true":                                               0,
+		"topics?module=rd_improvement&kind=rd_design&topicState=open&role=reviewer&query=IT-21": 1,
+		"topics?module=quality_improvement":                                                     0,
+		"topics?kind=process":                                                                   0,
+		"topics?topicState=closed":                                                              0,
+		"topics?role=owner":                                                                     0,
+	} {
+		assert.Len(t, readExport(t, plant.Manager, path), expectedRowCount, path)
+	}
+}
