@@ -3349,9 +3349,49 @@ paths:
             type: boolean
         - name: mine
           in: query
-          description: quality-records.
+          description: quality-records, changes.
           schema:
             type: boolean
+        - name: changeState
+          in: query
+          description: changes.
+          schema:
+            $ref: "#/components/schemas/ChangeState"
+        - name: changeType
+          in: query
+          description: changes.
+          schema:
+            $ref: "#/components/schemas/ChangeType"
+        - name: productRef
+          in: query
+          description: changes.
+          schema:
+            $ref: "#/components/schemas/ShortText"
+        - name: module
+          in: query
+          description: topics.
+          schema:
+            $ref: "#/components/schemas/TopicModule"
+        - name: kind
+          in: query
+          description: topics.
+          schema:
+            $ref: "#/components/schemas/TopicKind"
+        - name: topicState
+          in: query
+          description: topics.
+          schema:
+            $ref: "#/components/schemas/TopicState"
+        - name: unclosed
+          in: query
+          description: topics.
+          schema:
+            type: boolean
+        - name: role
+          in: query
+          description: topics.
+          schema:
+            $ref: "#/components/schemas/TopicRole"
         - name: indicatorId
           in: query
           description: actuals.
@@ -3586,6 +3626,38 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Topic"
+        default:
+          $ref: "#/components/responses/Error"
+  /topic-defaults:
+    get:
+      operationId: getTopicDefaults
+      summary: Suggest the first values of a new topic, from its source if it has one
+      tags:
+        - Topics
+        - Departments
+      x-roles:
+        - everyRole
+      parameters:
+        - name: sourceType
+          in: query
+          schema:
+            $ref: "#/components/schemas/TopicSourceType"
+        - name: sourceId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: sourceKey
+          in: query
+          schema:
+            $ref: "#/components/schemas/ShortText"
+      responses:
+        "200":
+          description: The suggested values.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TopicDefaults"
         default:
           $ref: "#/components/responses/Error"
   /topics/{id}:
@@ -8677,6 +8749,25 @@ components:
 
             field), or the period key of an indicator (by default its latest
             actual).
+    TopicDefaults:
+      type: object
+      description: "`title`, `kind` and `source` need `sourceType` and `sourceId`."
+      required:
+        - canChooseDepartment
+      properties:
+        title:
+          type: string
+        kind:
+          $ref: "#/components/schemas/TopicKind"
+        source:
+          $ref: "#/components/schemas/TopicSource"
+        departmentId:
+          type: string
+          format: uuid
+        departmentName:
+          type: string
+        canChooseDepartment:
+          type: boolean
     TopicInput:
       type: object
       required:

@@ -1119,6 +1119,14 @@ const injectedRtkApi = api
             verdict: queryArg.verdict,
             awaitingReview: queryArg.awaitingReview,
             mine: queryArg.mine,
+            changeState: queryArg.changeState,
+            changeType: queryArg.changeType,
+            productRef: queryArg.productRef,
+            module: queryArg["module"],
+            kind: queryArg.kind,
+            topicState: queryArg.topicState,
+            unclosed: queryArg.unclosed,
+            role: queryArg.role,
             indicatorId: queryArg.indicatorId,
             runId: queryArg.runId,
           },
@@ -1193,6 +1201,17 @@ const injectedRtkApi = api
       createTopic: build.mutation<CreateTopicApiResponse, CreateTopicApiArg>({
         query: (queryArg) => ({ url: `/topics`, method: "POST", body: queryArg.topicInput }),
         invalidatesTags: ["Topics"],
+      }),
+      getTopicDefaults: build.query<GetTopicDefaultsApiResponse, GetTopicDefaultsApiArg>({
+        query: (queryArg) => ({
+          url: `/topic-defaults`,
+          params: {
+            sourceType: queryArg.sourceType,
+            sourceId: queryArg.sourceId,
+            sourceKey: queryArg.sourceKey,
+          },
+        }),
+        providesTags: ["Topics", "Departments"],
       }),
       getTopic: build.query<GetTopicApiResponse, GetTopicApiArg>({
         query: (queryArg) => ({ url: `/topics/${encodeURIComponent(String(queryArg.id))}` }),
@@ -2005,8 +2024,24 @@ export type ExportSpreadsheetApiArg = {
   verdict?: "in_spec" | "out_of_spec" | "voided";
   /** quality-records. */
   awaitingReview?: boolean;
-  /** quality-records. */
+  /** quality-records, changes. */
   mine?: boolean;
+  /** changes. */
+  changeState?: ChangeState;
+  /** changes. */
+  changeType?: ChangeType;
+  /** changes. */
+  productRef?: ShortText;
+  /** topics. */
+  module?: TopicModule;
+  /** topics. */
+  kind?: TopicKind;
+  /** topics. */
+  topicState?: TopicState;
+  /** topics. */
+  unclosed?: boolean;
+  /** topics. */
+  role?: TopicRole;
   /** actuals. */
   indicatorId?: string;
   /** mrp-results. Defaults to the latest run. */
@@ -2059,6 +2094,12 @@ export type CreateTopicApiResponse =
   | /** status 201 The new topic. */ Topic;
 export type CreateTopicApiArg = {
   topicInput: TopicInput;
+};
+export type GetTopicDefaultsApiResponse = /** status 200 The suggested values. */ TopicDefaults;
+export type GetTopicDefaultsApiArg = {
+  sourceType?: TopicSourceType;
+  sourceId?: string;
+  sourceKey?: ShortText;
 };
 export type GetTopicApiResponse = /** status 200 The topic. */ Topic;
 export type GetTopicApiArg = {
@@ -3593,6 +3634,10 @@ export type ExportType =
   | "changes"
   | "topics"
   | "mrp-results";
+export type TopicModule = "rd_improvement" | "quality_improvement";
+export type TopicKind = "rd_schedule" | "rd_design" | "process" | "inspection" | "indicator";
+export type TopicState = "open" | "in_progress" | "in_review" | "closed";
+export type TopicRole = "owner" | "participant" | "reviewer";
 export type StockMoveDirection = "in" | "out";
 export type StockMoveReason = "booking" | "opening" | "count";
 export type StockMove = {
@@ -3670,9 +3715,6 @@ export type TopicEffect = {
   correctedAt?: string;
   comparison?: EffectComparison;
 };
-export type TopicKind = "rd_schedule" | "rd_design" | "process" | "inspection" | "indicator";
-export type TopicModule = "rd_improvement" | "quality_improvement";
-export type TopicState = "open" | "in_progress" | "in_review" | "closed";
 export type TopicAction =
   "edit" | "reassign" | "add_task" | "start" | "submit" | "close" | "return";
 export type TopicSummary = {
@@ -3704,7 +3746,6 @@ export type TopicPage = {
   items: TopicSummary[];
   nextCursor?: string;
 };
-export type TopicRole = "owner" | "participant" | "reviewer";
 export type TopicSourceType = "record" | "control_chart" | "indicator" | "node" | "board";
 export type TopicSource = {
   type: TopicSourceType;
@@ -3802,6 +3843,14 @@ export type TopicInput = {
   problemStatement?: LongText;
   rootCauseSteps?: TopicRootCauseSteps;
   source?: TopicSourceInput;
+};
+export type TopicDefaults = {
+  title?: string;
+  kind?: TopicKind;
+  source?: TopicSource;
+  departmentId?: string;
+  departmentName?: string;
+  canChooseDepartment: boolean;
 };
 export type TopicPatch = {
   version: Version;
