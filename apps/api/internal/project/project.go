@@ -34,9 +34,6 @@ type Patch struct {
 	StartDate, DueDate    *civil.Date
 }
 
-// errAlreadyStored rolls back the number that a repeated create allocated.
-var errAlreadyStored = errors.New("project ID is already stored")
-
 // CreateProject stores a project. isCreated is false when input.ID was stored before.
 func (s *Service) CreateProject(ctx context.Context, actor policy.Actor, input Input) (view View, isCreated bool, err error) {
 	project := model.Project{
@@ -52,7 +49,7 @@ func (s *Service) CreateProject(ctx context.Context, actor policy.Actor, input I
 
 	err = s.Transact(ctx, func(tx *gorm.DB) error { return s.insertProject(tx, actor, project) })
 	isCreated = err == nil
-	if err != nil && !errors.Is(err, errAlreadyStored) {
+	if err != nil && !errors.Is(err, database.ErrAlreadyStored) {
 		return View{}, false, err
 	}
 	view, err = s.GetProject(ctx, actor, project.ID)
@@ -95,19 +92,12 @@ func (s *Service) UpdateProject(ctx context.Context, actor policy.Actor, id uuid
 	return s.findProjectView(s.DB.WithContext(ctx), actor, id, database.InOrganisation(actor.OrgID))
 }
 
-func (s *Service) insertProject(tx *gorm.DB, actor policy.Actor, project model.Project) (err error) {
+func (s *Service) insertProject(tx *gorm.DB, actor policy.Actor, project model.Project) error {
 	if err := validateProject(tx, actor, nil, project); err != nil {
 		return err
 	}
-	if project.Number, err = database.AllocateNumber(tx, actor.OrgID, "project"); err != nil {
+	if err := database.InsertNumbered(tx, actor.OrgID, "project", &project, &project.Number); err != nil {
 		return err
-	}
-	isInserted, err := database.InsertOnce(tx, &project, "id")
-	if err != nil {
-		return err
-	}
-	if !isInserted {
-		return errAlreadyStored
 	}
 	if err := audit.RecordCreation(tx, actor, buildProjectRef(project.ID)); err != nil {
 		return err
