@@ -36,6 +36,14 @@ paths:
         - name: unassigned
           in: query
           schema: { type: boolean }
+        - name: due
+          in: query
+          description: Whether the node counts in a department's `dueCount`.
+          schema: { type: boolean }
+        - name: onTime
+          in: query
+          description: Whether the node counts in a department's `onTimeCount`.
+          schema: { type: boolean }
       responses:
         "200":
           description: One page of nodes.
@@ -268,6 +276,11 @@ components:
         ownerId: { type: string, format: uuid }
         dueDate: { type: string, format: date }
         data: { $ref: "#/components/schemas/NodeData" }
+        dataKeys:
+          type: array
+          description: The order of the keys of data. It is ignored without data.
+          maxItems: 100
+          items: { $ref: "#/components/schemas/Title" }
     NodeTransitionInput:
       type: object
       description: A rejection needs a comment.

@@ -12,6 +12,10 @@ paths:
         - $ref: "#/components/parameters/Query"
         - { name: departmentId, in: query, schema: { type: string, format: uuid } }
         - { name: role, in: query, schema: { $ref: "#/components/schemas/Role" } }
+        - name: excludedRole
+          in: query
+          description: Omits the users with this role.
+          schema: { $ref: "#/components/schemas/Role" }
         - { name: active, in: query, schema: { type: boolean } }
       responses:
         "200":

@@ -33,6 +33,7 @@ type UserFilter struct {
 	Query        *string
 	DepartmentID *uuid.UUID
 	Role         *model.Role
+	ExcludedRole *model.Role
 	Active       *bool
 }
 
@@ -58,6 +59,9 @@ func (s *Service) ListUsers(ctx context.Context, actor policy.Actor, filter User
 		database.FilterEqual("users.role", filter.Role),
 		database.FilterEqual("users.active", filter.Active),
 	)
+	if filter.ExcludedRole != nil {
+		query = query.Where("users.role <> ?", *filter.ExcludedRole)
+	}
 	return userKeyset.FindPage(query, request)
 }
 

@@ -53,10 +53,11 @@ func TestListUsers_FiltersMembersOfOrganisationByName(t *testing.T) {
 	plant.AddAccount()
 	plant.Deactivate(plant.Lead)
 	expectedByQuery := map[string][]string{
-		"":             {"Test admin", "Test head", "Test lead", "Test manager", "Test member"},
-		"query=MANAG":  {"Test manager"},
-		"role=head":    {"Test head"},
-		"active=false": {"Test lead"},
+		"":                    {"Test admin", "Test head", "Test lead", "Test manager", "Test member"},
+		"query=MANAG":         {"Test manager"},
+		"role=head":           {"Test head"},
+		"excludedRole=member": {"Test admin", "Test head", "Test lead", "Test manager"},
+		"active=false":        {"Test lead"},
 		"departmentId=" + plant.OtherDepartment.ID.String(): nil,
 	}
 	for query, expected := range expectedByQuery {

@@ -14,7 +14,7 @@ func (s *server) ListNodes(ctx context.Context, request openapi.ListNodesRequest
 	filter := project.NodeFilter{
 		SearchText: params.Query, State: convertOptionalEnum[model.NodeState](params.State),
 		OwnerID: params.OwnerID, DepartmentID: params.DepartmentID, ProjectID: params.ProjectID, MilestoneID: params.MilestoneID,
-		IsOpen: params.Open, IsOverdue: params.Overdue, IsUnassigned: params.Unassigned,
+		IsOpen: params.Open, IsOverdue: params.Overdue, IsUnassigned: params.Unassigned, IsDue: params.Due, IsOnTime: params.OnTime,
 	}
 	page, err := s.projects.ListNodes(ctx, getActor(ctx), filter,
 		database.PageRequest{Limit: params.Limit, Cursor: params.Cursor, UpdatedSince: params.UpdatedSince})
@@ -59,7 +59,8 @@ func (s *server) CreateNode(ctx context.Context, request openapi.CreateNodeReque
 func (s *server) UpdateNode(ctx context.Context, request openapi.UpdateNodeRequestObject) (openapi.UpdateNodeResponseObject, error) {
 	body := request.Body
 	view, err := s.projects.UpdateNode(ctx, getActor(ctx), request.ID, project.NodePatch{
-		Version: body.Version, Title: body.Title, MilestoneID: body.MilestoneID, OwnerID: body.OwnerID, DueDate: body.DueDate, Data: getValueOrZero(body.Data),
+		Version: body.Version, Title: body.Title, MilestoneID: body.MilestoneID, OwnerID: body.OwnerID, DueDate: body.DueDate,
+		Data: getValueOrZero(body.Data), DataKeys: getValueOrZero(body.DataKeys),
 	})
 	if err != nil {
 		return nil, err

@@ -14,6 +14,7 @@ func (s *server) ListUsers(ctx context.Context, request openapi.ListUsersRequest
 	actor, params := getActor(ctx), request.Params
 	filter := account.UserFilter{
 		Query: params.Query, DepartmentID: params.DepartmentID, Role: convertOptionalEnum[model.Role](params.Role), Active: params.Active,
+		ExcludedRole: convertOptionalEnum[model.Role](params.ExcludedRole),
 	}
 	page, err := s.accounts.ListUsers(ctx, actor, filter,
 		database.PageRequest{Limit: params.Limit, Cursor: params.Cursor, UpdatedSince: params.UpdatedSince})

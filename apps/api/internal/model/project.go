@@ -71,3 +71,11 @@ type Node struct {
 	CompletedAt      *time.Time   `audit:"-"`
 	Owner            *UserSummary `gorm:"foreignKey:OwnerID"`
 }
+
+// SQL conditions that define a department's performance, shared by its figures and the node lists
+// behind them. They take the named arguments today and timeZone of the organisation.
+const (
+	DueNodeCondition    = "nodes.due_date < @today OR (nodes.due_date = @today AND nodes.state = 'done')"
+	OnTimeNodeCondition = `nodes.due_date <= @today AND nodes.state = 'done'
+		AND CAST(timezone(@timeZone, nodes.completed_at) AS date) <= nodes.due_date`
+)

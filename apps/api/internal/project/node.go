@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"maps"
 	"reflect"
+	"slices"
 	"strings"
 
 	"cloud.google.com/go/civil"
@@ -29,7 +30,8 @@ type NodeInput struct {
 	Data                     map[string]string
 }
 
-// NodePatch holds the fields of a node to change. A non-nil Data replaces every data field.
+// NodePatch holds the fields of a node to change. A non-nil Data replaces every data field, and
+// DataKeys orders them.
 type NodePatch struct {
 	Version     int
 	Title       *string
@@ -37,6 +39,7 @@ type NodePatch struct {
 	OwnerID     *uuid.UUID
 	DueDate     *civil.Date
 	Data        map[string]string
+	DataKeys    []string
 }
 
 var errNodeLocked = apperror.New(apperror.Forbidden, "The data of a submitted or done node cannot be changed.")
@@ -141,7 +144,7 @@ func buildNode(tx *gorm.DB, actor policy.Actor, project model.Project, input Nod
 	}
 	patch.Apply(&node.DueDate, input.DueDate)
 	patch.Apply(&node.OwnerID, input.OwnerID)
-	if err := replaceData(&node, input.Data); err != nil {
+	if err := replaceData(&node, input.Data, nil); err != nil {
 		return node, err
 	}
 	return node, validateNodeOwner(tx, node)
@@ -155,7 +158,7 @@ func applyNodePatch(node model.Node, input NodePatch) (model.Node, error) {
 	if input.Data == nil {
 		return node, nil
 	}
-	err := replaceData(&node, input.Data)
+	err := replaceData(&node, input.Data, input.DataKeys)
 	return node, err
 }
 
@@ -165,7 +168,7 @@ func authoriseNodeUpdate(actor policy.Actor, view NodeView, updated model.Node, 
 	canManage := policy.CanManageProject(actor, view.Project)
 	canEditData := policy.CanEditNodeData(actor, view.Node, view.Project)
 	canChangeOwner := canManage || policy.CanReassignInProject(actor, view.Project, view.IsUnassigned())
-	isDataChanged := !maps.Equal(view.Data, updated.Data)
+	isDataChanged := !maps.Equal(view.Data, updated.Data) || !slices.Equal(view.DataKeys, updated.DataKeys)
 	isPlanChanged := updated.Title != view.Title || updated.DueDate != view.DueDate || !reflect.DeepEqual(updated.MilestoneID, view.MilestoneID)
 	switch {
 	case isDataChanged && view.State.IsLocked():

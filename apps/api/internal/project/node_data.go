@@ -12,8 +12,9 @@ import (
 
 const maxDataKeyLength = 200
 
-// replaceData sets the node's data fields to the trimmed keys and values of data.
-func replaceData(node *model.Node, data map[string]string) error {
+// replaceData sets the node's data fields to the trimmed keys and values of data. The keys in
+// orderedKeys come first.
+func replaceData(node *model.Node, data map[string]string, orderedKeys []string) error {
 	trimmed := make(map[string]string, len(data))
 	for key, value := range data {
 		key = strings.TrimSpace(key)
@@ -25,7 +26,7 @@ func replaceData(node *model.Node, data map[string]string) error {
 		}
 		trimmed[key] = strings.TrimSpace(value)
 	}
-	node.Data, node.DataKeys = trimmed, orderDataKeys(node.DataKeys, trimmed)
+	node.Data, node.DataKeys = trimmed, orderDataKeys(slices.Concat(orderedKeys, node.DataKeys), trimmed)
 	return nil
 }
 

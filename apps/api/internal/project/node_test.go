@@ -250,6 +250,43 @@ func TestListNodes_Filters(t *testing.T) {
 	}
 }
 
+func TestListNodes_FiltersByPerformance(t *testing.T) {
+	f := newFixture(t)
+	f.createNodeInState(f.Member, model.NodeDone, apitest.JSON{"title": "Done late", "dueDate": "2027-03-01"})
+	f.createNode(f.Member, apitest.JSON{"title": "Overdue", "dueDate": "2027-03-09"})
+	f.createNodeInState(f.Member, model.NodeDone, apitest.JSON{"title": "Done today", "dueDate": "2027-03-10"})
+	f.createNodeInState(f.Member, model.NodeDone, apitest.JSON{"title": "Not yet due", "dueDate": "2027-04-01"})
+	cases := map[string][]string{
+		"due=true":              {"Done late", "Overdue", "Done today"},
+		"onTime=true":           {"Done today"},
+		"due=true&onTime=false": {"Done late", "Overdue"},
+	}
+	for query, expected := range cases {
+		assert.Equal(t, expected, listNodeTitles(f.Head, query), query)
+	}
+}
+
+func TestUpdateNode_OrdersDataByDataKeys(t *testing.T) {
+	f := newFixture(t)
+	node := f.createNode(f.Member, apitest.JSON{"data": apitest.JSON{"Gauge": "04"}})
+
+	f.Member.Patch(buildNodePath(node), apitest.JSON{
+		"version": 1, "data": apitest.JSON{"Gauge": "04", "Operator": "JO", "%GRR": "8.4"}, "dataKeys": []string{"Operator", "Gauge", "%GRR"},
+	})
+
+	assert.Equal(t, []string{"Operator", "Gauge", "%GRR"}, getNode(f.Member, node).DataKeys)
+}
+
+func TestUpdateNode_RefusesToReorderLockedData(t *testing.T) {
+	f := newFixture(t)
+	data := apitest.JSON{"Gauge": "04", "Operator": "JO"}
+	node := f.createNodeInState(f.Member, model.NodeSubmitted, apitest.JSON{"data": data})
+
+	response := f.Lead.Patch(buildNodePath(node), apitest.JSON{"version": node.Version, "data": data, "dataKeys": []string{"Operator", "Gauge"}})
+
+	assert.Equal(t, http.StatusForbidden, response.Status)
+}
+
 func TestListNodes_ContinuesAtCursor(t *testing.T) {
 	f := newFixture(t)
 	f.createNode(f.Member, apitest.JSON{"title": "Second", "dueDate": "2027-05-01"})

@@ -57,6 +57,7 @@ type NodeFilter struct {
 	OwnerID, DepartmentID, ProjectID, MilestoneID *uuid.UUID
 	State                                         *model.NodeState
 	IsOpen, IsOverdue, IsUnassigned               *bool
+	IsDue, IsOnTime                               *bool
 }
 
 const (
@@ -72,6 +73,8 @@ var nodeKeyset = database.Keyset[NodeView, civil.Date]{
 
 // ListNodes returns the nodes that the actor may view, by due date.
 func (s *Service) ListNodes(ctx context.Context, actor policy.Actor, filter NodeFilter, request database.PageRequest) (database.Page[NodeView], error) {
+	today := s.getToday(actor)
+	performanceArguments := map[string]any{"today": today, "timeZone": actor.Location.String()}
 	query := selectNodes(s.DB.WithContext(ctx)).Scopes(
 		filterViewableNodes(actor),
 		database.Search(filter.SearchText, "nodes.title"),
@@ -81,7 +84,9 @@ func (s *Service) ListNodes(ctx context.Context, actor policy.Actor, filter Node
 		database.FilterEqual("nodes.milestone_id", filter.MilestoneID),
 		database.FilterEqual("nodes.state", filter.State),
 		filterCondition(filter.IsOpen, openNodeCondition),
-		filterCondition(filter.IsOverdue, overdueNodeCondition, s.getToday(actor)),
+		filterCondition(filter.IsOverdue, overdueNodeCondition, today),
+		filterCondition(filter.IsDue, model.DueNodeCondition, performanceArguments),
+		filterCondition(filter.IsOnTime, model.OnTimeNodeCondition, performanceArguments),
 		filterCondition(filter.IsUnassigned, openNodeCondition+` AND NOT "Owner".active`),
 	)
 	page, err := nodeKeyset.FindPage(query, request)

@@ -76,9 +76,8 @@ func (s *Service) ListDepartmentPerformance(ctx context.Context, actor policy.Ac
 			SELECT `+nodeCountColumns+`,
 				count(DISTINCT users.id) FILTER (WHERE users.active) AS member_count,
 				count(DISTINCT nodes.owner_id) FILTER (WHERE users.active) AS participant_count,
-				count(*) FILTER (WHERE nodes.due_date < @today OR (nodes.due_date = @today AND nodes.state = 'done')) AS due_count,
-				count(*) FILTER (WHERE nodes.due_date <= @today AND nodes.state = 'done'
-					AND CAST(timezone(@timeZone, nodes.completed_at) AS date) <= nodes.due_date) AS on_time_count
+				count(*) FILTER (WHERE `+model.DueNodeCondition+`) AS due_count,
+				count(*) FILTER (WHERE `+model.OnTimeNodeCondition+`) AS on_time_count
 			FROM users LEFT JOIN nodes ON nodes.owner_id = users.id
 			WHERE users.department_id = departments.id
 		) counts`, map[string]any{"today": actor.ToLocalDate(s.Now()), "timeZone": actor.Location.String()}).
