@@ -1,5 +1,1 @@
-import { ScrollScreen } from "@/components";
-
-export default function PlanRoute() {
-  return <ScrollScreen isTab title="Plan" />;
-}
+export { PlanScreen as default } from "@/features/planHub";

@@ -1,1 +1,20 @@
-export const monitoringStrings = {} as const;
+export const monitoringStrings = {
+  title: "Planning monitoring",
+  chartTitle: "Departments",
+  chartHint: "Touch a department to see its figures and members.",
+  chartItem: "{{name}}: participation {{participation}}, performance {{performance}}",
+  participation: "Participation",
+  participationDetail: "{{participantCount}} of {{memberCount}} members have a node",
+  noMembers: "No members",
+  performance: "Performance",
+  performanceDetail: "{{onTimeCount}} of {{dueCount}} due nodes done on time",
+  nothingDue: "No node has been due yet",
+  overdueNodes: "Overdue nodes",
+  overdueDetail: "{{completedCount}} of {{assignedCount}} assigned nodes completed",
+  members: "Members",
+  deactivated: "Deactivated",
+  columns: { assignedCount: "Assigned", completedCount: "Done", overdueCount: "Overdue" },
+  cell: "{{name}}, {{column}}: {{value}}",
+  emptyTitle: "Nobody here yet",
+  emptyMessage: "People appear here when an administrator adds them to the department.",
+} as const;

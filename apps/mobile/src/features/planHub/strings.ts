@@ -1,1 +1,18 @@
-export const planHubStrings = {} as const;
+export const planHubStrings = {
+  searchProjects: "Search projects",
+  myProjects: "My projects",
+  allMyProjects: "See all my projects",
+  noProjects: "You are not in a project yet.",
+  firstProject: "Plan a new project",
+  myNodes: "My open nodes",
+  allMyNodes: "See all my open nodes",
+  noNodes: "Nothing is waiting for you.",
+  unassigned: "Some nodes need a new owner",
+  planning: "Planning",
+  links: {
+    projects: { title: "Projects", subtitle: "Milestones, nodes and progress" },
+    teamBoard: { title: "Team board", subtitle: "Who is working on what" },
+    outputs: { title: "Outputs", subtitle: "Standards, documents and data flows" },
+    manufacturing: { title: "Manufacturing", subtitle: "S&OP, forecasts, BOMs, MPS and MRP" },
+  },
+} as const;

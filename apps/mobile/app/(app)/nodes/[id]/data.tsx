@@ -1,0 +1,1 @@
+export { NodeDataScreen as default } from "@/features/projects";

@@ -1,0 +1,1 @@
+export { EditNodeScreen as default } from "@/features/projects";

@@ -1,0 +1,1 @@
+export { NodeScreen as default } from "@/features/projects";

@@ -1,0 +1,1 @@
+export { NodeListScreen as default } from "@/features/projects";

@@ -1,0 +1,1 @@
+export { MilestoneListScreen as default } from "@/features/projects";

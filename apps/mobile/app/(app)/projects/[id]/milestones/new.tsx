@@ -1,0 +1,1 @@
+export { NewMilestoneScreen as default } from "@/features/projects";

@@ -1,0 +1,1 @@
+export { NewNodeScreen as default } from "@/features/projects";

@@ -1,0 +1,1 @@
+export { TeamBoardScreen as default } from "@/features/projects";

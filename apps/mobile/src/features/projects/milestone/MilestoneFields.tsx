@@ -1,0 +1,24 @@
+import type { Control } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { zMilestoneInput } from "@/api";
+import { DateField, FieldGroup, TextField } from "@/components";
+
+export const milestoneSchema = z.object({
+  title: zMilestoneInput.shape.title,
+  dueDate: z.string().nullable().pipe(zMilestoneInput.shape.dueDate),
+});
+
+type MilestoneFieldsProps = {
+  control: Control<z.input<typeof milestoneSchema>, unknown, z.output<typeof milestoneSchema>>;
+};
+
+export function MilestoneFields({ control }: MilestoneFieldsProps) {
+  const { t } = useTranslation("projects");
+  return (
+    <FieldGroup>
+      <TextField control={control} name="title" label={t("fields.title")} />
+      <DateField control={control} name="dueDate" label={t("fields.dueDate")} />
+    </FieldGroup>
+  );
+}

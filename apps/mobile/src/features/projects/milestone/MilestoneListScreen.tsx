@@ -1,0 +1,45 @@
+import { router, useLocalSearchParams } from "expo-router";
+import Flag from "lucide-react-native/icons/flag";
+import { useTranslation } from "react-i18next";
+import { useApiQuery, useCompleteList } from "@/api";
+import { IconTile, ListScreen, Row } from "@/components";
+import { useMilestoneSummary } from "./useMilestoneSummary";
+
+export function MilestoneListScreen() {
+  const { t } = useTranslation("projects");
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const project = useApiQuery("getProject", { id }).data;
+  const milestones = useCompleteList("listMilestones", { id });
+  const formatSummary = useMilestoneSummary();
+
+  return (
+    <ListScreen
+      title={t("milestones.title")}
+      subtitle={project?.title}
+      query={milestones}
+      create={
+        project?.allowedActions.includes("createMilestone") && {
+          label: t("milestones.new"),
+          onPress: () => router.push(`/projects/${id}/milestones/new`),
+        }
+      }
+      empty={{
+        icon: Flag,
+        title: t("milestones.emptyTitle"),
+        message: t("milestones.emptyMessage"),
+      }}
+      renderItem={(milestone) => (
+        <Row
+          leading={<IconTile icon={Flag} tone={milestone.done ? "success" : "info"} />}
+          title={milestone.title}
+          subtitle={formatSummary(milestone)}
+          onPress={
+            milestone.allowedActions.includes("edit")
+              ? () => router.push(`/milestones/${milestone.id}`)
+              : undefined
+          }
+        />
+      )}
+    />
+  );
+}

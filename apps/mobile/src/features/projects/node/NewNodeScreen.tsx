@@ -1,0 +1,67 @@
+import { router } from "expo-router";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { useCreateNodeMutation, type Project } from "@/api";
+import { FormScreen, useAppForm, useFeedback } from "@/components";
+import { toPickedUser } from "@/features/directory";
+import { useCurrentUser } from "@/session";
+import { ProjectGate } from "../project/ProjectGate";
+import { NodeFields, nodeSchema } from "./NodeFields";
+
+export function NewNodeScreen() {
+  const { t } = useTranslation("projects");
+  return (
+    <ProjectGate title={t("node.new")}>
+      {(project) => <NewNodeForm project={project} />}
+    </ProjectGate>
+  );
+}
+
+function NewNodeForm({ project }: { project: Project }) {
+  const { t } = useTranslation("projects");
+  const user = useCurrentUser();
+  const { showToast } = useFeedback();
+  const [createNode] = useCreateNodeMutation();
+  const shouldContinue = useRef(false);
+  const form = useAppForm({
+    schema: nodeSchema,
+    defaultValues: {
+      title: "",
+      ownerId: toPickedUser(user),
+      milestoneId: project.nextMilestone?.id ?? null,
+      dueDate: null,
+    },
+    draftKey: `newNode/${project.id}`,
+    save: ({ milestoneId, ...values }, { id }) =>
+      createNode({
+        id: project.id,
+        nodeInput: { ...values, id, milestoneId: milestoneId ?? undefined },
+      }).unwrap(),
+    onSaved: ({ id, title }): void => {
+      if (!shouldContinue.current) return router.replace(`/nodes/${id}`);
+      showToast(t("node.created", { title }));
+      form.startOver({ ...form.getValues(), title: "" });
+    },
+  });
+
+  function submitNode(continuesAfterSave: boolean) {
+    shouldContinue.current = continuesAfterSave;
+    form.submit();
+  }
+
+  return (
+    <FormScreen
+      title={t("node.new")}
+      subtitle={project.title}
+      form={{ ...form, submit: () => submitNode(false) }}
+      submitLabel={t("node.create")}
+      secondaryAction={{
+        label: t("node.createAndContinue"),
+        isDisabled: form.isSubmitting,
+        onPress: () => submitNode(true),
+      }}
+    >
+      <NodeFields isNew control={form.control} projectId={project.id} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useCreateProjectMutation } from "@/api";
+import { FormScreen, useAppForm } from "@/components";
+import { toPickedUser } from "@/features/directory";
+import { useDates } from "@/formatting";
+import { useCurrentUser } from "@/session";
+import { ProjectFields, projectSchema } from "./ProjectFields";
+
+export function NewProjectScreen() {
+  const { t } = useTranslation("projects");
+  const user = useCurrentUser();
+  const { today } = useDates();
+  const [createProject] = useCreateProjectMutation();
+  const { departmentId, departmentName = "" } = user;
+  const form = useAppForm({
+    schema: projectSchema,
+    defaultValues: {
+      title: "",
+      ownerId: toPickedUser(user),
+      departmentId: departmentId ? { id: departmentId, label: departmentName } : null,
+      startDate: today,
+      dueDate: null,
+    },
+    draftKey: "newProject",
+    save: (values, { id }) => createProject({ projectInput: { ...values, id } }).unwrap(),
+    onSaved: ({ id }) => router.replace(`/projects/${id}`),
+  });
+
+  return (
+    <FormScreen title={t("project.new")} form={form} submitLabel={t("project.create")}>
+      <ProjectFields control={form.control} />
+    </FormScreen>
+  );
+}

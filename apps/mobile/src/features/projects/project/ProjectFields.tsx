@@ -1,0 +1,56 @@
+import i18next from "i18next";
+import type { Control } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { zProjectInput } from "@/api";
+import { DateField, FieldGroup, TextField, zRequiredPick } from "@/components";
+import { DepartmentField, UserField } from "@/features/directory";
+import { useHasPlantWideAccess } from "../useHasPlantWideAccess";
+
+const zRequiredDate = z.string().nullable().pipe(zProjectInput.shape.dueDate);
+const zPickedId = zRequiredPick.transform(({ id }) => id);
+
+export const projectSchema = z
+  .object({
+    title: zProjectInput.shape.title,
+    ownerId: zPickedId,
+    departmentId: zPickedId,
+    startDate: zRequiredDate,
+    dueDate: zRequiredDate,
+  })
+  .refine(({ startDate, dueDate }) => startDate <= dueDate, {
+    path: ["dueDate"],
+    error: () => i18next.t("projects:project.dueBeforeStart"),
+  });
+
+export const projectOwnerFilter = { excludedRole: "member" } as const;
+
+type ProjectFieldsProps = {
+  control: Control<z.input<typeof projectSchema>, unknown, z.output<typeof projectSchema>>;
+};
+
+export function ProjectFields({ control }: ProjectFieldsProps) {
+  const { t } = useTranslation("projects");
+  const canChooseDepartment = useHasPlantWideAccess();
+  return (
+    <>
+      <FieldGroup>
+        <TextField control={control} name="title" label={t("fields.title")} />
+        <UserField
+          control={control}
+          name="ownerId"
+          label={t("fields.owner")}
+          hint={t("project.ownerHint")}
+          filter={projectOwnerFilter}
+        />
+        {canChooseDepartment && (
+          <DepartmentField control={control} name="departmentId" label={t("fields.department")} />
+        )}
+      </FieldGroup>
+      <FieldGroup>
+        <DateField control={control} name="startDate" label={t("fields.startDate")} />
+        <DateField control={control} name="dueDate" label={t("fields.dueDate")} />
+      </FieldGroup>
+    </>
+  );
+}
