@@ -1921,6 +1921,16 @@ paths:
           in: query
           schema:
             type: boolean
+        - name: due
+          in: query
+          description: Whether the node counts in a department's `dueCount`.
+          schema:
+            type: boolean
+        - name: onTime
+          in: query
+          description: Whether the node counts in a department's `onTimeCount`.
+          schema:
+            type: boolean
       responses:
         "200":
           description: One page of nodes.
@@ -3843,6 +3853,11 @@ paths:
             format: uuid
         - name: role
           in: query
+          schema:
+            $ref: "#/components/schemas/Role"
+        - name: excludedRole
+          in: query
+          description: Omits the users with this role.
           schema:
             $ref: "#/components/schemas/Role"
         - name: active
@@ -6717,6 +6732,12 @@ components:
           format: date
         data:
           $ref: "#/components/schemas/NodeData"
+        dataKeys:
+          type: array
+          description: The order of the keys of data. It is ignored without data.
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/Title"
     NodeTransitionInput:
       type: object
       description: A rejection needs a comment.

@@ -687,6 +687,8 @@ const injectedRtkApi = api
             open: queryArg.open,
             overdue: queryArg.overdue,
             unassigned: queryArg.unassigned,
+            due: queryArg.due,
+            onTime: queryArg.onTime,
           },
         }),
         providesTags: ["Nodes", "Projects", "Milestones", "Users"],
@@ -1277,6 +1279,7 @@ const injectedRtkApi = api
             query: queryArg.query,
             departmentId: queryArg.departmentId,
             role: queryArg.role,
+            excludedRole: queryArg.excludedRole,
             active: queryArg.active,
           },
         }),
@@ -1727,6 +1730,10 @@ export type ListNodesApiArg = {
   open?: boolean;
   overdue?: boolean;
   unassigned?: boolean;
+  /** Whether the node counts in a department's `dueCount`. */
+  due?: boolean;
+  /** Whether the node counts in a department's `onTimeCount`. */
+  onTime?: boolean;
 };
 export type ListProjectNodesApiResponse = /** status 200 One page of nodes. */ NodePage;
 export type ListProjectNodesApiArg = {
@@ -2146,6 +2153,8 @@ export type ListUsersApiArg = {
   query?: string;
   departmentId?: string;
   role?: Role;
+  /** Omits the users with this role. */
+  excludedRole?: Role;
   active?: boolean;
 };
 export type GetUserApiResponse = /** status 200 The user. */ User;
@@ -3109,6 +3118,8 @@ export type NodePatch = {
   ownerId?: string;
   dueDate?: string;
   data?: NodeData;
+  /** The order of the keys of data. It is ignored without data. */
+  dataKeys?: Title[];
 };
 export type NodeTransitionInput = {
   state: NodeState;
