@@ -42,6 +42,7 @@ export * from "./layout/SafeArea";
 export * from "./layout/Screen";
 export * from "./layout/ScrollScreen";
 export * from "./layout/SearchBox";
+export * from "./layout/SyncBanner";
 export * from "./layout/WorkflowSteps";
 export * from "./layout/navigation";
 export * from "./layout/useSearch";
