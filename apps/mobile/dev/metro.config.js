@@ -1,1 +1,6 @@
-module.exports = require("../createMetroConfig")(__dirname);
+const config = require("../createMetroConfig")(__dirname);
+
+// For barcodeReader.web.ts.
+config.resolver.assetExts.push("wasm");
+
+module.exports = config;

@@ -7,4 +7,8 @@ export { useIsOnline } from "./useIsOnline";
 export { useBoardCatalogue, useIndicatorCatalogue, useTemplateCatalogue } from "./useCatalogueSync";
 export * from "./materials/materialHooks";
 export { findMaterialByScan, type CatalogueMaterial } from "./materials/materialIndex";
-export { selectWaitingQuantities, zQueuedMove } from "./materials/materialSelectors";
+export {
+  selectMaterial,
+  selectWaitingQuantities,
+  zQueuedMove,
+} from "./materials/materialSelectors";

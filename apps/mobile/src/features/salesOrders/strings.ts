@@ -1,1 +1,34 @@
-export const salesOrdersStrings = {} as const;
+export const salesOrdersStrings = {
+  title: "Sales orders",
+  order: "Sales order",
+  new: "New order",
+  create: "Create order",
+  edit: "Edit order",
+  emptyTitle: "No sales orders",
+  emptyMessage: "Orders say what each customer expects, and by when.",
+  noOpenTitle: "No open orders",
+  noOpenMessage: "Orders that are waiting to be shipped appear here.",
+  statuses: { open: "Open", shipped: "Shipped", closed: "Closed" },
+  number: "Order number",
+  customer: "Customer",
+  item: "Item",
+  quantity: "Quantity",
+  ordered: "Ordered",
+  onHand: "{{quantity}} on hand",
+  dueDate: "Due date",
+  details: "Details",
+  shortage: "{{quantity}} short",
+  ship: {
+    label: "Mark as shipped",
+    question: "Mark {{number}} as shipped?",
+    message:
+      "It can no longer be edited. This does not change the stock, so book the goods out as usual.",
+    done: "Order shipped",
+  },
+  close: {
+    label: "Close order",
+    question: "Close {{number}}?",
+    message: "A closed order cannot be reopened.",
+    done: "Order closed",
+  },
+} as const;

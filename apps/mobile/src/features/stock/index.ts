@@ -1,2 +1,10 @@
 export { useMaterial, type CatalogueMaterial } from "@/offline";
 export { MaterialField, toPickedMaterial, useMaterialSource } from "./MaterialField";
+export { BookScreen } from "./booking/BookScreen";
+export { ScanScreen } from "./booking/ScanScreen";
+export { EditMaterialScreen } from "./materials/EditMaterialScreen";
+export { MaterialScreen } from "./materials/MaterialScreen";
+export { NewMaterialScreen } from "./materials/NewMaterialScreen";
+export { CountScreen } from "./moves/CountScreen";
+export { MaterialMovesScreen } from "./moves/MaterialMovesScreen";
+export { StockScreen } from "./StockScreen";

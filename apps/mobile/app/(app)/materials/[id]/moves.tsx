@@ -1,0 +1,1 @@
+export { MaterialMovesScreen as default } from "@/features/stock";

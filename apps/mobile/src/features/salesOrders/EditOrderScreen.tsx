@@ -1,0 +1,50 @@
+import { useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useApiQuery, useUpdateSalesOrderMutation, type SalesOrder } from "@/api";
+import { FormScreen, goBack, QueryGate, useAppForm } from "@/components";
+import { toPickedMaterial } from "@/features/stock";
+import { toNumberText } from "@/formatting";
+import { OrderFields, orderSchema } from "./OrderFields";
+import { useOrderBody } from "./useOrderBody";
+
+export function EditOrderScreen() {
+  const { t } = useTranslation("salesOrders");
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery("getSalesOrder", { id });
+  return (
+    <QueryGate query={query} title={t("edit")}>
+      {(order) => <EditOrderForm order={order} />}
+    </QueryGate>
+  );
+}
+
+function EditOrderForm({ order }: { order: SalesOrder }) {
+  const { t } = useTranslation(["salesOrders", "common"]);
+  const { id, number, customer, itemCode, dueDate } = order;
+  const [updateOrder] = useUpdateSalesOrderMutation();
+  const buildBody = useOrderBody();
+  const form = useAppForm({
+    schema: orderSchema,
+    defaultValues: {
+      number,
+      customer,
+      itemCode: toPickedMaterial({ id: order.materialId, code: itemCode, name: order.itemName }),
+      quantity: toNumberText(order.quantity),
+      dueDate,
+    },
+    version: order.version,
+    save: (values, { version }) =>
+      updateOrder({ id, salesOrderPatch: { ...buildBody(values, itemCode), version } }).unwrap(),
+    onSaved: goBack,
+  });
+  return (
+    <FormScreen
+      title={t("edit")}
+      subtitle={number}
+      form={form}
+      submitLabel={t("common:saveChanges")}
+    >
+      <OrderFields control={form.control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import { router, useLocalSearchParams } from "expo-router";
+import Truck from "lucide-react-native/icons/truck";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { usePagedList, zSalesOrderStatus, type SalesOrderStatus } from "@/api";
+import { ListScreen, Pills, useSearch } from "@/components";
+import { useExportAction, useImportAction } from "@/features/spreadsheets";
+import { useMaterial } from "@/features/stock";
+import { useIsAllowed } from "@/session";
+import { OrderRow } from "./OrderRow";
+
+export function OrderListScreen() {
+  const { t } = useTranslation(["salesOrders", "common"]);
+  const { materialId } = useLocalSearchParams<{ materialId?: string }>();
+  const search = useSearch();
+  const [status, setStatus] = useState<SalesOrderStatus | undefined>("open");
+  const filters = { materialId, query: search.query };
+  const orders = usePagedList("listSalesOrders", { ...filters, status });
+  const material = useMaterial(materialId);
+  const canCreate = useIsAllowed("createSalesOrder");
+  const menu = [useImportAction("sales-orders"), useExportAction("sales-orders", filters)];
+  const statusOptions = [
+    ...zSalesOrderStatus.options.map((value) => ({ value, label: t(`statuses.${value}`) })),
+    { value: undefined, label: t("common:all") },
+  ];
+
+  return (
+    <ListScreen
+      title={t("title")}
+      subtitle={material?.name}
+      query={orders}
+      search={search}
+      menu={menu}
+      toolbar={<Pills options={statusOptions} value={status} onChange={setStatus} />}
+      isFiltered={status === "shipped" || status === "closed"}
+      create={
+        canCreate && {
+          label: t("new"),
+          onPress: () =>
+            router.push({ pathname: "/orders/new", params: materialId ? { materialId } : {} }),
+        }
+      }
+      empty={
+        status === "open"
+          ? { icon: Truck, title: t("noOpenTitle"), message: t("noOpenMessage") }
+          : { icon: Truck, title: t("emptyTitle"), message: t("emptyMessage") }
+      }
+      renderItem={(order) => <OrderRow order={order} />}
+    />
+  );
+}

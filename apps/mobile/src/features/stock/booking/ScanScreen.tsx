@@ -1,0 +1,90 @@
+import { useIsFocused } from "expo-router";
+import SearchIcon from "lucide-react-native/icons/search";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { StockMoveDirection } from "@/api";
+import { Button, goBack, PickerSheet, QueryContent, SyncBanner } from "@/components";
+import { CodeEntry, Scanner, useBackButton } from "@/features/scan";
+import { findMaterialByScan, useMaterial, useMaterialCatalogue } from "@/offline";
+import { useMaterialSource } from "../MaterialField";
+import { BookingPanel } from "./BookingPanel";
+import { NotFoundPanel } from "./NotFoundPanel";
+
+/** Reads a code, books its material, and goes straight on to the next code. */
+export function ScanScreen() {
+  const { t } = useTranslation("stock");
+  const isFocused = useIsFocused();
+  const catalogue = useMaterialCatalogue();
+  const materialSource = useMaterialSource();
+  const [code, setCode] = useState<string>();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  // A delivery or a pick list is a run of moves in one direction.
+  const [lastDirection, setLastDirection] = useState<StockMoveDirection>();
+  const material = useMaterial(
+    code && catalogue.data && findMaterialByScan(catalogue.data, code)?.id,
+  );
+  const resumeScanning = () => setCode(undefined);
+  const openSearch = () => setIsSearchOpen(true);
+  useBackButton(isFocused && code !== undefined, resumeScanning);
+
+  function renderPanel() {
+    if (code === undefined) {
+      return (
+        <>
+          <CodeEntry label={t("scan.code")} onSubmit={setCode} />
+          <Button
+            variant="secondary"
+            icon={SearchIcon}
+            label={t("scan.search")}
+            onPress={openSearch}
+          />
+        </>
+      );
+    }
+    if (!material) {
+      return (
+        <QueryContent query={catalogue}>
+          {() => <NotFoundPanel code={code} onSearch={openSearch} onScanAgain={resumeScanning} />}
+        </QueryContent>
+      );
+    }
+    return (
+      <BookingPanel
+        key={material.id}
+        material={material}
+        initialDirection={lastDirection}
+        onCancel={resumeScanning}
+        onBooked={(direction) => {
+          setLastDirection(direction);
+          resumeScanning();
+        }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Scanner
+        isActive={isFocused}
+        isPaused={code !== undefined || isSearchOpen}
+        banner={<SyncBanner />}
+        onScan={setCode}
+        onClose={goBack}
+      >
+        {renderPanel()}
+      </Scanner>
+      {isSearchOpen && (
+        <PickerSheet
+          {...materialSource}
+          title={t("scan.search")}
+          selectedIds={[]}
+          onClose={() => setIsSearchOpen(false)}
+          onPick={(_picked, pickedMaterial) => {
+            setIsSearchOpen(false);
+            setCode(pickedMaterial.code);
+          }}
+        />
+      )}
+    </>
+  );
+}
