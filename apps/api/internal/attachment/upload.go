@@ -61,9 +61,8 @@ func (s *Service) UploadFile(ctx context.Context, actor policy.Actor, upload Upl
 }
 
 // insertFile moves temporaryPath to the file's own path before the commit, so that no committed row
-// lacks its bytes.
+// lacks its bytes. They stay after a failed commit, which PostgreSQL may still have applied.
 func (s *Service) insertFile(ctx context.Context, actor policy.Actor, file model.File, temporaryPath string) (isInserted bool, err error) {
-	contentPath, isMoved := buildContentPath(s.FileDirectory, file.ID), false
 	// A disconnect during the commit would leave its outcome unknown.
 	err = s.Transact(context.WithoutCancel(ctx), func(tx *gorm.DB) error {
 		canAttach, err := lockParent(tx, actor, getParent(file))
@@ -80,15 +79,11 @@ func (s *Service) insertFile(ctx context.Context, actor policy.Actor, file model
 		if err := audit.RecordAddition(tx, actor, getParent(file), "file", file.Name); err != nil {
 			return err
 		}
-		if err := os.Rename(temporaryPath, contentPath); err != nil {
+		if err := os.Rename(temporaryPath, buildContentPath(s.FileDirectory, file.ID)); err != nil {
 			return fmt.Errorf("move content of file %s: %w", file.ID, err)
 		}
-		isMoved = true
 		return nil
 	})
-	if err != nil && isMoved {
-		removeContent(contentPath)
-	}
 	return isInserted, err
 }
 

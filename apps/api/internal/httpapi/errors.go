@@ -4,6 +4,7 @@ import (
 	"database/sql/driver"
 	"errors"
 	"io"
+	"io/fs"
 	"log/slog"
 	"net"
 	"net/http"
@@ -37,9 +38,10 @@ var statusByCode = map[apperror.Code]int{
 }
 
 var (
-	errInternal         = apperror.New(apperror.InternalError, "Something went wrong on the server. Try again.")
-	errUnavailable      = apperror.New(apperror.Unavailable, "The server cannot reach its database. Try again in a moment.")
-	errMalformedRequest = apperror.New(apperror.ValidationFailed, "The request contains a value that is not valid.")
+	errInternal           = apperror.New(apperror.InternalError, "Something went wrong on the server. Try again.")
+	errUnavailable        = apperror.New(apperror.Unavailable, "The server cannot reach its database. Try again in a moment.")
+	errStorageUnavailable = apperror.New(apperror.Unavailable, "The server cannot use its file storage. Try again later, or tell your administrator.")
+	errMalformedRequest   = apperror.New(apperror.ValidationFailed, "The request contains a value that is not valid.")
 )
 
 // writeError is the only place that turns an error into a response.
@@ -80,6 +82,9 @@ func toRefusal(err error) *apperror.Error {
 	case http.StatusBadRequest, http.StatusUnsupportedMediaType:
 		return errMalformedRequest
 	}
+	if _, isFileError := errors.AsType[*fs.PathError](err); isFileError {
+		return errStorageUnavailable
+	}
 	if isConnectionError(err) {
 		return errUnavailable
 	}
@@ -103,5 +108,6 @@ func convertPostgresError(err *pgconn.PgError) *apperror.Error {
 func isConnectionError(err error) bool {
 	_, isNetworkError := errors.AsType[*net.OpError](err)
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
-	return isNetworkError || isConnectError || errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF)
+	return isNetworkError || isConnectError || pgconn.SafeToRetry(err) ||
+		errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF)
 }
