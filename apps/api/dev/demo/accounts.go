@@ -11,7 +11,7 @@ import (
 	"rondel/internal/policy"
 )
 
-// password belongs to every demo login. The app's dev/testLogins.ts lists the same logins.
+// password belongs to every demo login. dev/README.md lists them.
 const password = "rondel-demo-password"
 
 func seedAccounts(ctx context.Context, p *plant) error {
