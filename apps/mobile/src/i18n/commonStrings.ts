@@ -82,6 +82,7 @@ export const commonStrings = {
     optional: "Optional",
     choose: "Choose",
     clear: "Clear {{label}}",
+    remove: "Remove {{label}}",
     changeSign: "Change sign",
     showText: "Show what I typed",
     hideText: "Hide what I typed",

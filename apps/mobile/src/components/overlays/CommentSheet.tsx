@@ -7,13 +7,15 @@ import { useAppForm } from "../forms/useAppForm";
 import { InlineMessage } from "../InlineMessage";
 import { Sheet } from "./Sheet";
 
-const schema = z.object({ comment: zLongText.trim().min(1) });
+const requiredSchema = z.object({ comment: zLongText.trim().min(1) });
+const optionalSchema = z.object({ comment: zLongText.trim() });
 
 type CommentSheetProps = {
   title: string;
   fieldLabel: string;
   submitLabel: string;
   isDestructive?: boolean;
+  isOptional?: boolean;
   /** When it rejects, the sheet stays open with the message and the typed text. */
   onSubmit: (comment: string) => Promise<unknown>;
   onClose: () => void;
@@ -25,11 +27,12 @@ export function CommentSheet({
   fieldLabel,
   submitLabel,
   isDestructive,
+  isOptional,
   onSubmit,
   onClose,
 }: CommentSheetProps) {
   const form = useAppForm({
-    schema,
+    schema: isOptional ? optionalSchema : requiredSchema,
     defaultValues: { comment: "" },
     save: ({ comment }) => onSubmit(comment),
     onSaved: onClose,
@@ -37,7 +40,13 @@ export function CommentSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <View className="gap-3 px-4">
-        <TextField control={form.control} name="comment" label={fieldLabel} multiline />
+        <TextField
+          control={form.control}
+          name="comment"
+          label={fieldLabel}
+          isOptional={isOptional}
+          multiline
+        />
         {form.errorMessage ? <InlineMessage text={form.errorMessage} /> : null}
         <Button
           variant={isDestructive ? "danger" : "primary"}

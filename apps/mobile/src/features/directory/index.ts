@@ -1,3 +1,4 @@
 export { DepartmentField, toPickedDepartment, useDepartmentSource } from "./DepartmentField";
+export { DepartmentFilter } from "./DepartmentFilter";
 export { toPickedUser, UserField, useUserSource } from "./UserField";
 export { useDepartmentGroups } from "./useDepartmentGroups";
