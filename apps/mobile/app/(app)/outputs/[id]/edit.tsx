@@ -1,0 +1,1 @@
+export { EditOutputScreen as default } from "@/features/outputs";

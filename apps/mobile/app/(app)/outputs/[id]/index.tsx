@@ -1,0 +1,1 @@
+export { OutputDetailScreen as default } from "@/features/outputs";

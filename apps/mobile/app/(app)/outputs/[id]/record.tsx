@@ -1,0 +1,1 @@
+export { RecordEntryScreen as default } from "@/features/records";

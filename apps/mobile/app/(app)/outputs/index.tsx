@@ -1,0 +1,1 @@
+export { OutputListScreen as default } from "@/features/outputs";

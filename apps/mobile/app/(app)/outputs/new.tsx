@@ -1,0 +1,1 @@
+export { NewOutputScreen as default } from "@/features/outputs";

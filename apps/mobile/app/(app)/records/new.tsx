@@ -1,0 +1,1 @@
+export { TemplateChoiceScreen as default } from "@/features/records";
