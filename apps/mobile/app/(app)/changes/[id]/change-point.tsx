@@ -1,0 +1,1 @@
+export { ChangePointScreen as default } from "@/features/changes";

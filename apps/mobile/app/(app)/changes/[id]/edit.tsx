@@ -1,0 +1,1 @@
+export { EditChangeScreen as default } from "@/features/changes";

@@ -1,0 +1,1 @@
+export { ChangeListScreen as default } from "@/features/changes";

@@ -1,0 +1,1 @@
+export { NewChangeScreen as default } from "@/features/changes";

@@ -1,0 +1,1 @@
+export { EditTopicScreen as default } from "@/features/topics";

@@ -1,0 +1,1 @@
+export { RootCauseScreen as default } from "@/features/topics";

@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { useUpdateTopicMutation, type Topic } from "@/api";
+import { FormScreen, goBack, useAppForm } from "@/components";
+import { toPickedUser } from "@/features/directory";
+import { TopicFields } from "./TopicFields";
+import { topicSchema } from "./topicForm";
+import { TopicGate } from "./TopicGate";
+
+export function EditTopicScreen() {
+  const { t } = useTranslation("topics");
+  return <TopicGate title={t("edit")}>{(topic) => <TopicForm topic={topic} />}</TopicGate>;
+}
+
+function TopicForm({ topic }: { topic: Topic }) {
+  const { t } = useTranslation(["topics", "common"]);
+  const { id, title, kind, problemStatement, dueDate } = topic;
+  const [updateTopic] = useUpdateTopicMutation();
+  const form = useAppForm({
+    schema: topicSchema,
+    defaultValues: {
+      title,
+      kind,
+      problemStatement,
+      dueDate,
+      departmentId: null,
+      ownerId: toPickedUser(topic.owner),
+      reviewerId: toPickedUser(topic.reviewer),
+      participantIds: topic.participants.map(toPickedUser),
+    },
+    version: topic.version,
+    save: (values, { version }) => updateTopic({ id, topicPatch: { ...values, version } }).unwrap(),
+    onSaved: goBack,
+  });
+
+  return (
+    <FormScreen title={t("edit")} subtitle={title} form={form} submitLabel={t("common:saveChanges")}>
+      <TopicFields control={form.control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,77 @@
+import Share2 from "lucide-react-native/icons/share-2";
+import { useTranslation } from "react-i18next";
+import { useApiQuery, zTopicState, type Query, type Topic } from "@/api";
+import { HeaderButton, ScrollScreen, WorkflowSteps, YourTurnChip } from "@/components";
+import { Attachments } from "@/features/files";
+import { History } from "@/features/history";
+import { joinDetails, useDates } from "@/formatting";
+import { ProblemSection, ReviewVerdict, RootCauseSection } from "./analysisSections";
+import { EffectSection } from "./EffectSection";
+import { ReassignmentBanner } from "./ReassignmentBanner";
+import { SourceRow } from "./SourceRow";
+import { TaskSection } from "./TaskSection";
+import { TeamSection } from "./TeamSection";
+import { TopicGate } from "./TopicGate";
+import { useReportSharing } from "./useReportSharing";
+import { useTopicActions } from "./useTopicActions";
+
+export function TopicScreen() {
+  const { t } = useTranslation("topics");
+  return (
+    <TopicGate title={t("topic")}>
+      {(topic, query) => <TopicDetail topic={topic} query={query} />}
+    </TopicGate>
+  );
+}
+
+function TopicDetail({ topic, query }: { topic: Topic; query: Query<Topic> }) {
+  const { t } = useTranslation("topics");
+  const dates = useDates();
+  const { id, number, kind, state, isYourTurn } = topic;
+  const effectQuery = useApiQuery("getTopicEffect", { id });
+  const { footer, sheet } = useTopicActions(topic, effectQuery.data);
+  const sharing = useReportSharing(topic, effectQuery.data);
+
+  return (
+    <ScrollScreen
+      title={topic.title}
+      subtitle={joinDetails(
+        t("number", { number }),
+        t(`kinds.${kind}`),
+        state !== "closed" && dates.formatDueDate(topic.dueDate),
+      )}
+      query={{ ...query, refetch: () => Promise.all([query.refetch(), effectQuery.refetch()]) }}
+      actions={
+        <>
+          {isYourTurn && <YourTurnChip />}
+          <HeaderButton
+            icon={Share2}
+            label={t("report.share")}
+            isDisabled={sharing.isRunning}
+            onPress={sharing.shareReport}
+          />
+        </>
+      }
+      headerContent={
+        <WorkflowSteps
+          steps={zTopicState.options.map((value) => ({ value, label: t(`states.${value}`) }))}
+          current={state}
+          waitingFor={!isYourTurn && topic.waitingFor?.displayName}
+        />
+      }
+      toolbar={topic.allowedActions.includes("reassign") && <ReassignmentBanner topic={topic} />}
+      footer={footer}
+    >
+      <ReviewVerdict topic={topic} />
+      {topic.source && <SourceRow source={topic.source} />}
+      <ProblemSection topic={topic} />
+      <RootCauseSection topic={topic} />
+      <TaskSection topic={topic} />
+      {topic.source && <EffectSection query={effectQuery} />}
+      <TeamSection topic={topic} />
+      <Attachments parentType="topic" parentId={id} />
+      <History refType="topic" refId={id} />
+      {sheet}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,109 @@
+import { useLocalSearchParams } from "expo-router";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Trash from "lucide-react-native/icons/trash";
+import { useTranslation } from "react-i18next";
+import {
+  useCreateTopicTaskMutation,
+  useDeleteTopicTaskMutation,
+  useUpdateTopicTaskMutation,
+  type Topic,
+  type TopicTask,
+} from "@/api";
+import { EmptyState, FormScreen, goBack, Screen, useAction, useAppForm } from "@/components";
+import { toPickedUser } from "@/features/directory";
+import { useCurrentUser } from "@/session";
+import { TaskFields, taskSchema } from "./TaskFields";
+import { TopicGate } from "./TopicGate";
+
+export function NewTaskScreen() {
+  const { t } = useTranslation("topics");
+  return <TopicGate title={t("tasks.new")}>{(topic) => <NewTaskForm topic={topic} />}</TopicGate>;
+}
+
+function NewTaskForm({ topic }: { topic: Topic }) {
+  const { t } = useTranslation("topics");
+  const user = useCurrentUser();
+  const [createTask] = useCreateTopicTaskMutation();
+  const form = useAppForm({
+    schema: taskSchema,
+    defaultValues: {
+      title: "",
+      type: "corrective",
+      ownerId: toPickedUser(user),
+      dueDate: topic.dueDate,
+    },
+    draftKey: `newTopicTask/${topic.id}`,
+    save: (values, { id }) =>
+      createTask({ id: topic.id, topicTaskInput: { ...values, id } }).unwrap(),
+    onSaved: goBack,
+  });
+
+  return (
+    <FormScreen title={t("tasks.new")} subtitle={topic.title} form={form} submitLabel={t("tasks.add")}>
+      <TaskFields control={form.control} canChooseOwner />
+    </FormScreen>
+  );
+}
+
+export function EditTaskScreen() {
+  const { t } = useTranslation("topics");
+  const { taskId } = useLocalSearchParams<{ taskId: string }>();
+  return (
+    <TopicGate title={t("tasks.edit")}>
+      {(topic) => {
+        const task = topic.tasks.find(({ id }) => id === taskId);
+        if (task) return <EditTaskForm topic={topic} task={task} />;
+        return (
+          <Screen title={t("tasks.edit")}>
+            <EmptyState icon={EyeOff} title={t("tasks.deletedTitle")} message={t("tasks.deletedMessage")} />
+          </Screen>
+        );
+      }}
+    </TopicGate>
+  );
+}
+
+function EditTaskForm({ topic, task }: { topic: Topic; task: TopicTask }) {
+  const { t } = useTranslation(["topics", "common"]);
+  const { id, title, type, dueDate, allowedActions } = task;
+  const [updateTask] = useUpdateTopicTaskMutation();
+  const [deleteTask] = useDeleteTopicTaskMutation();
+  const deletion = useAction();
+  const form = useAppForm({
+    schema: taskSchema,
+    defaultValues: { title, type, ownerId: toPickedUser(task.owner), dueDate },
+    version: task.version,
+    save: (values, { version }) =>
+      updateTask({ id, topicTaskPatch: { ...values, version } }).unwrap(),
+    onSaved: goBack,
+  });
+
+  const confirmDeletion = () =>
+    deletion.run(() => deleteTask({ id }).unwrap().then(goBack), {
+      confirmation: {
+        title: t("tasks.deleteQuestion"),
+        message: title,
+        confirmLabel: t("common:delete"),
+        isDestructive: true,
+      },
+    });
+
+  return (
+    <FormScreen
+      title={t("tasks.edit")}
+      subtitle={topic.title}
+      menu={[
+        allowedActions.includes("delete") && {
+          label: t("tasks.delete"),
+          icon: Trash,
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
+      ]}
+      form={form}
+      submitLabel={t("common:saveChanges")}
+    >
+      <TaskFields control={form.control} canChooseOwner={allowedActions.includes("reassign")} />
+    </FormScreen>
+  );
+}
