@@ -54,13 +54,20 @@ export function renderReportSection(title: string, content: Html): Html {
   </section>`;
 }
 
-/** A table whose heading row repeats on every page. */
-export function renderReportTable(headings: string[], rows: (Html | string)[][]): Html {
+/** A table whose heading row repeats on every page. columnPercents aligns several tables. */
+export function renderReportTable(
+  headings: string[],
+  rows: (Html | string)[][],
+  columnPercents: number[] = [],
+): Html {
   const renderRow = (cells: (Html | string)[]) =>
     html`<tr>
       ${cells.map((cell) => html`<td>${cell}</td>`)}
     </tr>`;
   return html`<table>
+    <colgroup>
+      ${columnPercents.map((percent) => html`<col style="width: ${percent}%" />`)}
+    </colgroup>
     <thead>
       <tr>
         ${headings.map((heading) => html`<th>${heading}</th>`)}
