@@ -22,7 +22,13 @@ export function CheckRow({ subtitle, isLoading, onPress, ...checkbox }: CheckRow
   );
   return (
     <View className="flex-row items-center border-b border-separator bg-surface pl-1">
-      {isLoading ? <View className="w-11"><ActivityIndicator color={colors.primary} /></View> : <Checkbox {...checkbox} />}
+      {isLoading ? (
+        <View className="w-11">
+          <ActivityIndicator color={colors.primary} />
+        </View>
+      ) : (
+        <Checkbox {...checkbox} />
+      )}
       {onPress ? (
         <Pressable role="button" onPress={onPress} className={`${className} active:opacity-60`}>
           {content}

@@ -7,7 +7,11 @@ import { ChangePointFields } from "./ChangePointFields";
 
 export function ChangePointScreen() {
   const { t } = useTranslation("changes");
-  return <ChangeGate title={t("changePoint.title")}>{(change) => <ChangePointForm change={change} />}</ChangeGate>;
+  return (
+    <ChangeGate title={t("changePoint.title")}>
+      {(change) => <ChangePointForm change={change} />}
+    </ChangeGate>
+  );
 }
 
 function ChangePointForm({ change }: { change: Change }) {
@@ -23,7 +27,12 @@ function ChangePointForm({ change }: { change: Change }) {
   });
 
   return (
-    <FormScreen title={t("changePoint.title")} subtitle={change.title} form={form} submitLabel={t("common:saveChanges")}>
+    <FormScreen
+      title={t("changePoint.title")}
+      subtitle={change.title}
+      form={form}
+      submitLabel={t("common:saveChanges")}
+    >
       <ChangePointFields control={form.control} />
     </FormScreen>
   );

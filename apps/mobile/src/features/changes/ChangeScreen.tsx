@@ -49,7 +49,9 @@ function ChangeDetail({ change, query }: { change: Change; query: Query<Change> 
           waitingFor={!isYourTurn && waitingNames}
         />
       }
-      toolbar={blockedReason && !footer ? <Banner icon={TriangleAlert} text={blockedReason} /> : null}
+      toolbar={
+        blockedReason && !footer ? <Banner icon={TriangleAlert} text={blockedReason} /> : null
+      }
       footer={footer}
     >
       {change.decision && <DecisionCard decision={change.decision} />}

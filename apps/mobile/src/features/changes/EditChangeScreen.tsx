@@ -23,7 +23,12 @@ function ChangeForm({ change }: { change: Change }) {
   });
 
   return (
-    <FormScreen title={t("edit")} subtitle={change.title} form={form} submitLabel={t("common:saveChanges")}>
+    <FormScreen
+      title={t("edit")}
+      subtitle={change.title}
+      form={form}
+      submitLabel={t("common:saveChanges")}
+    >
       <ChangeFields control={form.control} />
     </FormScreen>
   );

@@ -3,16 +3,7 @@ import Package from "lucide-react-native/icons/package";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useTickChangeChecklistItemMutation, type Change, type ChangeChecklistItem } from "@/api";
-import {
-  CheckRow,
-  IconTile,
-  NoteRow,
-  Row,
-  Section,
-  Text,
-  useAction,
-  ValueRow,
-} from "@/components";
+import { CheckRow, IconTile, NoteRow, Row, Section, Text, useAction, ValueRow } from "@/components";
 import { joinDetails, useDates } from "@/formatting";
 
 type SectionProps = { change: Change };

@@ -42,7 +42,13 @@ export function ClosingSheet({ comparison, onSubmit, onClose }: ClosingSheetProp
             { value: false, label: t("verdict.notEffective") },
           ]}
         />
-        <TextField control={form.control} name="comment" label={t("verdict.comment")} multiline isOptional />
+        <TextField
+          control={form.control}
+          name="comment"
+          label={t("verdict.comment")}
+          multiline
+          isOptional
+        />
         {form.errorMessage ? <InlineMessage text={form.errorMessage} /> : null}
         <Button label={t("verdict.submit")} isLoading={form.isSubmitting} onPress={form.submit} />
       </View>

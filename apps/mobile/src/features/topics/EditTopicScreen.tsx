@@ -33,7 +33,12 @@ function TopicForm({ topic }: { topic: Topic }) {
   });
 
   return (
-    <FormScreen title={t("edit")} subtitle={title} form={form} submitLabel={t("common:saveChanges")}>
+    <FormScreen
+      title={t("edit")}
+      subtitle={title}
+      form={form}
+      submitLabel={t("common:saveChanges")}
+    >
       <TopicFields control={form.control} />
     </FormScreen>
   );

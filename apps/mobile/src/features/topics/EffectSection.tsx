@@ -68,7 +68,10 @@ function EffectChart({ comparison }: ComparisonProps) {
   function describePoint(index: number) {
     const value = values[index] ?? 0;
     const verdict = t(points[index]?.isPassing ? "effect.passing" : "effect.failing");
-    return joinDetails(isPassFail ? verdict : formatQuantity(value, comparison.unit), labels[index]);
+    return joinDetails(
+      isPassFail ? verdict : formatQuantity(value, comparison.unit),
+      labels[index],
+    );
   }
 
   return (

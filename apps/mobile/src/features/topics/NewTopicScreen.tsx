@@ -72,7 +72,11 @@ function NewTopicForm({ defaults }: { defaults: TopicDefaults }) {
           <SourceRow source={defaults.source} />
         </View>
       )}
-      <TopicFields control={form.control} canChooseDepartment={defaults.canChooseDepartment} isNew />
+      <TopicFields
+        control={form.control}
+        canChooseDepartment={defaults.canChooseDepartment}
+        isNew
+      />
     </FormScreen>
   );
 }

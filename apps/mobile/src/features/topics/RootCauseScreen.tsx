@@ -35,7 +35,12 @@ function RootCauseForm({ topic }: { topic: Topic }) {
   });
 
   return (
-    <FormScreen title={t("rootCause.title")} subtitle={title} form={form} submitLabel={t("rootCause.save")}>
+    <FormScreen
+      title={t("rootCause.title")}
+      subtitle={title}
+      form={form}
+      submitLabel={t("rootCause.save")}
+    >
       <Card className="gap-1">
         <Text variant="caption">{t("fields.problem")}</Text>
         <Text numberOfLines={6}>{problemStatement || title}</Text>

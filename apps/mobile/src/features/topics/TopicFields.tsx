@@ -87,7 +87,11 @@ function ParticipantsField({ control }: Pick<TopicFieldsProps, "control">) {
     );
 
   return (
-    <FieldFrame label={t("fields.participants")} errorMessage={fieldState.error?.message} isOptional>
+    <FieldFrame
+      label={t("fields.participants")}
+      errorMessage={fieldState.error?.message}
+      isOptional
+    >
       {field.value.map((user) => (
         <View key={user.id} className="flex-row items-center rounded-control bg-separator pl-3">
           <Text variant="control" numberOfLines={1} className="flex-1">

@@ -52,7 +52,10 @@ export function TopicFilterBar({ filters, onChange }: TopicFilterBarProps) {
         />
         <FilterPill
           label={t("fields.kind")}
-          options={listKinds(filters.module).map((value) => ({ value, label: t(`kinds.${value}`) }))}
+          options={listKinds(filters.module).map((value) => ({
+            value,
+            label: t(`kinds.${value}`),
+          }))}
           value={filters.kind}
           onChange={(kind) => updateFilters({ kind })}
         />

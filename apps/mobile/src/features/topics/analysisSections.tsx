@@ -17,7 +17,12 @@ export function ReviewVerdict({ topic }: { topic: Topic }) {
   const { state, reviewComment, closedBy, closedAt } = topic;
   if (state === "in_progress" && reviewComment) {
     return (
-      <VerdictCard icon={Undo2} tone="warning" title={t("verdict.returned")} comment={reviewComment} />
+      <VerdictCard
+        icon={Undo2}
+        tone="warning"
+        title={t("verdict.returned")}
+        comment={reviewComment}
+      />
     );
   }
   if (state !== "closed") return null;
@@ -80,7 +85,11 @@ export function RootCauseSection({ topic }: { topic: Topic }) {
     <Section
       title={t("rootCause.title")}
       action={
-        canEdit && { label: t("common:edit"), accessibleLabel: t("rootCause.edit"), onPress: openEditor }
+        canEdit && {
+          label: t("common:edit"),
+          accessibleLabel: t("rootCause.edit"),
+          onPress: openEditor,
+        }
       }
     >
       <Card className="gap-2">
@@ -91,7 +100,10 @@ export function RootCauseSection({ topic }: { topic: Topic }) {
                 {index + 1}
               </Text>
             </View>
-            <Text weight={index === steps.length - 1 ? "semibold" : "regular"} className="flex-1 pt-0.5">
+            <Text
+              weight={index === steps.length - 1 ? "semibold" : "regular"}
+              className="flex-1 pt-0.5"
+            >
               {step}
             </Text>
           </View>

@@ -41,8 +41,12 @@ export function describeEvidence(comparison: EffectComparison, isCorrected: bool
   if (!isCorrected) return t("effect.awaitingFix");
   if (after.value === undefined) return t("effect.awaitingData");
   if (before.value === undefined) return t("effect.noBaseline");
-  const counts = t("effect.counts", { count: before.points.length, afterCount: after.points.length });
-  const isPreliminary = metric === "ppk" && [before, after].some((side) => side.capability?.isPreliminary);
+  const counts = t("effect.counts", {
+    count: before.points.length,
+    afterCount: after.points.length,
+  });
+  const isPreliminary =
+    metric === "ppk" && [before, after].some((side) => side.capability?.isPreliminary);
   return isPreliminary ? `${counts} ${t("effect.preliminary")}` : counts;
 }
 

@@ -61,7 +61,11 @@ export function renderTopicReport(input: ReportInput): string {
       renderReportSection(t("report.preventive"), renderTasks(context, "preventive")),
       renderReportSection(t("report.closure"), renderClosure(context)),
     ]}`,
-    footer: t("report.footer", { number, name: input.issuerName, date: formatReportDate(dates.today) }),
+    footer: t("report.footer", {
+      number,
+      name: input.issuerName,
+      date: formatReportDate(dates.today),
+    }),
   });
 }
 
@@ -97,7 +101,9 @@ function renderTasks({ topic, t, formatInstant }: ReportContext, type: TopicTask
       title,
       owner.displayName,
       formatReportDate(dueDate),
-      completedAt ? formatInstant(completedAt) : html`<span class="warning">${t("states.open")}</span>`,
+      completedAt
+        ? formatInstant(completedAt)
+        : html`<span class="warning">${t("states.open")}</span>`,
     ]),
     [52, 20, 14, 14],
   );
@@ -110,7 +116,9 @@ function renderRootCause({ topic: { rootCauseSteps }, t }: ReportContext): Html 
       ? html`<li class="multiline"><strong>${t("rootCause.title")}: ${step}</strong></li>`
       : html`<li class="multiline">${step}</li>`,
   );
-  return html`<ol>${items}</ol>`;
+  return html`<ol>
+    ${items}
+  </ol>`;
 }
 
 function renderVerification({ effect, t, formatInstant }: ReportContext): Html {

@@ -8,12 +8,25 @@ import { buildEffectSeries } from "./effect";
 const width = 680;
 const height = 140;
 
-function renderLabel(text: string | undefined, x: number, y: number, anchor: string, color: ColorName = "secondary") {
-  return html`<text x="${x}" y="${y + 4}" text-anchor="${anchor}" fill="${colors[color]}">${text}</text>`;
+function renderLabel(
+  text: string | undefined,
+  x: number,
+  y: number,
+  anchor: string,
+  color: ColorName = "secondary",
+) {
+  return html`<text x="${x}" y="${y + 4}" text-anchor="${anchor}" fill="${colors[color]}"
+    >${text}</text
+  >`;
 }
 
 function renderLine(path: string, color: ColorName, dashes = "none") {
-  return html`<path d="${path}" fill="none" stroke="${colors[color]}" stroke-dasharray="${dashes}" />`;
+  return html`<path
+    d="${path}"
+    fill="none"
+    stroke="${colors[color]}"
+    stroke-dasharray="${dashes}"
+  />`;
 }
 
 /** Returns the before-and-after chart as an SVG element, or nothing without points. */

@@ -110,7 +110,10 @@ export const topicsStrings = {
     deactivated: "{{role}} · {{name}} was deactivated",
     reassign: "Reassign",
     reassigned: "Reassigned to {{name}}",
-    vacancies: { owner: "This topic needs a new owner", reviewer: "This topic needs a new reviewer" },
+    vacancies: {
+      owner: "This topic needs a new owner",
+      reviewer: "This topic needs a new reviewer",
+    },
     pickers: { owner: "New owner", reviewer: "New reviewer" },
   },
   actions: {

@@ -39,7 +39,12 @@ function NewTaskForm({ topic }: { topic: Topic }) {
   });
 
   return (
-    <FormScreen title={t("tasks.new")} subtitle={topic.title} form={form} submitLabel={t("tasks.add")}>
+    <FormScreen
+      title={t("tasks.new")}
+      subtitle={topic.title}
+      form={form}
+      submitLabel={t("tasks.add")}
+    >
       <TaskFields control={form.control} canChooseOwner />
     </FormScreen>
   );
@@ -55,7 +60,11 @@ export function EditTaskScreen() {
         if (task) return <EditTaskForm topic={topic} task={task} />;
         return (
           <Screen title={t("tasks.edit")}>
-            <EmptyState icon={EyeOff} title={t("tasks.deletedTitle")} message={t("tasks.deletedMessage")} />
+            <EmptyState
+              icon={EyeOff}
+              title={t("tasks.deletedTitle")}
+              message={t("tasks.deletedMessage")}
+            />
           </Screen>
         );
       }}

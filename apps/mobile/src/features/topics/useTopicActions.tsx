@@ -1,7 +1,12 @@
 import Check from "lucide-react-native/icons/check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useTransitionTopicMutation, type Topic, type TopicEffect, type TopicTransition } from "@/api";
+import {
+  useTransitionTopicMutation,
+  type Topic,
+  type TopicEffect,
+  type TopicTransition,
+} from "@/api";
 import { ActionBar, CommentSheet, useAction, useFeedback, type ButtonProps } from "@/components";
 import { getFirstName } from "@/formatting";
 import { ClosingSheet } from "./ClosingSheet";
