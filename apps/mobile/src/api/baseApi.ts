@@ -13,11 +13,15 @@ type BaseQueryArgs = {
   operationId?: string;
 };
 
+/** The operations that may outlast the default timeout on a large plant. */
+const timeoutsMs: Record<string, number | undefined> = { createMrpRun: 120_000 };
+
 const baseQuery: BaseQueryFn<BaseQueryArgs, unknown, ApiError> = (args, queryApi) => {
   const { url, method, params, body, operationId = queryApi.endpoint } = args;
   const account = selectAccount(queryApi.getState() as { session: SessionState });
   const dispatch = queryApi.dispatch as AppDispatch;
-  return dispatch(sendRequest(operationId, { url, method, params, data: body }, account));
+  const config = { url, method, params, data: body, timeout: timeoutsMs[operationId] };
+  return dispatch(sendRequest(operationId, config, account));
 };
 
 /** The generated endpoints are injected into this API. */
