@@ -2,36 +2,30 @@ import { useState } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { Sheet } from "../overlays/Sheet";
 import type { Option } from "../Pills";
-import type { FieldProps } from "./FieldFrame";
+import type { FieldFrameProps, FieldProps } from "./FieldFrame";
 import { OptionRow } from "./OptionRow";
 import { SelectBox } from "./SelectBox";
 
-type SelectFieldProps<Values extends FieldValues, Output, Value> = FieldProps<
-  Values,
-  Output,
-  Value | null
-> & {
-  options: readonly (Option<Value> & { description?: string })[];
-};
+type SelectOptions<Value> = { options: readonly (Option<Value> & { description?: string })[] };
+
+type SelectProps<Value> = FieldFrameProps &
+  SelectOptions<Value> & {
+    value: Value | null;
+    errorMessage?: string;
+    onChange: (value: Value | null) => void;
+  };
 
 /** One of a few fixed options, chosen in a sheet. No choice is null. */
-export function SelectField<Values extends FieldValues, Output, Value>({
-  control,
-  name,
-  options,
-  ...frame
-}: SelectFieldProps<Values, Output, Value>) {
-  const { field, fieldState } = useController({ control, name });
+export function Select<Value>({ options, value, onChange, ...frame }: SelectProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
-  const selectedOption = options.find((option) => option.value === field.value);
+  const selectedOption = options.find((option) => option.value === value);
   return (
     <>
       <SelectBox
         {...frame}
         valueLabel={selectedOption?.label}
-        errorMessage={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
-        onClear={() => field.onChange(null)}
+        onClear={() => onChange(null)}
       />
       {isOpen && (
         <Sheet title={frame.label} onClose={() => setIsOpen(false)}>
@@ -42,7 +36,7 @@ export function SelectField<Values extends FieldValues, Output, Value>({
               description={option.description}
               isSelected={option === selectedOption}
               onPress={() => {
-                field.onChange(option.value);
+                onChange(option.value);
                 setIsOpen(false);
               }}
             />
@@ -50,5 +44,22 @@ export function SelectField<Values extends FieldValues, Output, Value>({
         </Sheet>
       )}
     </>
+  );
+}
+
+/** A Select that is bound to a form value. */
+export function SelectField<Values extends FieldValues, Output, Value>({
+  control,
+  name,
+  ...select
+}: FieldProps<Values, Output, Value | null> & SelectOptions<Value>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Select<Value>
+      {...select}
+      value={field.value}
+      errorMessage={fieldState.error?.message}
+      onChange={field.onChange}
+    />
   );
 }
