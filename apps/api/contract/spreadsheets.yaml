@@ -62,11 +62,11 @@ paths:
           schema: { $ref: "#/components/schemas/ExportType" }
         - name: query
           in: query
-          description: materials, sales-orders, quality-records, changes, topics.
+          description: materials, sales-orders, plan-lines, quality-records, changes, topics.
           schema: { type: string, maxLength: 200 }
         - name: materialId
           in: query
-          description: bom-lines (the parent), sales-orders, plan-lines, quality-records, stock-moves.
+          description: bom-lines (the parent), sales-orders, plan-lines, quality-records, stock-moves, mrp-results.
           schema: { type: string, format: uuid }
         - name: departmentId
           in: query
@@ -84,6 +84,10 @@ paths:
           in: query
           description: plan-lines.
           schema: { type: string, enum: [sop, forecast, mps, mrp] }
+        - name: status
+          in: query
+          description: sales-orders.
+          schema: { $ref: "#/components/schemas/SalesOrderStatus" }
         - name: outputId
           in: query
           description: quality-records. Gives each template field its own column.

@@ -97,6 +97,7 @@ func (s *server) ExportSpreadsheet(ctx context.Context, request openapi.ExportSp
 			DepartmentID: params.DepartmentID,
 		},
 		PlanType:    convertOptionalEnum[model.PlanType](params.Type),
+		OrderStatus: convertOptionalEnum[model.OrderStatus](params.Status),
 		IndicatorID: params.IndicatorID,
 		RunID:       params.RunID,
 	})

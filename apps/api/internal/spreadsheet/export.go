@@ -33,6 +33,7 @@ type ExportFilter struct {
 	Changes     changefilter.Filter
 	Topics      topicfilter.Filter
 	PlanType    *model.PlanType
+	OrderStatus *model.OrderStatus
 	IndicatorID *uuid.UUID
 	RunID       *uuid.UUID
 }

@@ -61,6 +61,7 @@ func exportSalesOrders(request exportRequest) (tabular.Sheet, error) {
 		rows: request.db.Table("sales_orders").Joins("JOIN materials ON materials.id = material_id").Scopes(
 			database.InOrganisation(request.actor.OrgID),
 			database.FilterEqual("material_id", request.filter.MaterialID),
+			database.FilterEqual("status", request.filter.OrderStatus),
 			database.Search(request.filter.Query, "number", "customer", "materials.code", "materials.name"),
 		),
 		order: "due_date, lower(number)",
@@ -79,12 +80,12 @@ func exportSalesOrders(request exportRequest) (tabular.Sheet, error) {
 func exportPlanLines(request exportRequest) (tabular.Sheet, error) {
 	return listExport{
 		title: planLineImporter.title,
-		rows: request.db.Table("plan_lines").Scopes(
+		rows: request.db.Table("plan_lines").Joins("JOIN materials ON materials.id = material_id").Scopes(
 			database.InOrganisation(request.actor.OrgID),
 			database.FilterEqual("material_id", request.filter.MaterialID),
 			database.FilterEqual("plan_lines.type", request.filter.PlanType),
+			database.Search(request.filter.Query, "materials.code", "materials.name"),
 		),
-		joins: "JOIN materials ON materials.id = material_id",
 		order: "plan_lines.type, lower(materials.code), period_key",
 		columns: []exportColumn{
 			{"Plan", "plan_lines.type", asLabel},
@@ -116,7 +117,8 @@ func exportMrpResults(request exportRequest) (tabular.Sheet, error) {
 	for offset := range run.PeriodCount {
 		sheet.Headers = append(sheet.Headers, startWeek.Add(offset).String())
 	}
-	items := request.db.Model(&model.MrpRunItem{}).Omit("parents", "components").Where("run_id = ?", run.ID).Order("sort_key")
+	items := request.db.Model(&model.MrpRunItem{}).Omit("parents", "components").Where("run_id = ?", run.ID).
+		Scopes(database.FilterEqual("material_id", request.filter.MaterialID)).Order("sort_key")
 	sheet.Rows = streamRows(items, func(rows *sql.Rows) ([][]any, error) {
 		var item model.MrpRunItem
 		err := request.db.ScanRows(rows, &item)

@@ -195,3 +195,36 @@ func TestExportSpreadsheet_AppliesChangeAndTopicFilters(t *testing.T) {
 		assert.Len(t, readExport(t, plant.Manager, path), expectedRowCount, path)
 	}
 }
+
+func TestExportSpreadsheet_FiltersSalesOrdersByStatus(t *testing.T) {
+	plant := newPlantWithItems(t)
+	importFile(t, plant, "sales-orders", "number,customer,item,qty,due,status\nS1,Acme,A,2,2027-04-03,shipped\nS2,Acme,A,2,2027-04-03,open")
+
+	rows := readExport(t, plant.Member, "sales-orders?status=open")
+
+	require.Len(t, rows, 1)
+	assert.Equal(t, "S2", rows[0]["Order number"])
+}
+
+func TestExportSpreadsheet_SearchesPlanLinesByItem(t *testing.T) {
+	plant := newPlantWithItems(t)
+	importFile(t, plant, "plan-lines", "type,item,period,qty\nMPS,A,2027-W10,8\nMPS,B,2027-W10,8")
+
+	rows := readExport(t, plant.Member, "plan-lines?query=Housing")
+
+	require.Len(t, rows, 1)
+	assert.Equal(t, "B", rows[0]["Item code"])
+}
+
+func TestExportSpreadsheet_FiltersMrpResultsByMaterial(t *testing.T) {
+	plant := newPlantWithItems(t)
+	importFile(t, plant, "plan-lines", "type,item,period,qty\nMPS,A,2027-W10,8\nMPS,B,2027-W10,8")
+	require.Equal(t, http.StatusCreated, plant.Lead.Post("/mrp-runs", nil).Status)
+
+	rows := readExport(t, plant.Member, "mrp-results?materialId="+findMaterial(t, plant, "B").ID.String())
+
+	require.NotEmpty(t, rows)
+	for _, row := range rows {
+		assert.Equal(t, "B", row["Item code"])
+	}
+}

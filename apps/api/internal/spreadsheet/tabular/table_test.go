@@ -123,6 +123,19 @@ func TestRead_TreatsDateCellAsDateAndNotAsNumber(t *testing.T) {
 	assert.Empty(t, tabular.ParseNumber(cell))
 }
 
+func TestRead_TreatsNumberInTextCellAsAmbiguous(t *testing.T) {
+	table := readTable(t, buildWorkbook(t, func(workbook *excelize.File) {
+		_, err := workbook.NewSheet("Cover")
+		require.NoError(t, err)
+		require.NoError(t, workbook.SetCellValue("Cover", "B3", "Parts list"))
+		require.NoError(t, workbook.MoveSheet("Cover", "Sheet1"))
+		require.NoError(t, workbook.SetSheetRow("Sheet1", "A3", &[]any{"1.125", 1.125}))
+	}))
+	expected := []tabular.Candidate{{Convention: tabular.DecimalPoint, Value: "1.125"}, {Convention: tabular.DecimalComma, Value: "1125"}}
+	assert.Equal(t, expected, tabular.ParseNumber(table.Rows[0].GetCell(0)))
+	assert.Equal(t, []tabular.Candidate{{Value: "1.125"}}, tabular.ParseNumber(table.Rows[0].GetCell(1)))
+}
+
 func TestRead_SkipsCoverSheet(t *testing.T) {
 	table := readTable(t, buildWorkbook(t, func(workbook *excelize.File) {
 		_, err := workbook.NewSheet("Cover")

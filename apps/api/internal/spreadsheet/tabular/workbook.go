@@ -3,10 +3,7 @@ package tabular
 import (
 	"archive/zip"
 	"bytes"
-	"encoding/xml"
 	"errors"
-	"io"
-	"path"
 	"slices"
 	"strings"
 
@@ -40,33 +37,21 @@ func readWorkbook(content []byte, options Options) (Table, error) {
 	}
 	defer workbook.Close()
 
-	var syntaxCheck errgroup.Group
-	syntaxCheck.Go(func() error { return checkWorksheetSyntax(archive) })
+	var scan errgroup.Group
+	var textCellsBySheet map[string]textCells
+	scan.Go(func() (err error) {
+		textCellsBySheet, err = scanWorksheets(archive)
+		return err
+	})
 	table, err := readBestSheet(workbook, options)
 	if err != nil {
 		return Table{}, err
 	}
-	return table, syntaxCheck.Wait()
-}
-
-// checkWorksheetSyntax exists because excelize ends a worksheet at an XML error without reporting it.
-func checkWorksheetSyntax(archive *zip.Reader) error {
-	for _, part := range archive.File {
-		if isWorksheet, _ := path.Match("xl/worksheets/*.xml", strings.ToLower(part.Name)); !isWorksheet {
-			continue
-		}
-		reader, err := part.Open()
-		if err != nil {
-			return errDamagedWorkbook
-		}
-		for decoder := xml.NewDecoder(reader); err == nil; {
-			_, err = decoder.Token()
-		}
-		if reader.Close() != nil || !errors.Is(err, io.EOF) {
-			return errDamagedWorkbook
-		}
+	if err := scan.Wait(); err != nil {
+		return Table{}, err
 	}
-	return nil
+	textCellsBySheet[table.Sheet].clearNumbers(table.Rows)
+	return table, nil
 }
 
 func readBestSheet(workbook *excelize.File, options Options) (Table, error) {
