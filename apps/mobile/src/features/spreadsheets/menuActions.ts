@@ -13,7 +13,7 @@ export type ExportFilters = Omit<ExportSpreadsheetApiArg, "resourceType">;
 export function useExportAction(resourceType: ExportType, filters?: ExportFilters): MenuAction {
   const { t } = useTranslation("spreadsheets");
   const { today } = useDates();
-  const { shareWorkbook } = useWorkbookDownload();
+  const shareWorkbook = useWorkbookDownload();
   return {
     label: t("exportAction"),
     icon: Share2,

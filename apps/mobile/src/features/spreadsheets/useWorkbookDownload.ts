@@ -30,5 +30,5 @@ export function useWorkbookDownload() {
     });
   }
 
-  return { shareWorkbook, isDownloading: action.isRunning };
+  return shareWorkbook;
 }

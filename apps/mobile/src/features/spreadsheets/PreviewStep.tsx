@@ -1,0 +1,81 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ActionBar, Text } from "@/components";
+import { AmbiguityCard } from "./AmbiguityCard";
+import { ExcludedRows, Issues } from "./previewSections";
+import { RowCounts, StepScreen, type StepProps } from "./StepScreen";
+
+export function PreviewStep({ flow, result }: StepProps) {
+  const { t } = useTranslation("spreadsheets");
+  const { options, errorMessage } = flow;
+  const excludedRows = options.excludedRows ?? [];
+  const writeCount = result.newCount + result.changedCount;
+  const hasAmbiguity = result.ambiguities.length > 0;
+  const notices = [
+    ...(result.canCommit ? [t("preview.ready")] : []),
+    ...(result.duplicateCount > 0 ? [t("preview.duplicates", { count: result.duplicateCount })] : []),
+    ...result.notices,
+  ];
+
+  function getDisabledReason() {
+    if (flow.isBusy || errorMessage) return false;
+    if (hasAmbiguity) return t("questions.unanswered");
+    if (!result.canCommit) return t("preview.hasProblems");
+    return writeCount === 0 && t("preview.hasNoChanges");
+  }
+
+  // After a failure the preview may not match the options or the stored rows, so it is repeated.
+  const mainAction = errorMessage
+    ? { label: t("preview.checkAgain"), onPress: () => flow.send({}) }
+    : {
+        label:
+          result.canCommit && writeCount > 0
+            ? t("preview.commitRows", { count: writeCount })
+            : t("preview.commit"),
+        onPress: () => flow.send({}, "done"),
+      };
+
+  return (
+    <StepScreen
+      flow={flow}
+      footer={
+        <ActionBar
+          primary={{ ...mainAction, isLoading: flow.isBusy }}
+          secondary={{
+            label: t("steps.columns"),
+            isDisabled: flow.isBusy,
+            onPress: flow.showColumns,
+          }}
+          disabledReason={getDisabledReason()}
+          errorMessage={errorMessage}
+        />
+      }
+    >
+      <RowCounts result={result} />
+      <View className="gap-1 px-4 pt-2">
+        {notices.map((notice) => (
+          <Text key={notice} variant="caption">
+            {notice}
+          </Text>
+        ))}
+      </View>
+      {flow.ambiguities
+        .filter(({ option }) => option !== "encoding")
+        .map((ambiguity) => (
+          <AmbiguityCard
+            key={ambiguity.option}
+            ambiguity={ambiguity}
+            value={options[ambiguity.option]}
+            onChange={(value) => flow.send({ [ambiguity.option]: value })}
+          />
+        ))}
+      <Issues
+        result={result}
+        onExclude={(rows) =>
+          flow.send({ excludedRows: [...new Set([...excludedRows, ...rows])].sort((a, b) => a - b) })
+        }
+      />
+      <ExcludedRows rows={excludedRows} onChange={(rows) => flow.send({ excludedRows: rows })} />
+    </StepScreen>
+  );
+}
