@@ -1,0 +1,1 @@
+export { EditBomLineScreen as default } from "@/features/manufacturing";

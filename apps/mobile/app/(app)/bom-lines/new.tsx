@@ -1,0 +1,1 @@
+export { NewBomLineScreen as default } from "@/features/manufacturing";

@@ -1,0 +1,1 @@
+export { BomScreen as default } from "@/features/manufacturing";

@@ -1,0 +1,1 @@
+export { BomListScreen as default } from "@/features/manufacturing";

@@ -1,0 +1,1 @@
+export { ManufacturingScreen as default } from "@/features/manufacturing";

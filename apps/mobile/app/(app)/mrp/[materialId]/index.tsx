@@ -1,0 +1,1 @@
+export { MrpItemScreen as default } from "@/features/manufacturing";

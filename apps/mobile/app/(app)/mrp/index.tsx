@@ -1,0 +1,1 @@
+export { MrpScreen as default } from "@/features/manufacturing";

@@ -1,0 +1,1 @@
+export { EditPlanLineScreen as default } from "@/features/manufacturing";

@@ -1,0 +1,1 @@
+export { NewPlanLineScreen as default } from "@/features/manufacturing";

@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import Calculator from "lucide-react-native/icons/calculator";
+import ListTree from "lucide-react-native/icons/list-tree";
+import { useTranslation } from "react-i18next";
+import { useApiQuery, type PlanLineType } from "@/api";
+import { Chip, IconTile, Row, ScrollScreen, Section } from "@/components";
+import { joinDetails, useDates } from "@/formatting";
+import { planTypes } from "./plans/planTypes";
+
+export function ManufacturingScreen() {
+  const { t } = useTranslation(["manufacturing", "common"]);
+  const dates = useDates();
+  const runs = useApiQuery("listMrpRuns", undefined);
+  const latestRun = runs.data?.items[0];
+  return (
+    <ScrollScreen title={t("title")} subtitle={t("common:tabs.plan")} query={runs}>
+      <Section title={t("hub.demand")}>
+        <PlanRow type="sop" />
+        <PlanRow type="forecast" />
+      </Section>
+      <Section title={t("hub.supply")}>
+        <PlanRow type="mps" />
+        <Row
+          leading={<IconTile icon={Calculator} />}
+          title={t("mrp.title")}
+          subtitle={
+            latestRun
+              ? joinDetails(
+                  t("mrp.abbreviation"),
+                  latestRun.isStale ? t("hub.outOfDate") : dates.formatAge(latestRun.createdAt),
+                )
+              : t("mrp.description")
+          }
+          trailing={
+            latestRun && (
+              <Chip
+                tone={latestRun.shortageCount > 0 ? "danger" : "success"}
+                label={t("mrp.shortageCount", { count: latestRun.shortageCount })}
+              />
+            )
+          }
+          hasChevron
+          onPress={() => router.push("/mrp")}
+        />
+        <PlanRow type="mrp" />
+      </Section>
+      <Section title={t("hub.structure")}>
+        <Row
+          leading={<IconTile icon={ListTree} />}
+          title={t("boms.title")}
+          subtitle={t("boms.description")}
+          onPress={() => router.push("/boms")}
+        />
+      </Section>
+    </ScrollScreen>
+  );
+}
+
+function PlanRow({ type }: { type: PlanLineType }) {
+  const { t } = useTranslation("manufacturing");
+  return (
+    <Row
+      leading={<IconTile icon={planTypes[type].icon} />}
+      title={t(`plans.${type}.title`)}
+      subtitle={t(`plans.${type}.description`)}
+      onPress={() => router.push(`/plans/${type}`)}
+    />
+  );
+}

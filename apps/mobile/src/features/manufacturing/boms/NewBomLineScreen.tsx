@@ -1,0 +1,76 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { useCreateBomLineMutation, zBomLineQuantity } from "@/api";
+import {
+  FieldGroup,
+  FormScreen,
+  goBack,
+  NumberField,
+  useAppForm,
+  useFeedback,
+  zNumberText,
+  zRequiredPick,
+} from "@/components";
+import { MaterialField, toPickedMaterial, useMaterial } from "@/features/stock";
+import { useItemCodeLookup } from "../itemCodes";
+
+const schema = z.object({
+  parentItemCode: zRequiredPick,
+  childItemCode: zRequiredPick,
+  qtyPer: zNumberText.pipe(zBomLineQuantity),
+});
+
+export function NewBomLineScreen() {
+  const { t } = useTranslation("manufacturing");
+  const { parentMaterialId } = useLocalSearchParams<{ parentMaterialId?: string }>();
+  const parent = useMaterial(parentMaterialId);
+  const { showToast } = useFeedback();
+  const getItemCode = useItemCodeLookup();
+  const [createBomLine] = useCreateBomLineMutation();
+  const form = useAppForm({
+    schema,
+    defaultValues: {
+      parentItemCode: parent ? toPickedMaterial(parent) : null,
+      childItemCode: null,
+      qtyPer: "1",
+    },
+    draftKey: `newBomLine.${parentMaterialId ?? ""}`,
+    async save(values, { id }) {
+      const [parentItemCode, childItemCode] = await Promise.all([
+        getItemCode(values.parentItemCode),
+        getItemCode(values.childItemCode),
+      ]);
+      const bomLineInput = { id, parentItemCode, childItemCode, qtyPer: values.qtyPer };
+      return createBomLine({ bomLineInput }).unwrap();
+    },
+    onSaved(line) {
+      showToast(t("boms.added"));
+      if (line.parentMaterialId === parentMaterialId) goBack();
+      else router.replace(`/boms/${line.parentMaterialId}`);
+    },
+  });
+  const child = useMaterial(useWatch({ control: form.control, name: "childItemCode" })?.id);
+
+  return (
+    <FormScreen
+      title={t(parentMaterialId ? "boms.add" : "boms.new")}
+      form={form}
+      submitLabel={t("boms.add")}
+    >
+      <FieldGroup>
+        <MaterialField control={form.control} name="parentItemCode" label={t("boms.parent")} />
+        <MaterialField control={form.control} name="childItemCode" label={t("boms.component")} />
+        <NumberField
+          control={form.control}
+          name="qtyPer"
+          label={t("boms.qtyPer")}
+          hint={t("boms.qtyPerHint")}
+          unit={child?.unit}
+          selectTextOnFocus
+        />
+      </FieldGroup>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,10 @@
+export { BomListScreen } from "./boms/BomListScreen";
+export { BomScreen } from "./boms/BomScreen";
+export { EditBomLineScreen } from "./boms/EditBomLineScreen";
+export { NewBomLineScreen } from "./boms/NewBomLineScreen";
+export { ManufacturingScreen } from "./ManufacturingScreen";
+export { MrpItemScreen } from "./mrp/MrpItemScreen";
+export { MrpScreen } from "./mrp/MrpScreen";
+export { EditPlanLineScreen } from "./plans/EditPlanLineScreen";
+export { NewPlanLineScreen } from "./plans/NewPlanLineScreen";
+export { PlanListScreen } from "./plans/PlanListScreen";

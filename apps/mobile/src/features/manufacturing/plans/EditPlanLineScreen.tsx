@@ -1,0 +1,122 @@
+import { useLocalSearchParams } from "expo-router";
+import Trash from "lucide-react-native/icons/trash";
+import { useTranslation } from "react-i18next";
+import {
+  useApiQuery,
+  useDeletePlanLineMutation,
+  useUpdatePlanLineMutation,
+  type PlanLine,
+} from "@/api";
+import {
+  FieldGroup,
+  FigureCard,
+  FormScreen,
+  goBack,
+  QueryGate,
+  useAction,
+  useAppForm,
+} from "@/components";
+import {
+  formatPeriod,
+  formatPeriodName,
+  formatQuantity,
+  joinDetails,
+  toNumberText,
+} from "@/formatting";
+import { PlanLineFields, planLineSchema } from "./PlanLineFields";
+import { usePlanTypeParam } from "./planTypes";
+
+export function EditPlanLineScreen() {
+  const { t } = useTranslation("manufacturing");
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const type = usePlanTypeParam();
+  const query = useApiQuery("getPlanLine", { id });
+  return (
+    <QueryGate query={query} title={t(`plans.${type}.edit`)}>
+      {(line) => <PlanLineForm line={line} />}
+    </QueryGate>
+  );
+}
+
+function PlanLineForm({ line }: { line: PlanLine }) {
+  const { t } = useTranslation(["manufacturing", "common"]);
+  const { id, type, unit, forecastPeriodKey, forecastQuantity } = line;
+  const [updatePlanLine] = useUpdatePlanLineMutation();
+  const [deletePlanLine] = useDeletePlanLineMutation();
+  const deletion = useAction();
+  const form = useAppForm({
+    schema: planLineSchema,
+    defaultValues: {
+      itemCode: { id: line.materialId, label: line.itemName },
+      periodKey: line.periodKey,
+      quantity: toNumberText(line.quantity),
+      completedQuantity: toNumberText(line.completedQuantity || undefined),
+    },
+    version: line.version,
+    save: ({ periodKey, quantity, completedQuantity = 0 }, { version }) =>
+      updatePlanLine({
+        id,
+        planLinePatch: { version, periodKey, quantity, completedQuantity },
+      }).unwrap(),
+    onSaved: goBack,
+  });
+
+  const confirmDeletion = () =>
+    deletion.run(
+      () => deletePlanLine({ id }).unwrap().then(goBack),
+      {
+        confirmation: {
+          title: t("lines.deleteQuestion"),
+          message: t("lines.deleteMessage", {
+            item: line.itemName,
+            period: formatPeriod(line.periodKey),
+          }),
+          confirmLabel: t("common:delete"),
+          isDestructive: true,
+        },
+      },
+    );
+
+  return (
+    <FormScreen
+      title={t(`plans.${type}.edit`)}
+      subtitle={joinDetails(line.itemCode, line.itemName)}
+      menu={[
+        line.allowedActions.includes("delete") && {
+          label: t("lines.delete"),
+          icon: Trash,
+          isDestructive: true,
+          onPress: confirmDeletion,
+        },
+      ]}
+      form={form}
+      submitLabel={t("common:saveChanges")}
+    >
+      {forecastPeriodKey && (
+        <FigureCard
+          figures={[
+            {
+              label: t("lines.forecastOf", { month: formatPeriodName(forecastPeriodKey) }),
+              value:
+                forecastQuantity === undefined
+                  ? t("mrp.none")
+                  : formatQuantity(forecastQuantity, unit),
+            },
+            {
+              label: t("lines.openOrders", { week: formatPeriodName(line.periodKey) }),
+              value: formatQuantity(line.openOrderQuantity ?? 0, unit),
+            },
+          ]}
+        />
+      )}
+      <FieldGroup>
+        <PlanLineFields
+          control={form.control}
+          type={type}
+          unit={unit}
+          savedPeriodKey={line.periodKey}
+        />
+      </FieldGroup>
+    </FormScreen>
+  );
+}

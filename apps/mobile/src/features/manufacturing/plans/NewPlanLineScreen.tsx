@@ -1,0 +1,55 @@
+import { useLocalSearchParams } from "expo-router";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { useCreatePlanLineMutation } from "@/api";
+import { FieldGroup, FormScreen, goBack, useAppForm, useFeedback } from "@/components";
+import { MaterialField, toPickedMaterial, useMaterial } from "@/features/stock";
+import { getPeriodKey, useDates } from "@/formatting";
+import { useItemCodeLookup } from "../itemCodes";
+import { PlanLineFields, planLineSchema } from "./PlanLineFields";
+import { planTypes, usePlanTypeParam } from "./planTypes";
+
+/** The parameters materialId, periodKey and quantity prefill the form. */
+export function NewPlanLineScreen() {
+  const { t } = useTranslation("manufacturing");
+  const type = usePlanTypeParam();
+  const params = useLocalSearchParams<{ materialId?: string; periodKey?: string; quantity?: string }>();
+  const { today } = useDates();
+  const { showToast } = useFeedback();
+  const prefilledMaterial = useMaterial(params.materialId);
+  const getItemCode = useItemCodeLookup();
+  const [createPlanLine] = useCreatePlanLineMutation();
+  const form = useAppForm({
+    schema: planLineSchema,
+    defaultValues: {
+      itemCode: prefilledMaterial ? toPickedMaterial(prefilledMaterial) : null,
+      periodKey: params.periodKey ?? getPeriodKey(planTypes[type].periodKind, today),
+      quantity: params.quantity ?? "",
+      completedQuantity: "",
+    },
+    draftKey: params.materialId ? undefined : `newPlanLine.${type}`,
+    save: async (values, { id }) =>
+      createPlanLine({
+        planLineInput: { ...values, id, type, itemCode: await getItemCode(values.itemCode) },
+      }).unwrap(),
+    onSaved() {
+      showToast(t("lines.created"));
+      goBack();
+    },
+  });
+  const material = useMaterial(useWatch({ control: form.control, name: "itemCode" })?.id);
+
+  return (
+    <FormScreen
+      title={t(`plans.${type}.new`)}
+      subtitle={t(`plans.${type}.title`)}
+      form={form}
+      submitLabel={t("lines.create")}
+    >
+      <FieldGroup>
+        <MaterialField control={form.control} name="itemCode" label={t("item")} />
+        <PlanLineFields control={form.control} type={type} unit={material?.unit} />
+      </FieldGroup>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useMemo } from "react";
+import type { Control } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+import { zPlanLinePeriodKey, zPlanLineQuantity, type PlanLineType } from "@/api";
+import {
+  NumberField,
+  SelectField,
+  zNumberText,
+  zOptionalNumberText,
+  zRequiredPick,
+} from "@/components";
+import { formatPeriod, useDates } from "@/formatting";
+import { formatWeekDates, listPeriodKeys } from "./planPeriods";
+import { planTypes } from "./planTypes";
+
+export const planLineSchema = z.object({
+  itemCode: zRequiredPick,
+  periodKey: zPlanLinePeriodKey,
+  quantity: zNumberText.pipe(zPlanLineQuantity),
+  completedQuantity: zOptionalNumberText.pipe(zPlanLineQuantity.optional()),
+});
+
+type PlanLineFieldsProps = {
+  control: Control<z.input<typeof planLineSchema>, unknown, z.output<typeof planLineSchema>>;
+  type: PlanLineType;
+  unit: string | undefined;
+  savedPeriodKey?: string;
+};
+
+/** The fields that both creating and editing offer. */
+export function PlanLineFields({ control, type, unit, savedPeriodKey }: PlanLineFieldsProps) {
+  const { t } = useTranslation("manufacturing");
+  const dates = useDates();
+  const { periodKind } = planTypes[type];
+  const periodOptions = useMemo(
+    () =>
+      listPeriodKeys(periodKind, dates.today, savedPeriodKey).map((periodKey) => ({
+        value: periodKey,
+        label: formatPeriod(periodKey, dates.today),
+        description: formatWeekDates(periodKey, dates),
+      })),
+    [periodKind, dates, savedPeriodKey],
+  );
+  return (
+    <>
+      <SelectField
+        control={control}
+        name="periodKey"
+        label={t(type === "mrp" ? "lines.dueWeek" : `lines.${periodKind}`)}
+        options={periodOptions}
+      />
+      <NumberField control={control} name="quantity" label={t("lines.quantity")} unit={unit} />
+      {periodKind === "week" && (
+        <NumberField
+          control={control}
+          name="completedQuantity"
+          label={t("lines.completed")}
+          hint={t("lines.completedHint")}
+          unit={unit}
+          isOptional
+        />
+      )}
+    </>
+  );
+}
