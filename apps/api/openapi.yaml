@@ -3290,14 +3290,15 @@ paths:
             $ref: "#/components/schemas/ExportType"
         - name: query
           in: query
-          description: materials, sales-orders, quality-records, changes, topics.
+          description: materials, sales-orders, plan-lines, quality-records, changes,
+            topics.
           schema:
             type: string
             maxLength: 200
         - name: materialId
           in: query
           description: bom-lines (the parent), sales-orders, plan-lines, quality-records,
-            stock-moves.
+            stock-moves, mrp-results.
           schema:
             type: string
             format: uuid
@@ -3331,6 +3332,11 @@ paths:
               - forecast
               - mps
               - mrp
+        - name: status
+          in: query
+          description: sales-orders.
+          schema:
+            $ref: "#/components/schemas/SalesOrderStatus"
         - name: outputId
           in: query
           description: quality-records. Gives each template field its own column.

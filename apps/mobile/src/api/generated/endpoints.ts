@@ -1116,6 +1116,7 @@ const injectedRtkApi = api
             from: queryArg["from"],
             to: queryArg.to,
             type: queryArg["type"],
+            status: queryArg.status,
             outputId: queryArg.outputId,
             lot: queryArg.lot,
             verdict: queryArg.verdict,
@@ -2011,9 +2012,9 @@ export type GetImportSampleApiArg = {
 export type ExportSpreadsheetApiResponse = /** status 200 An xlsx file. */ Blob;
 export type ExportSpreadsheetApiArg = {
   resourceType: ExportType;
-  /** materials, sales-orders, quality-records, changes, topics. */
+  /** materials, sales-orders, plan-lines, quality-records, changes, topics. */
   query?: string;
-  /** bom-lines (the parent), sales-orders, plan-lines, quality-records, stock-moves. */
+  /** bom-lines (the parent), sales-orders, plan-lines, quality-records, stock-moves, mrp-results. */
   materialId?: string;
   /** quality-records, actuals, changes, topics. */
   departmentId?: string;
@@ -2023,6 +2024,8 @@ export type ExportSpreadsheetApiArg = {
   to?: string;
   /** plan-lines. */
   type?: "sop" | "forecast" | "mps" | "mrp";
+  /** sales-orders. */
+  status?: SalesOrderStatus;
   /** quality-records. Gives each template field its own column. */
   outputId?: string;
   /** quality-records. */
