@@ -36,6 +36,11 @@ export function findButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole("button", { name, exact: true }).last();
 }
 
+/** Finds the workflow line of a detail header while stepLabel is its current step. */
+export function findStep(page: Page, stepLabel: string): Locator {
+  return page.getByRole("group", { name: `Current step: ${stepLabel}` });
+}
+
 export async function pressButton(page: Page, name: string | RegExp) {
   await findButton(page, name).click();
 }

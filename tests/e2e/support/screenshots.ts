@@ -48,6 +48,14 @@ export async function capture(page: Page, name: string) {
   await saveStableFrame(page, name);
 }
 
+/** Captures a screen that scrolls, in a viewport twice as high. */
+export async function captureWholeScreen(page: Page, name: string) {
+  const viewport = page.viewportSize() ?? { width: 390, height: 844 };
+  await page.setViewportSize({ width: viewport.width, height: 2 * viewport.height });
+  await capture(page, name);
+  await page.setViewportSize(viewport);
+}
+
 /**
  * Captures the current screen as it is, 320 points wide, offline with and without stored data,
  * loading, failed and not found.
