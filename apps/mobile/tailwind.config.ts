@@ -3,7 +3,11 @@ import type { Config } from "tailwindcss";
 import { colors, fontFamilies } from "./src/theme/tokens";
 
 export default {
-  content: [join(__dirname, "{app,src}/**/*.tsx"), join(__dirname, "dev/*.tsx")],
+  content: [
+    join(__dirname, "{app,src}/**/*.tsx"),
+    join(__dirname, "src/components/*.ts"),
+    join(__dirname, "dev/*.tsx"),
+  ],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset has no ES module types.
   presets: [require("nativewind/preset") as Config],
   darkMode: "class",
