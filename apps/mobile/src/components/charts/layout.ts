@@ -5,6 +5,8 @@ export const characterWidth = 6.6;
 export const labelHeight = 13;
 export const labelGap = 6;
 
+/** Short labels such as "Mean" and "100%" are wider than characterWidth predicts. */
+const wideCharacterAllowance = 7;
 const topMargin = 18;
 const tickCount = 4;
 const domainPaddingRatio = 0.08;
@@ -59,7 +61,9 @@ export function createLayout(options: LayoutOptions) {
         .map((value) => ({ value, label: formatTick(value) }))
     : [];
   const getMargin = (labels: string[]) =>
-    labels.length > 0 ? Math.min(width / 3, measureLabels(labels) + labelGap + 2) : 0;
+    labels.length > 0
+      ? Math.min(width / 3, measureLabels(labels) + labelGap + wideCharacterAllowance)
+      : 0;
   const left = getMargin(ticks.map((tick) => tick.label));
   const right = width - getMargin(rightLabels);
   const slotWidth = (right - left) / Math.max(1, pointCount);

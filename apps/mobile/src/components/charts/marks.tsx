@@ -6,7 +6,7 @@ import { useChart } from "./ChartContext";
 
 const maxBarWidth = 40;
 const minBarHeight = 3;
-const minSlotWidthForDots = 7;
+const minSlotWidthForDots = 4;
 
 type SeriesProps = {
   /** One value per slot. An undefined value is missing. */
@@ -72,7 +72,8 @@ export function LineSeries({ values, color = "primary", getColor, domain }: Line
     const isIsolated = values[index - 1] === undefined && values[index + 1] === undefined;
     const isDense = chart.slotWidth < minSlotWidthForDots;
     if (isDense && !pointColor && !isSelected && !isIsolated) return null;
-    const pointRadius = pointColor && !isDense ? 4.5 : 3;
+    const sparseRadius = pointColor ? 4.5 : Math.min(3, chart.slotWidth / 2);
+    const pointRadius = isDense ? 3 : sparseRadius;
     return (
       <Circle
         key={index}
