@@ -7,10 +7,20 @@ export function formatNumber(value: number): string {
   return numberFormat.format(value);
 }
 
+/** "12.080" */
+export function formatFixedNumber(value: number, decimalCount: number): string {
+  const digits = { minimumFractionDigits: decimalCount, maximumFractionDigits: decimalCount };
+  return new Intl.NumberFormat("en-GB", digits).format(value);
+}
+
+export function appendUnit(numberText: string, unit: string | undefined): string {
+  if (!unit) return numberText;
+  return unit === "%" ? `${numberText}%` : `${numberText} ${unit}`;
+}
+
 /** "12.08 mm" or "98.6%" */
 export function formatQuantity(value: number, unit: string | undefined): string {
-  if (!unit) return formatNumber(value);
-  return unit === "%" ? `${formatNumber(value)}%` : `${formatNumber(value)} ${unit}`;
+  return appendUnit(formatNumber(value), unit);
 }
 
 /** Returns the text of a number field, which has no grouping and no exponent. */

@@ -77,6 +77,7 @@ export const reportStyles = html`<style>
     font-weight: 600;
   }
   .figures {
+    margin-bottom: 8pt;
     padding: 8pt 10pt;
     border: 0.5pt solid ${colors.border};
     border-radius: 6pt;
@@ -127,6 +128,8 @@ export const reportStyles = html`<style>
     margin-top: 12pt;
     color: ${colors.secondary};
     font-size: 8pt;
+    white-space: pre-line;
     break-before: avoid;
+    break-inside: avoid;
   }
 </style>`;
