@@ -7,7 +7,7 @@ test("Check/Act tab", async ({ openDemo }) => {
   const page = await openDemo("head", "/check");
   await captureStates(page, "check-act/overview");
 
-  await pressTab(page, "90 days");
+  await pressTab(page, "13 weeks");
   await tapChart(page, 0.98, /^First-pass yield/);
   await capture(page, "check-act/overview--selected-day");
   await tapChart(page, 0.3, /^Pareto chart/);

@@ -1,4 +1,5 @@
 export { Chart } from "./Chart";
+export { ChartCaption } from "./ChartCaption";
 export { useChart } from "./ChartContext";
 export { ChartText } from "./ChartText";
 export { createLayout, labelGap, spreadLabels, type ChartLayout } from "./layout";

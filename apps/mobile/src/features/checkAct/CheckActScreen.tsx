@@ -1,3 +1,4 @@
+import { daysInWeek } from "date-fns/constants";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useApiQuery, type Department } from "@/api";
@@ -9,12 +10,13 @@ import { ReviewSection } from "./ReviewSection";
 import { ViolationSection } from "./ViolationSection";
 import { YieldCard } from "./YieldCard";
 
-const defaultDayCount = 30;
-const dayCounts = [7, defaultDayCount, 90];
+const defaultWeekCount = 4;
+const weekCounts = [1, defaultWeekCount, 13];
 
 export function CheckActScreen() {
   const { t } = useTranslation("checkAct");
-  const [dayCount, setDayCount] = useState(defaultDayCount);
+  const [weekCount, setWeekCount] = useState(defaultWeekCount);
+  const dayCount = weekCount * daysInWeek;
   const [department, setDepartment] = useState<Department>();
   const query = useApiQuery("getQualityOverview", { dayCount, departmentId: department?.id });
   const overview = query.data;
@@ -27,9 +29,9 @@ export function CheckActScreen() {
       actions={<DepartmentFilter value={department} onChange={setDepartment} />}
       toolbar={
         <Pills
-          options={dayCounts.map((count) => ({ value: count, label: t("dayCount", { count }) }))}
-          value={dayCount}
-          onChange={setDayCount}
+          options={weekCounts.map((count) => ({ value: count, label: t("weekCount", { count }) }))}
+          value={weekCount}
+          onChange={setWeekCount}
         />
       }
     >

@@ -1,11 +1,13 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { DailyYield, QualityOverview } from "@/api";
 import { Button, Card, Chip, Text } from "@/components";
-import { Chart, LineSeries } from "@/components/charts";
+import { Chart, ChartCaption, LineSeries } from "@/components/charts";
 import { joinDetails, useDates } from "@/formatting";
 import { formatPercent } from "./formatPercent";
+import { groupYieldPeriods, type YieldPeriod } from "./yieldPeriods";
 
 /** The axis always spans these, so that a perfect period is a line along the top. */
 const minAxisPercents = [90, 100];
@@ -29,26 +31,27 @@ function NoRecordsCard({ dayCount }: { dayCount: number }) {
 export function YieldCard({ overview }: { overview: QualityOverview }) {
   const { t } = useTranslation("checkAct", { keyPrefix: "yield" });
   const dates = useDates();
+  const [selectedIndex, setSelectedIndex] = useState(-1);
   const { days, firstPassYieldPercent, outOfSpecCount } = overview;
   if (firstPassYieldPercent === undefined) return <NoRecordsCard dayCount={days.length} />;
-  const percents = days.map((day) => day.firstPassYieldPercent);
+  const { unit, periods } = groupYieldPeriods(days);
+  const percents = periods.map((period) => period.firstPassYieldPercent);
+  const selectedPeriod = periods[selectedIndex];
 
   const describeCounts = ({ recordCount: count, outOfSpecCount }: Omit<DailyYield, "date">) =>
     count === 0 ? t("noRecords") : t("inSpec", { count, passedCount: count - outOfSpecCount });
 
-  function describeDay(index: number) {
-    const day = days[index];
-    if (!day) return "";
-    const percent = day.firstPassYieldPercent;
+  function describePeriod(period: YieldPeriod) {
+    const percent = period.firstPassYieldPercent;
     return joinDetails(
-      dates.formatRelativeDate(day.date),
+      t(`${unit}.period`, { date: dates.formatDate(period.lastDate) }),
       percent !== undefined && formatPercent(percent),
-      describeCounts(day),
+      describeCounts(period),
     );
   }
 
   return (
-    <Card className="mt-3 pb-2">
+    <Card className="mt-3 pb-3">
       <View className="flex-row items-center justify-between gap-2">
         <Text role="heading" weight="semibold" className="flex-1">
           {t("title")}
@@ -64,19 +67,21 @@ export function YieldCard({ overview }: { overview: QualityOverview }) {
       <Chart
         label={t("summary", { count: days.length, percent: formatPercent(firstPassYieldPercent) })}
         height={130}
-        pointCount={days.length}
+        pointCount={periods.length}
         values={[...percents, ...minAxisPercents]}
         maxValue={100}
         formatTick={formatPercent}
         axisLabels={days.map((day) => dates.formatRelativeDate(day.date))}
         axisLabelMode="ends"
-        describePoint={describeDay}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
       >
-        <LineSeries
-          values={percents}
-          getColor={(index) => (days[index]?.outOfSpecCount ? "danger-strong" : undefined)}
-        />
+        <LineSeries values={percents} />
       </Chart>
+      <ChartCaption
+        hint={t(`${unit}.hint`)}
+        value={selectedPeriod && describePeriod(selectedPeriod)}
+      />
     </Card>
   );
 }

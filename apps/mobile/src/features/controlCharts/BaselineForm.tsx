@@ -17,7 +17,7 @@ import {
   recommendedReadingCount,
   type BaselinePeriod,
 } from "./baselinePeriods";
-import { formatInterval } from "./processStatus";
+import { formatInterval } from "./chartNumbers";
 import { isOutlier } from "./signals";
 
 const schema = z.object({ periodName: z.enum(baselinePeriodNames), excludesOutliers: z.boolean() });
@@ -33,10 +33,13 @@ export function BaselineForm({ chart, periods, onSaved }: BaselineFormProps) {
   const listOutlierIds = (period: BaselinePeriod | undefined) =>
     (period?.points ?? []).filter(isOutlier).map((point) => point.recordId);
   const countReadings = (period: BaselinePeriod) => period.points.length * chart.subgroupSize;
+  const stablePeriod = periods.find(
+    (period) => period.name === "beforeSignal" && countReadings(period) >= recommendedReadingCount,
+  );
 
   const form = useAppForm({
     schema,
-    defaultValues: { periodName: "all", excludesOutliers: false },
+    defaultValues: { periodName: stablePeriod?.name ?? "all", excludesOutliers: false },
     save: ({ periodName, excludesOutliers }) => {
       const period = findPeriod(periodName);
       return fixBaseline({

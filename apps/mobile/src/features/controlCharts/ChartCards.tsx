@@ -1,18 +1,24 @@
-import type { PropsWithChildren } from "react";
+import { useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card, Chip, Text } from "@/components";
+import { ChartCaption } from "@/components/charts";
 import { joinDetails, useDates } from "@/formatting";
-import { describeSpecification, formatValueInterval } from "./capability";
+import { describeSpecification } from "./capability";
 import type { ChartAnalysis } from "./chartAnalysis";
 import { padHistogram } from "./plots";
 import { PlotView } from "./PlotView";
 import { PointReadout } from "./PointReadout";
 import { describeLimitSource } from "./processStatus";
 
-type ChartCardProps = PropsWithChildren<{ title: string; subtitle?: string; signalCount?: number }>;
+type ChartCardProps = PropsWithChildren<{
+  title: string;
+  subtitle?: string;
+  signalCount?: number;
+  isResolved?: boolean;
+}>;
 
-function ChartCard({ title, subtitle, signalCount = 0, children }: ChartCardProps) {
+function ChartCard({ title, subtitle, signalCount = 0, isResolved, children }: ChartCardProps) {
   const { t } = useTranslation("controlCharts");
   return (
     <Card className="mt-3">
@@ -21,20 +27,15 @@ function ChartCard({ title, subtitle, signalCount = 0, children }: ChartCardProp
           {title}
         </Text>
         {signalCount > 0 && (
-          <Chip tone="danger" label={t("signals.count", { count: signalCount })} />
+          <Chip
+            tone={isResolved ? "neutral" : "danger"}
+            label={t("signals.count", { count: signalCount })}
+          />
         )}
       </View>
       {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-      {children}
+      {children ? <View className="mt-1">{children}</View> : null}
     </Card>
-  );
-}
-
-function TouchHint({ text }: { text: string }) {
-  return (
-    <Text variant="caption" className="-mb-1 mt-1 text-center">
-      {text}
-    </Text>
   );
 }
 
@@ -54,6 +55,7 @@ function useSeriesHeading({ view, analysis }: SeriesCardProps): ChartCardProps {
       title: t(`status.${status}`),
       subtitle: describeLimitSource(chart, (instant) => formatDate(toLocalDate(instant))),
       signalCount: signals.length,
+      isResolved: status === "recovered",
     };
   }
   const { rangeChart } = chart;
@@ -61,8 +63,8 @@ function useSeriesHeading({ view, analysis }: SeriesCardProps): ChartCardProps {
     title: t(`ranges.${chart.chartType}`, { size: chart.subgroupSize }),
     subtitle: rangeChart
       ? t("ranges.limits", {
-          mean: formatter.formatValue(rangeChart.centerLine),
-          limit: formatter.formatValue(rangeChart.upperControlLimit),
+          mean: formatter.formatStatistic(rangeChart.centerLine),
+          limit: formatter.formatStatistic(rangeChart.upperControlLimit),
         })
       : t("ranges.none"),
   };
@@ -78,7 +80,7 @@ export function SeriesCard(props: SeriesCardProps) {
     <ChartCard {...heading}>
       <PlotView {...props} />
       {selectedIndex === undefined ? (
-        <TouchHint text={t("point.hint")} />
+        <ChartCaption hint={t("point.hint")} />
       ) : (
         <PointReadout
           analysis={analysis}
@@ -94,15 +96,14 @@ export function SeriesCard(props: SeriesCardProps) {
 export function HistogramCard({ analysis }: { analysis: ChartAnalysis }) {
   const { t } = useTranslation("controlCharts");
   const { chart, formatter } = analysis;
-
-  function describeBin(index: number) {
-    const bin = padHistogram(chart).bins[index];
-    if (!bin) return "";
-    return joinDetails(
-      formatValueInterval(bin.lower, bin.upper, formatter),
+  const [selectedIndex, setSelectedIndex] = useState(-1);
+  const bin = padHistogram(chart).bins[selectedIndex];
+  const binText =
+    bin &&
+    joinDetails(
+      formatter.formatValue(bin.lower, bin.upper),
       t("readingCount", { count: bin.count }),
     );
-  }
 
   return (
     <ChartCard
@@ -111,8 +112,13 @@ export function HistogramCard({ analysis }: { analysis: ChartAnalysis }) {
       })}
       subtitle={`${t("specification.label")}: ${describeSpecification(chart)}`}
     >
-      <PlotView view="histogram" analysis={analysis} describePoint={describeBin} />
-      <TouchHint text={t("histogram.hint")} />
+      <PlotView
+        view="histogram"
+        analysis={analysis}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
+      />
+      <ChartCaption hint={t("histogram.hint")} value={binText} />
     </ChartCard>
   );
 }

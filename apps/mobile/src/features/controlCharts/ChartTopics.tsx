@@ -1,8 +1,7 @@
-import { router } from "expo-router";
-import Lightbulb from "lucide-react-native/icons/lightbulb";
 import { useTranslation } from "react-i18next";
 import { usePagedList, type ControlChart } from "@/api";
-import { IconTile, Row, Section } from "@/components";
+import { Section } from "@/components";
+import { TopicRow } from "@/features/topics";
 
 export function getTopicSource({ outputId, field }: ControlChart) {
   return { sourceType: "control_chart", sourceId: outputId, sourceKey: field.key } as const;
@@ -16,12 +15,7 @@ export function ChartTopics({ chart }: { chart: ControlChart }) {
   return (
     <Section title={t("topics")}>
       {topics.map((topic) => (
-        <Row
-          key={topic.id}
-          title={topic.title}
-          leading={<IconTile icon={Lightbulb} />}
-          onPress={() => router.push(`/topics/${topic.id}`)}
-        />
+        <TopicRow key={topic.id} topic={topic} />
       ))}
     </Section>
   );

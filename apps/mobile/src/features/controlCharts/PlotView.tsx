@@ -5,10 +5,7 @@ import { formatNumber, useDates } from "@/formatting";
 import type { ChartAnalysis } from "./chartAnalysis";
 import { buildPlot, getBarWidthRatio, type ChartView } from "./plots";
 
-type PlotViewProps = Pick<
-  ComponentProps<typeof Chart>,
-  "describePoint" | "selectedIndex" | "onSelect"
-> & {
+type PlotViewProps = Pick<ComponentProps<typeof Chart>, "selectedIndex" | "onSelect"> & {
   view: ChartView;
   analysis: ChartAnalysis;
 };

@@ -7,7 +7,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconTile, Row, Section } from "@/components";
 import { joinDetails, useDates } from "@/formatting";
-import type { ChartAnalysis } from "./chartAnalysis";
+import { formatSignalValue, type ChartAnalysis } from "./chartAnalysis";
 import { getRuleName, type RuleName } from "./nelsonRules";
 import { describeCause, describeSignal, type Signal } from "./signals";
 
@@ -32,8 +32,8 @@ function SignalRow({ signal, analysis }: { signal: Signal; analysis: ChartAnalys
       title={describeSignal(signal, analysis.chart)}
       subtitle={
         cause
-          ? joinDetails(cause, t("signals.pointCount", { count, time }))
-          : joinDetails(analysis.formatter.formatValue(point.value), time)
+          ? `${t("signals.pointCount", { count, time })}\n${cause}`
+          : joinDetails(formatSignalValue(signal, analysis.formatter), time)
       }
       leading={
         signal.isOutOfSpec ? (

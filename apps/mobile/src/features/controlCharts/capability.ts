@@ -1,8 +1,8 @@
 import i18next from "i18next";
 import type { ControlChart } from "@/api";
-import { formatNumber, formatQuantity, type ReportFact } from "@/formatting";
+import { formatLimits } from "@/features/records";
+import { formatNumber, type ReportFact } from "@/formatting";
 import type { ChartFormatter } from "./chartNumbers";
-import { formatInterval } from "./processStatus";
 
 export const indexNames = ["cp", "cpk", "pp", "ppk"] as const;
 
@@ -52,24 +52,9 @@ export function hasPreliminaryIndices({ capability }: ControlChart): boolean {
   return capability.isPreliminary && capability.ppk !== undefined;
 }
 
-/** "11.95 to 12.05 mm" or "At most 1.6 µm" */
 export function describeSpecification(chart: ControlChart): string {
-  const t = i18next.getFixedT(null, "controlCharts", "specification");
-  const { lowerSpecificationLimit: min, upperSpecificationLimit: max, field } = chart;
-  if (max === undefined) {
-    return min === undefined ? t("none") : t("atLeast", { min: formatQuantity(min, field.unit) });
-  }
-  const maxText = formatQuantity(max, field.unit);
-  return min === undefined
-    ? t("atMost", { max: maxText })
-    : formatInterval(formatNumber(min), maxText);
-}
-
-export function formatValueInterval(lower: number, upper: number, formatter: ChartFormatter) {
-  const { formatValue, formatBareValue } = formatter;
-  return lower === upper
-    ? formatValue(upper)
-    : formatInterval(formatBareValue(lower), formatValue(upper));
+  const limits = { min: chart.lowerSpecificationLimit, max: chart.upperSpecificationLimit };
+  return formatLimits(limits, chart.field.unit) ?? i18next.t("controlCharts:specification.none");
 }
 
 /** Returns the statistics that the chart defines. The chart has at least one point. */
@@ -83,9 +68,9 @@ export function listStatistics(chart: ControlChart, formatter: ChartFormatter): 
     lowerControlLimit !== undefined &&
       upperControlLimit !== undefined && {
         label: t("controlLimits"),
-        value: formatValueInterval(lowerControlLimit, upperControlLimit, formatter),
+        value: formatter.formatStatistic(lowerControlLimit, upperControlLimit),
       },
-    mean !== undefined && { label: t("mean"), value: formatter.formatValue(mean) },
+    mean !== undefined && { label: t("mean"), value: formatter.formatStatistic(mean) },
     sigmaWithin !== undefined && {
       label: t("sigmaWithin"),
       value: formatter.formatSigma(sigmaWithin),
@@ -96,7 +81,7 @@ export function listStatistics(chart: ControlChart, formatter: ChartFormatter): 
     },
     {
       label: t("extremes"),
-      value: formatValueInterval(Math.min(...readings), Math.max(...readings), formatter),
+      value: formatter.formatValue(Math.min(...readings), Math.max(...readings)),
     },
     { label: t("outOfSpec"), value: t("share", { count: outOfSpecCount, total: points.length }) },
   ].filter((statistic) => statistic !== false);

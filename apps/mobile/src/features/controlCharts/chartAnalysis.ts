@@ -1,7 +1,7 @@
 import type { ControlChart } from "@/api";
-import { createChartFormatter } from "./chartNumbers";
+import { createChartFormatter, type ChartFormatter } from "./chartNumbers";
 import { getProcessStatus } from "./processStatus";
-import { listSignals } from "./signals";
+import { listSignals, type Signal } from "./signals";
 
 /** Derives what both the screen and the report show from the server's chart. */
 export function analyseChart(chart: ControlChart) {
@@ -11,3 +11,9 @@ export function analyseChart(chart: ControlChart) {
 }
 
 export type ChartAnalysis = ReturnType<typeof analyseChart>;
+
+/** A subgroup that signals by its readings shows their extremes, since its mean may look normal. */
+export function formatSignalValue({ point, violation }: Signal, formatter: ChartFormatter): string {
+  if (violation) return formatter.formatValue(point.value);
+  return formatter.formatValue(Math.min(...point.readings), Math.max(...point.readings));
+}

@@ -140,7 +140,7 @@ function buildHistogramPlot({ chart, formatter }: ChartAnalysis): Plot {
     colors: bins.map((bin) => (bin.count === 0 ? "transparent" : undefined)),
     referenceLines: [],
     verticalLines: lines,
-    axisLabels: [...new Set(edges.map(formatter.formatValue))],
+    axisLabels: [...new Set(edges.map((edge) => formatter.formatValue(edge)))],
   };
 }
 

@@ -1,5 +1,6 @@
 import i18next from "i18next";
 import type { ControlChart } from "@/api";
+import { formatInterval } from "./chartNumbers";
 import { getRuleName, type RuleName } from "./nelsonRules";
 import type { Signal } from "./signals";
 
@@ -37,8 +38,4 @@ export function describeLimitSource(
   }
   if (centerLine === undefined) return t("limitSource.none");
   return t("limitSource.floating", { count: capability.readingCount });
-}
-
-export function formatInterval(from: string, to: string): string {
-  return from === to ? from : i18next.t("controlCharts:interval", { from, to });
 }

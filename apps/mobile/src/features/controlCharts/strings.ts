@@ -54,8 +54,6 @@ export const controlChartsStrings = {
   },
   specification: {
     label: "Specification",
-    atLeast: "At least {{min}}",
-    atMost: "At most {{max}}",
     none: "None",
   },
   point: {
@@ -77,7 +75,7 @@ export const controlChartsStrings = {
     outOfSpecUp: "Out of spec and above control limit",
     outOfSpecDown: "Out of spec and below control limit",
     range: { individuals: "Sudden jump between readings", xbar_r: "Unusual spread in a subgroup" },
-    pointCount: "{{count}} points to {{time}}",
+    pointCount: "{{count}} points, ending {{time}}",
     showFewer: "Show fewer",
   },
   rules: {
@@ -87,29 +85,30 @@ export const controlChartsStrings = {
     none: "None",
     introduction:
       "Each rule finds a pattern that chance seldom makes. More rules find a change sooner, and raise more false alarms.",
+    number: "Rule {{number}}",
     save: "Save rules",
     saved: "Rules saved",
     beyondLimit: {
       name: "One point beyond a control limit",
-      cause: "Something unusual happened to this part or its measurement.",
+      cause: "An unusual part, or a faulty measurement.",
       up: "Above the control limit",
       down: "Below the control limit",
     },
     shift: {
       name: "9 points in a row on one side of the mean",
-      cause: "The process has moved, as after a new setting, tool or batch.",
+      cause: "Often a new setting, tool or batch.",
       up: "A long run above the mean",
       down: "A long run below the mean",
     },
     trend: {
       name: "6 points in a row rising or falling",
-      cause: "The process is drifting, as with tool wear or warming up.",
+      cause: "Often tool wear or warming up.",
       up: "Rising steadily",
       down: "Falling steadily",
     },
     alternation: {
       name: "14 points in a row going up and down in turn",
-      cause: "Two sources take turns, or someone adjusts after every part.",
+      cause: "Two sources in turn, or over-adjusting.",
       up: "Going up and down in turn",
       down: "Going up and down in turn",
     },
@@ -127,13 +126,13 @@ export const controlChartsStrings = {
     },
     stratification: {
       name: "15 points in a row within 1 sigma",
-      cause: "The process has improved, or the gauge no longer sees its variation.",
+      cause: "A better process, or a stuck gauge.",
       up: "Unusually close to the mean",
       down: "Unusually close to the mean",
     },
     mixture: {
       name: "8 points in a row beyond 1 sigma, on both sides",
-      cause: "Parts from two machines, tools or batches are mixed.",
+      cause: "Two machines or batches are mixed.",
       up: "Staying away from the mean",
       down: "Staying away from the mean",
     },
@@ -148,8 +147,8 @@ export const controlChartsStrings = {
     scale:
       "An index of 1.33 or more is capable. From 1.00 the process fits with little margin. Below 1.00, expect parts out of spec.",
     verdict: {
-      capable: "Capable: the process fits its specification with room to spare.",
-      marginal: "Marginal: the process fits its specification with little margin.",
+      capable: "Capable: fits the specification with a good margin.",
+      marginal: "Marginal: fits the specification with little margin.",
       notCapable: "Not capable: expect parts out of spec.",
       tooFewReadings: "Capability needs at least two readings.",
       noSpecification: "Capability needs a minimum or a maximum on this field.",
@@ -223,7 +222,13 @@ export const controlChartsStrings = {
     subgroups_one: "1 subgroup of {{size}}",
     subgroups_other: "{{count}} subgroups of {{size}}",
     unstable: "The process shows signals, so these indices may not predict future output.",
-    signalColumns: { time: "Date", signal: "Signal", value: "Value", lot: "Lot" },
+    signalColumns: {
+      time: "Date",
+      signal: "Signal",
+      rule: "Nelson rule",
+      value: "Value",
+      lot: "Lot",
+    },
     earlierSignals_one: "1 earlier signal is not listed.",
     earlierSignals_other: "{{count}} earlier signals are not listed.",
     method:

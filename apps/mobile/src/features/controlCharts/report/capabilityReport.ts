@@ -18,19 +18,22 @@ import {
   listCapabilityFigures,
   listStatistics,
 } from "../capability";
-import type { ChartAnalysis } from "../chartAnalysis";
+import { formatSignalValue, type ChartAnalysis } from "../chartAnalysis";
+import { formatInterval } from "../chartNumbers";
 import { buildPlot, markColors, type ChartView } from "../plots";
-import { describeLimitSource, formatInterval } from "../processStatus";
+import { describeLimitSource } from "../processStatus";
 import { describeRules, describeSignal } from "../signals";
 import { renderPlotSvg } from "./plotSvg";
 
 const maxSignalCount = 20;
 const pageWidth = 720;
+const noBreakSpace = "\u00a0";
 
 type Issuer = { organisationName: string; displayName: string };
 
 function createContext(analysis: ChartAnalysis, dates: DateFormatter) {
-  const formatDay = (instant: string) => formatReportDate(dates.toLocalDate(instant));
+  const formatDay = (instant: string) =>
+    formatReportDate(dates.toLocalDate(instant)).replaceAll(" ", noBreakSpace);
   return {
     ...analysis,
     t: i18next.getFixedT(null, "controlCharts"),
@@ -72,7 +75,7 @@ function renderCharts(context: ReportContext) {
         ><span style="color: ${colors[markColors[name]]}">●</span> ${t(`legend.${name}`)}</span
       > `,
   );
-  return html`${renderView("values", pageWidth, 190)}
+  return html`${renderView("values", pageWidth, 220)}
     <p class="secondary">
       ${t(`status.${status}`)}. ${describeLimitSource(chart, formatDay)}.
       ${context.signals.length > 0 && legend}
@@ -85,7 +88,7 @@ function renderCharts(context: ReportContext) {
 
 function renderSignals({ t, chart, signals, formatter, formatInstant }: ReportContext) {
   if (signals.length === 0) return html`<p>${t("signals.none")}</p>`;
-  const headings = (["time", "signal", "value", "lot"] as const).map((column) =>
+  const headings = (["time", "signal", "rule", "value", "lot"] as const).map((column) =>
     t(`report.signalColumns.${column}`),
   );
   const rows = signals
@@ -93,7 +96,8 @@ function renderSignals({ t, chart, signals, formatter, formatInstant }: ReportCo
     .map((signal) => [
       html`<span class="nowrap">${formatInstant(signal.point.enteredAt)}</span>`,
       describeSignal(signal, chart),
-      html`<span class="nowrap">${formatter.formatValue(signal.point.value)}</span>`,
+      String(signal.violation?.rule ?? t("capability.absent")),
+      html`<span class="nowrap">${formatSignalValue(signal, formatter)}</span>`,
       signal.point.lot ?? t("capability.absent"),
     ]);
   const omittedCount = signals.length - rows.length;
@@ -135,6 +139,6 @@ export function renderCapabilityReport(
       t("capability.scale"),
       t("report.method"),
       t("report.footer", { name: issuer.displayName, date: formatReportDate(dates.today) }),
-    ].join(" "),
+    ].join("\n"),
   });
 }
