@@ -61,7 +61,7 @@ function ValueForm({ board }: { board: Board }) {
           body: {
             value,
             status: status ?? undefined,
-            enteredAt: correctedEntry?.capturedAt ?? new Date().toISOString(),
+            enteredAt: queued?.enteredAt ?? new Date().toISOString(),
           },
           title: board.name,
           summary: joinDetails(
