@@ -15,3 +15,8 @@ export function useCurrentUser(): Me {
 export function useIsAllowed(operationId: OperationId): boolean {
   return useAppSelector((state) => !!state.session.user?.allowedActions.includes(operationId));
 }
+
+/** The server grants the cross-department figures to exactly the users who may access every department. */
+export function useHasPlantWideAccess(): boolean {
+  return useIsAllowed("listDepartmentPerformance");
+}

@@ -5,7 +5,7 @@ import { z } from "zod";
 import { zProjectInput } from "@/api";
 import { DateField, FieldGroup, TextField, zRequiredPick } from "@/components";
 import { DepartmentField, UserField } from "@/features/directory";
-import { useHasPlantWideAccess } from "../useHasPlantWideAccess";
+import { useHasPlantWideAccess } from "@/session";
 
 const zRequiredDate = z.string().nullable().pipe(zProjectInput.shape.dueDate);
 const zPickedId = zRequiredPick.transform(({ id }) => id);

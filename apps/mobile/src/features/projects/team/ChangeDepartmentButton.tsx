@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { HeaderButton, PickerSheet, type PickedItem } from "@/components";
 import { useDepartmentSource } from "@/features/directory";
-import { useHasPlantWideAccess } from "../useHasPlantWideAccess";
+import { useHasPlantWideAccess } from "@/session";
 
 type ChangeDepartmentButtonProps = {
   selectedId: string | undefined;
