@@ -49,11 +49,8 @@ export function Scanner(props: ScannerProps) {
 
   return (
     <View className="flex-1 bg-camera">
-      {hasCamera && isActive && (
-        <BarcodeCamera {...{ isPaused, isTorchOn, onScan }} onError={() => setHasFailed(true)} />
-      )}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <SafeArea edge="top" className="bg-camera/80">
+        <SafeArea edge="top">
           <View className="flex-row items-center px-4 py-3">
             <IconButton
               icon={X}
@@ -79,7 +76,16 @@ export function Scanner(props: ScannerProps) {
           </View>
         </SafeArea>
         {banner}
-        <View className="flex-1 overflow-hidden">{renderCameraArea()}</View>
+        {/* The image continues behind the panel's rounded corners. */}
+        <View className="-mb-4 flex-1 overflow-hidden pb-4">
+          {hasCamera && isActive && (
+            <BarcodeCamera
+              {...{ isPaused, isTorchOn, onScan }}
+              onError={() => setHasFailed(true)}
+            />
+          )}
+          {renderCameraArea()}
+        </View>
         <SafeArea edge="bottom" className="shrink rounded-t-sheet bg-surface">
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
             {children}

@@ -10,16 +10,16 @@ export function Viewfinder({ isPaused }: { isPaused: boolean }) {
     <Pressable
       accessible={false}
       onPress={() => Keyboard.dismiss()}
-      className="flex-1 items-center justify-center gap-4 overflow-hidden p-4"
+      className="flex-1 items-center justify-center p-4"
     >
       <View
         className={clsx(
-          "h-52 w-60 shrink rounded-[20px] border-[3px]",
+          "h-56 w-60 shrink rounded-[20px] border-[3px]",
           isPaused ? "border-board-green" : "border-surface",
         )}
       />
       {!isPaused && (
-        <View className="rounded-sheet bg-camera/80 px-4 py-2">
+        <View className="absolute bottom-4 rounded-sheet bg-camera/80 px-4 py-2">
           <Text color="surface" weight="medium" className="text-center">
             {t("hint")}
           </Text>

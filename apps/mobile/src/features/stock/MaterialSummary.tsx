@@ -22,7 +22,8 @@ export function MaterialSummary({ material }: { material: CatalogueMaterial }) {
       </View>
       <View accessible className="max-w-[45%] items-end">
         <Text
-          variant={onHand < 1_000_000 ? "figure" : "title"}
+          variant={onHand < 1_000_000 ? "figure" : "control"}
+          weight="bold"
           numberOfLines={1}
           adjustsFontSizeToFit
         >

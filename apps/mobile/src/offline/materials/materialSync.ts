@@ -18,15 +18,18 @@ export function syncMaterials(): AppThunk<Promise<ApiError | undefined>> {
     while (account && isCurrentAccount(getState(), account)) {
       // A move whose response was lost would count twice: in the server's stock and as waiting.
       await dispatch(sendWaitingEntries());
-      const { queue } = getState();
+      const { queue, connectivity } = getState();
       const { cursor } = selectCatalogue(getState());
       const { url, params } = buildRequest(operationId, { cursor });
       const { data, error } = await dispatch(sendRequest(operationId, { url, params }, account));
       if (error) return error;
 
-      // The page may predate a move that was sent meanwhile, so it is requested again.
-      const isStale = getState().queue !== queue || selectCatalogue(getState()).cursor !== cursor;
-      if (isStale || !isCurrentAccount(getState(), account)) continue;
+      // The page is requested again when it may predate a move that was sent meanwhile, and when
+      // its response has just shown that the waiting moves can be sent.
+      const state = getState();
+      const isStale =
+        state.queue !== queue || !connectivity.isOnline || selectCatalogue(state).cursor !== cursor;
+      if (isStale || !isCurrentAccount(state, account)) continue;
       const page = data as MaterialChangePage;
       dispatch(changesReceived({ serverUrl: account.serverUrl, page, receivedAt: Date.now() }));
       if (!page.hasMore) break;

@@ -1,0 +1,127 @@
+import { join } from "node:path";
+import { test as plantTest } from "../support/fixtures";
+import { screenshotDirectory } from "../support/paths";
+import {
+  findField,
+  findText,
+  openPath,
+  pressButton,
+  pressMenuAction,
+  pressTab,
+} from "../support/phone";
+import { getDate } from "../support/plant";
+import { capture, captureStates, test } from "../support/screenshots";
+import { createMaterial } from "../support/stock";
+
+test("scan without a camera", async ({ openDemo }) => {
+  const page = await openDemo("member", "/scan");
+  await findText(page, "Scanning needs the camera").waitFor();
+  await capture(page, "scan/permission");
+
+  await findField(page, "Material code").fill("MAT-9999");
+  await pressButton(page, "Use this code");
+  await capture(page, "scan/not-found");
+
+  await pressButton(page, "Search materials");
+  await capture(page, "scan/search");
+});
+
+test("materials", async ({ openDemo }) => {
+  const page = await openDemo("lead", "/materials");
+  await captureStates(page, "stock/materials");
+
+  await pressTab(page, "Moves");
+  await capture(page, "stock/moves");
+  await pressTab(page, "Archived");
+  await capture(page, "stock/archived");
+
+  await pressTab(page, "Materials");
+  const [labelPage] = await Promise.all([
+    page.waitForEvent("popup"),
+    pressMenuAction(page, "Print labels for this list"),
+  ]);
+  await labelPage.setViewportSize({ width: 794, height: 1123 });
+  await labelPage.screenshot({ path: join(screenshotDirectory, "stock/labels.png") });
+  await labelPage.close();
+
+  await pressButton(page, "Search");
+  await page.getByRole("searchbox").fill("turbine");
+  await capture(page, "stock/materials--no-match");
+  await pressButton(page, "New material");
+  await capture(page, "stock/new-material");
+});
+
+test("material", async ({ openDemo }) => {
+  const page = await openDemo("lead", "/materials");
+  await pressButton(page, /^O-ring 12/);
+  await captureStates(page, "stock/material");
+  const { pathname } = new URL(page.url());
+
+  await findText(page, "Lead time").waitFor();
+  await pressButton(page, "More actions");
+  await capture(page, "stock/material--menu");
+  await pressButton(page, "Count stock");
+  await findField(page, "Counted quantity").fill("2");
+  await capture(page, "stock/count");
+
+  for (const name of ["book", "edit", "moves"]) {
+    await openPath(page, `${pathname}/${name}`);
+    await capture(page, `stock/material-${name}`);
+  }
+});
+
+test("orders", async ({ openDemo }) => {
+  const page = await openDemo("lead", "/orders");
+  await captureStates(page, "orders/list");
+  await pressTab(page, "Shipped");
+  await capture(page, "orders/list--shipped");
+
+  await pressTab(page, "Open");
+  await pressButton(page, /SO-1045/);
+  await captureStates(page, "orders/order");
+  await pressButton(page, "Mark as shipped");
+  await capture(page, "orders/order--ship");
+  await pressButton(page, "Cancel");
+  await pressMenuAction(page, "Edit order");
+  await capture(page, "orders/edit");
+
+  await openPath(page, "/orders/new");
+  await capture(page, "orders/new");
+});
+
+plantTest("empty lists and long titles", async ({ plant, openPhone }) => {
+  const page = await openPhone(plant.lead, "/materials");
+  await capture(page, "stock/materials--empty");
+  await pressTab(page, "Moves");
+  await capture(page, "stock/moves--empty");
+  await openPath(page, "/orders");
+  await capture(page, "orders/list--empty");
+
+  const title = "Stainless steel housing ".repeat(9).slice(0, 200);
+  const { id } = await createMaterial(plant, {
+    code: title,
+    name: title,
+    location: title,
+    openingStock: 1_000_000_000,
+  });
+  const order = await plant.lead.post<{ id: string }>("/sales-orders", {
+    number: title,
+    customer: title,
+    itemCode: title,
+    quantity: 1_000_000_000,
+    dueDate: getDate(-2),
+  });
+  const pathsByName = {
+    "stock/materials": "/materials",
+    "stock/material": `/materials/${id}`,
+    "stock/material-book": `/materials/${id}/book`,
+    "orders/list": "/orders",
+    "orders/order": `/orders/${order.id}`,
+  };
+  await page.setViewportSize({ width: 320, height: 640 });
+  for (const [name, path] of Object.entries(pathsByName)) {
+    await openPath(page, path);
+    await findText(page, title).first().waitFor();
+    await capture(page, `${name}--long`);
+  }
+});

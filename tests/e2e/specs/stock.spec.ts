@@ -1,0 +1,182 @@
+import { randomUUID } from "node:crypto";
+import { expect, test } from "../support/fixtures";
+import {
+  findButton,
+  findField,
+  findText,
+  openPath,
+  pickDate,
+  pickOption,
+  pressButton,
+  pressMenuAction,
+  pressTab,
+} from "../support/phone";
+import { getDate } from "../support/plant";
+import { createMaterial, getOnHand, listLaterMoves } from "../support/stock";
+
+test("acceptance 11: without camera permission, Scan shows the explanation and manual entry", async ({
+  plant,
+  openPhone,
+}) => {
+  await createMaterial(plant, { openingStock: 3 });
+  const page = await openPhone(plant.member);
+  // Chromium denies every permission that is not listed.
+  await page.context().grantPermissions([]);
+
+  await openPath(page, "/scan");
+
+  await expect(findText(page, "Scanning needs the camera")).toBeVisible();
+  await findField(page, "Material code").fill("mat-0012");
+  await pressButton(page, "Use this code");
+  await pressButton(page, "Book 1 in");
+  await expect(findText(page, "Booked 1 pcs in")).toBeVisible();
+});
+
+test("a keyboard-wedge scanner books one supplier barcode after another without a tap", async ({
+  plant,
+  openPhone,
+}) => {
+  await createMaterial(plant, { barcodes: ["036000291452"] });
+  await createMaterial(plant, { code: "0012", name: "Bolt" });
+  const page = await openPhone(plant.member, "/scan");
+
+  await expect(findField(page, "Material code")).toBeFocused();
+  await page.keyboard.type("]C10100036000291452\n");
+  await expect(findText(page, "O-ring")).toBeVisible();
+  await pressButton(page, "Book 1 in");
+  await expect(findField(page, "Material code")).toBeFocused();
+  await page.keyboard.type("0012\n");
+
+  await expect(findText(page, "Bolt")).toBeVisible();
+});
+
+test("an unknown code shows “Material not found” and offers a search", async ({
+  plant,
+  openPhone,
+}) => {
+  await createMaterial(plant);
+  const page = await openPhone(plant.member, "/scan");
+  await findField(page, "Material code").fill("12");
+  await pressButton(page, "Use this code");
+  await expect(findText(page, "Material not found")).toBeVisible();
+
+  await pressButton(page, "Search materials");
+  await page.getByRole("radio", { name: "O-ring" }).click();
+
+  await expect(findButton(page, "Book 1 in")).toBeVisible();
+});
+
+test("a second phone shows a move without a refresh", async ({ plant, openPhone }) => {
+  const { id } = await createMaterial(plant, { openingStock: 10 });
+  const secondPhone = await openPhone(plant.lead, `/materials/${id}`);
+  await expect(findText(secondPhone, "10 pcs")).toBeVisible();
+  const page = await openPhone(plant.member, `/materials/${id}/book`);
+
+  await page.getByRole("radio", { name: "Out" }).click();
+  await findField(page, "Quantity").fill("4");
+  await pressButton(page, "Book 4 out");
+
+  await expect(findText(secondPhone, "6 pcs")).toBeVisible();
+  await expect(findText(secondPhone, "−4 pcs")).toBeVisible();
+});
+
+test("a count asks again after a move, then books the difference", async ({ plant, openPhone }) => {
+  const material = await createMaterial(plant, { openingStock: 40 });
+  const page = await openPhone(plant.lead, `/materials/${material.id}`);
+  await expect(findText(page, "Lead time")).toBeVisible();
+  await pressMenuAction(page, "Count stock");
+  await findField(page, "Counted quantity").fill("33");
+  await plant.member.post("/stock-moves", {
+    clientId: randomUUID(),
+    materialId: material.id,
+    direction: "out",
+    quantity: 5,
+  });
+
+  await pressButton(page, "Save count");
+  await expect(findText(page, /^The stock changed to 35/)).toBeVisible();
+  await expect(findText(page, "The difference of −2 pcs will be booked.")).toBeVisible();
+  await pressButton(page, "Save count");
+
+  await expect(findText(page, "Stock count")).toBeVisible();
+  expect(await getOnHand(plant, material)).toBe(33);
+  expect(await listLaterMoves(plant)).toHaveLength(2);
+});
+
+test("a lead creates a material, gives it a barcode and archives it", async ({
+  plant,
+  openPhone,
+}) => {
+  await createMaterial(plant, { barcodes: ["036000291452"] });
+  const page = await openPhone(plant.lead, "/materials");
+  await pressButton(page, "New material");
+  await findField(page, "Code").fill("0021");
+  await findField(page, "Name").fill("Hex bolt");
+  await findField(page, "Opening stock").fill("250");
+  await pressButton(page, "Create material");
+  await expect(findText(page, "250 pcs")).toBeVisible();
+  await expect(findText(page, "Lead time")).toBeVisible();
+
+  await pressMenuAction(page, "Edit material");
+  await pressButton(page, "Add barcode");
+  await findField(page, "Barcode 1").fill("0036000291452");
+  await pressButton(page, "Save changes");
+  await expect(findText(page, /already belongs to MAT-0012/)).toBeVisible();
+  await findField(page, "Barcode 1").fill("2112345678900");
+  await pressButton(page, "Save changes");
+  await expect(findText(page, "2112345678900")).toBeVisible();
+
+  await pressMenuAction(page, "Archive material");
+  await pressButton(page, "Archive");
+  await expect(findText(page, "Material archived")).toBeVisible();
+  await pressButton(page, "Back");
+  await expect(findText(page, "1 material")).toBeVisible();
+  await pressTab(page, "Archived");
+  await expect(findText(page, "Hex bolt")).toBeVisible();
+});
+
+test("a printed label shows the material's name beside a QR code", async ({ plant, openPhone }) => {
+  const { id } = await createMaterial(plant, { name: 'Pipe <1/2">' });
+  const page = await openPhone(plant.member, `/materials/${id}`);
+  await expect(findText(page, "On hand")).toBeVisible();
+
+  const [labelPage] = await Promise.all([
+    page.waitForEvent("popup"),
+    pressMenuAction(page, "Print label"),
+  ]);
+
+  await expect(labelPage.getByText('Pipe <1/2">')).toBeVisible();
+  await expect(labelPage.locator("svg")).toBeVisible();
+});
+
+test("an order is created, edited, shipped and closed, and moves no stock", async ({
+  plant,
+  openPhone,
+}) => {
+  const material = await createMaterial(plant, { openingStock: 30 });
+  const page = await openPhone(plant.lead, "/orders");
+  await pressButton(page, "New order");
+  await findField(page, "Order number").fill("SO-1");
+  await findField(page, "Customer").fill("Harbour Marine");
+  await pickOption(page, "Item", "O-ring");
+  await findField(page, "Quantity").fill("20");
+  await pickDate(page, "Due date", getDate(7));
+  await pressButton(page, "Create order");
+  await expect(findText(page, "20 pcs")).toBeVisible();
+
+  await pressMenuAction(page, "Edit order");
+  await findField(page, "Quantity").fill("35");
+  await pressButton(page, "Save changes");
+  await expect(findText(page, "5 pcs short")).toBeVisible();
+
+  for (const label of ["Mark as shipped", "Close order"]) {
+    await pressButton(page, label);
+    await page.getByRole("dialog").getByRole("button", { name: label }).click();
+  }
+  await expect(page.getByRole("group", { name: "Current step: Closed" })).toBeVisible();
+  await pressButton(page, "Back");
+  await expect(findText(page, "No open orders")).toBeVisible();
+  await pressTab(page, "Closed");
+  await expect(findText(page, "Harbour Marine")).toBeVisible();
+  expect(await getOnHand(plant, material)).toBe(30);
+});
