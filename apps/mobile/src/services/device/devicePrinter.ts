@@ -7,7 +7,16 @@ import type { Printer } from "../types";
 const pageSize = { width: 595, height: 842 };
 
 export const devicePrinter: Printer = {
-  print: (html) => Print.printAsync({ html, ...pageSize }),
+  async print(html) {
+    try {
+      await Print.printAsync({ html, ...pageSize });
+    } catch (error) {
+      // iOS rejects with this code when the user closes the print dialog.
+      const isCancelled =
+        error instanceof Error && "code" in error && error.code === "ERR_PRINT_INCOMPLETE";
+      if (!isCancelled) throw error;
+    }
+  },
 
   async sharePdf(html, fileName) {
     const { uri } = await Print.printToFileAsync({ html, ...pageSize });
