@@ -107,7 +107,7 @@ async function reloadWithoutCache(page: Page, answer: (route: Route) => unknown)
   await page.route((url) => url.origin !== process.env.PREVIEW_URL, answer);
   await page.evaluate(() => {
     addEventListener("pagehide", () => {
-      const cacheKeys = Object.keys(localStorage).filter((key) => key.startsWith("cache/"));
+      const cacheKeys = Object.keys(localStorage).filter((key) => /^(cache|materials)\//.test(key));
       cacheKeys.forEach((key) => localStorage.removeItem(key));
     });
   });
