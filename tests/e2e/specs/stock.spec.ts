@@ -12,7 +12,7 @@ import {
   pressTab,
 } from "../support/phone";
 import { getDate } from "../support/plant";
-import { createMaterial, getOnHand, listLaterMoves } from "../support/stock";
+import { createMaterial, getOnHand, importMaterials, listLaterMoves } from "../support/stock";
 
 test("acceptance 11: without camera permission, Scan shows the explanation and manual entry", async ({
   plant,
@@ -179,4 +179,33 @@ test("an order is created, edited, shipped and closed, and moves no stock", asyn
   await pressTab(page, "Closed");
   await expect(findText(page, "Harbour Marine")).toBeVisible();
   expect(await getOnHand(plant, material)).toBe(30);
+});
+
+test("20,000 materials can be searched and scanned after a restart without the server", async ({
+  plant,
+  server,
+  openPhone,
+}) => {
+  await importMaterials(server.url, plant, 20_000);
+  const page = await openPhone(plant.member);
+  // The stored snapshot has a syncedAt once it holds every page.
+  await page.waitForFunction(
+    () =>
+      Object.keys(localStorage).some(
+        (key) => key.includes("snapshot") && localStorage.getItem(key)?.includes("syncedAt"),
+      ),
+    null,
+    { polling: 500, timeout: 60_000 },
+  );
+  await page.route(`${server.url}/**`, (route) => route.abort());
+  await openPath(page, "/materials?search=open");
+  await expect(findText(page, "20,000 materials")).toBeVisible();
+
+  await page.getByRole("searchbox").pressSequentially("part 12345");
+  await expect(findText(page, "1 material")).toBeVisible();
+
+  await pressButton(page, "Scan");
+  await findField(page, "Material code").fill("P-19999");
+  await pressButton(page, "Use this code");
+  await expect(findText(page, "Part 19999")).toBeVisible();
 });

@@ -1,4 +1,10 @@
-import type { Material, MaterialInput, StockMove, StockMovePage } from "@/api/generated/endpoints";
+import type {
+  Material,
+  MaterialInput,
+  Session,
+  StockMove,
+  StockMovePage,
+} from "@/api/generated/endpoints";
 import type { Plant } from "./plant";
 
 export function createMaterial(
@@ -16,4 +22,20 @@ export async function getOnHand(plant: Plant, material: Material): Promise<numbe
 export async function listLaterMoves(plant: Plant): Promise<StockMove[]> {
   const { items } = await plant.lead.get<StockMovePage>("/stock-moves");
   return items.filter((move) => move.reason !== "opening");
+}
+
+/** Imports materials with the codes P-0, P-1 and so on. */
+export async function importMaterials(serverUrl: string, plant: Plant, materialCount: number) {
+  const { email, password } = plant.lead;
+  const { accessToken } = await plant.lead.post<Session>("/auth/login", { email, password });
+  const rows = Array.from({ length: materialCount }, (_, index) => `P-${index},Part ${index}`);
+  const body = new FormData();
+  body.set("file", new Blob([["code,name", ...rows].join("\n")]), "materials.csv");
+  const response = await fetch(`${serverUrl}/imports/materials`, {
+    method: "POST",
+    headers: { Authorization: `Bearer ${accessToken}` },
+    body,
+  });
+  if (!response.ok)
+    throw new Error(`The import returned ${response.status}: ${await response.text()}`);
 }
