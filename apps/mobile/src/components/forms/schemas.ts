@@ -1,5 +1,6 @@
 import i18next from "i18next";
 import { z } from "zod";
+import { zEmailAddress } from "@/api";
 import { formatNumber, parseNumberText } from "@/formatting";
 
 /** The text of a NumberField as a number. Pipe it into the contract's schema for its limits. */
@@ -15,6 +16,9 @@ export const zOptionalNumberText = z
   .string()
   .transform((text) => (text.trim() === "" ? undefined : text))
   .pipe(zNumberText.optional());
+
+/** The text of an EmailField. Keyboards append a space to a suggestion. */
+export const zEmailText = z.string().trim().pipe(zEmailAddress);
 
 /** The value of a PickerField. */
 export const zPickedItem = z.object({ id: z.string(), label: z.string() });
