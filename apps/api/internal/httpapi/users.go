@@ -8,6 +8,7 @@ import (
 	"rondel/internal/model"
 	"rondel/internal/openapi"
 	"rondel/internal/policy"
+	"rondel/internal/report"
 )
 
 func (s *server) ListUsers(ctx context.Context, request openapi.ListUsersRequestObject) (openapi.ListUsersResponseObject, error) {
@@ -52,6 +53,20 @@ func (s *server) IssuePasswordReset(ctx context.Context, request openapi.IssuePa
 		return nil, err
 	}
 	return openapi.IssuePasswordReset201JSONResponse{Code: reset.Code, ExpiresAt: reset.ExpiresAt}, nil
+}
+
+func (s *server) ListOpenWork(ctx context.Context, request openapi.ListOpenWorkRequestObject) (openapi.ListOpenWorkResponseObject, error) {
+	page, err := s.reports.ListOpenWork(ctx, getActor(ctx), request.ID, database.PageRequest{Limit: request.Params.Limit, Cursor: request.Params.Cursor})
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListOpenWork200JSONResponse{Items: convertAll(page.Items, toOpenWorkItem), NextCursor: page.NextCursor}, nil
+}
+
+func toOpenWorkItem(item report.OpenWorkItem) openapi.OpenWorkItem {
+	return openapi.OpenWorkItem{
+		ID: item.ID, Type: openapi.OpenWorkType(item.Type), RefID: item.RefID, Title: item.Title, Number: item.Number, DueDate: item.DueDate,
+	}
 }
 
 func toUser(actor policy.Actor, user account.UserView) openapi.User {
