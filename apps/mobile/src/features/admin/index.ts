@@ -1,3 +1,12 @@
+export { AdminScreen } from "./AdminScreen";
 export { DepartmentListScreen } from "./DepartmentListScreen";
 export { EditDepartmentScreen } from "./EditDepartmentScreen";
+export { EditUserScreen } from "./EditUserScreen";
+export { InvitationListScreen } from "./InvitationListScreen";
 export { NewDepartmentScreen } from "./NewDepartmentScreen";
+export { NewInvitationScreen } from "./NewInvitationScreen";
+export { OrganisationScreen } from "./OrganisationScreen";
+export { TimeZoneField } from "./TimeZoneField";
+export { toPickedTimeZone } from "./timeZones";
+export { UserListScreen } from "./UserListScreen";
+export { UserScreen } from "./UserScreen";
