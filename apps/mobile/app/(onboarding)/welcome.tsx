@@ -1,5 +1,1 @@
-import { ScrollScreen } from "@/components";
-
-export default function WelcomeRoute() {
-  return <ScrollScreen isTab title="Welcome" />;
-}
+export { WelcomeScreen as default } from "@/features/auth";

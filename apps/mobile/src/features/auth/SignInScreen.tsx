@@ -1,5 +1,4 @@
-import { router } from "expo-router";
-import { StatusBar } from "expo-status-bar";
+import { Redirect, router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useLoginMutation, zCredentials } from "@/api";
@@ -7,16 +6,15 @@ import {
   Button,
   EmailField,
   InlineMessage,
-  KeyboardForm,
-  Logo,
   PasswordField,
-  SafeArea,
   Text,
   TextButton,
   useAppForm,
 } from "@/components";
 import { startSession } from "@/session";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { BrandedScreen } from "./BrandedScreen";
+import { formatServerUrl } from "./serverAddress";
 
 export function SignInScreen() {
   const { t } = useTranslation("auth");
@@ -30,65 +28,50 @@ export function SignInScreen() {
   });
   const errorMessage = form.errorMessage ?? endReason;
 
+  const openPasswordReset = () =>
+    router.push({ pathname: "/forgot-password", params: { email: form.getValues("email") } });
+
+  if (!serverUrl) return <Redirect href="/server" />;
   return (
-    <View className="flex-1 bg-surface">
-      <StatusBar style="dark" />
-      <KeyboardForm>
-        <SafeArea edge="both" className="grow px-8">
-          <View className="grow justify-center gap-4 py-8">
-            <View className="mb-8 items-center">
-              <Logo />
-              <Text role="heading" variant="brand" className="mt-1">
-                {t("appName")}
-              </Text>
-              <Text variant="control" color="secondary">
-                {t("tagline")}
-              </Text>
-            </View>
-            <EmailField
-              control={form.control}
-              name="email"
-              label={t("email")}
-              autoComplete="username"
-            />
-            <View>
-              <PasswordField
-                control={form.control}
-                name="password"
-                label={t("password")}
-                autoComplete="current-password"
-                onSubmitEditing={form.submit}
-              />
-              <TextButton
-                label={t("forgotPassword")}
-                className="self-end"
-                onPress={() => router.push("/forgot-password")}
-              />
-            </View>
-            {errorMessage ? <InlineMessage text={errorMessage} /> : null}
-            <View className="gap-3">
-              <Button label={t("signIn")} isLoading={form.isSubmitting} onPress={form.submit} />
-              <Button
-                variant="secondary"
-                label={t("haveInvitation")}
-                onPress={() => router.push("/accept-invitation")}
-              />
-            </View>
-            <View className="flex-row flex-wrap items-center justify-center gap-x-1">
-              <Text color="secondary">{t("newHere")}</Text>
-              <TextButton label={t("createAccount")} onPress={() => router.push("/register")} />
-            </View>
-          </View>
-          <View className="flex-row flex-wrap items-center justify-center gap-x-1 pb-4">
-            <Text variant="caption">{serverUrl.replace("https://", "")} ·</Text>
-            <TextButton
-              variant="caption"
-              label={t("changeServer")}
-              onPress={() => router.push("/server")}
-            />
-          </View>
-        </SafeArea>
-      </KeyboardForm>
-    </View>
+    <BrandedScreen
+      title={t("appName")}
+      titleVariant="brand"
+      subtitle={t("tagline")}
+      footer={
+        <>
+          <Text variant="caption">{formatServerUrl(serverUrl)} ·</Text>
+          <TextButton
+            variant="caption"
+            label={t("changeServer")}
+            onPress={() => router.push("/server")}
+          />
+        </>
+      }
+    >
+      <EmailField control={form.control} name="email" label={t("email")} autoComplete="username" />
+      <View>
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t("password")}
+          autoComplete="current-password"
+          onSubmitEditing={form.submit}
+        />
+        <TextButton label={t("forgotPassword")} className="self-end" onPress={openPasswordReset} />
+      </View>
+      {errorMessage ? <InlineMessage text={errorMessage} /> : null}
+      <View className="gap-3">
+        <Button label={t("signIn")} isLoading={form.isSubmitting} onPress={form.submit} />
+        <Button
+          variant="secondary"
+          label={t("haveInvitation")}
+          onPress={() => router.push("/accept-invitation")}
+        />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-center gap-x-1">
+        <Text color="secondary">{t("newHere")}</Text>
+        <TextButton label={t("createAccount")} onPress={() => router.push("/register")} />
+      </View>
+    </BrandedScreen>
   );
 }

@@ -1,1 +1,10 @@
+export { AcceptInvitationScreen } from "./AcceptInvitationScreen";
+export { NewPasswordField } from "./fields";
+export { ForgotPasswordScreen } from "./ForgotPasswordScreen";
+export { RegisterScreen } from "./RegisterScreen";
+export { ResetPasswordScreen } from "./ResetPasswordScreen";
+export { formatServerUrl } from "./serverAddress";
+export { ServerScreen } from "./ServerScreen";
 export { SignInScreen } from "./SignInScreen";
+export { useSignOut } from "./useSignOut";
+export { WelcomeScreen } from "./WelcomeScreen";

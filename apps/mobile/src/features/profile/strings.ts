@@ -1,1 +1,28 @@
-export const profileStrings = {} as const;
+export const profileStrings = {
+  title: "Profile",
+  role: "Role",
+  department: "Department",
+  noDepartment: "No department",
+  support: {
+    title: "Support",
+    empty: "No support contact has been added yet. Ask your administrator for help.",
+    edit: "Edit support contact",
+    sendEmail: "E-mail support",
+    noEmailApp: "No e-mail app could be opened. Write to {{address}}.",
+  },
+  account: "Account",
+  admin: "Admin",
+  adminDescription: "Users, departments and organisation",
+  queue: "Entries on this phone",
+  queueEmpty: "Everything has been sent",
+  queueCount: "{{count}} not sent yet",
+  signOut: "Sign out",
+  version: "Rondel {{version}}",
+  password: {
+    title: "Change password",
+    intro: "Your other phones will be signed out.",
+    current: "Current password",
+    new: "New password",
+    changed: "Password changed",
+  },
+} as const;
