@@ -1,5 +1,1 @@
-import { ScrollScreen } from "@/components";
-
-export default function HomeRoute() {
-  return <ScrollScreen isTab title="Home" />;
-}
+export { HomeScreen as default } from "@/features/home";

@@ -1,1 +1,49 @@
-export const homeStrings = {} as const;
+export const homeStrings = {
+  greeting: {
+    morning: "Good morning, {{name}}",
+    afternoon: "Good afternoon, {{name}}",
+    evening: "Good evening, {{name}}",
+  },
+  scan: "Scan a code",
+  profile: "Profile",
+  tiles: {
+    plan: { title: "Plan", unit_one: "open node", unit_other: "open nodes" },
+    do: { title: "Do", unit_one: "entry today", unit_other: "entries today" },
+    check: { title: "Check", unit_one: "open topic", unit_other: "open topics" },
+    act: { title: "Act", unit_one: "unread", unit_other: "unread" },
+  },
+  yourTurn: {
+    title: "Your turn",
+    subtitle: "Waiting for your decision",
+    emptyTitle: "Nothing is waiting for you",
+    emptyMessage: "Records to review, nodes to accept and changes to approve appear here.",
+    empty: "Nothing is waiting for your decision.",
+    outOfSpec: "{{label}} out of spec",
+    record: "Review: {{title}}",
+    node: "Accept: {{title}}",
+    change: "Approve: {{title}}",
+    topic: "Review: {{title}}",
+    range: "{{min}} to {{max}}",
+    lot: "Lot {{lot}}",
+    changeNumber: "CH-{{number}}",
+    topicNumber: "IT-{{number}}",
+  },
+  indicators: {
+    title: "Indicators",
+    seeAll: "See all indicators",
+    empty: "No indicators have been set for your department yet.",
+    create: "Add your first indicator",
+  },
+  setup: {
+    title: "Set up Rondel",
+    progress: "{{doneCount}} of {{stepCount}} steps done",
+    done: "Done",
+    steps: {
+      create_department: { title: "Add a department", hint: "People and projects belong to one" },
+      invite_people: { title: "Invite your colleagues", hint: "Each gets a code by e-mail" },
+      set_support_contact: { title: "Add a support contact", hint: "Everyone sees it in Profile" },
+      create_project: { title: "Create a project", hint: "Plan its milestones and nodes" },
+      create_template: { title: "Publish a record template", hint: "Add it to a project" },
+    },
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { YourTurnScreen as default } from "@/features/home";

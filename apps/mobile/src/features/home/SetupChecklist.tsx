@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { usePagedList, type SetupStep, type SetupStepKey } from "@/api";
+import { Icon, ProgressBar, Row, Section, Text } from "@/components";
+
+export function SetupChecklist({ steps }: { steps: SetupStep[] }) {
+  const { t } = useTranslation("home");
+  const projectId = usePagedList("listProjects", { scope: "mine", limit: 1 }).data?.[0]?.id;
+  const doneCount = steps.filter((step) => step.isDone).length;
+  const progressText = t("setup.progress", { doneCount, stepCount: steps.length });
+
+  const pathsByStep: Record<SetupStepKey, string> = {
+    create_department: "/admin/departments/new",
+    invite_people: "/admin/invitations/new",
+    set_support_contact: "/admin/organisation",
+    create_project: "/projects/new",
+    create_template: projectId ? `/outputs/new?projectId=${projectId}` : "/projects",
+  };
+
+  return (
+    <Section title={t("setup.title")}>
+      <View className="gap-2 border-b border-separator bg-surface px-4 py-3">
+        <Text variant="caption">{progressText}</Text>
+        <ProgressBar label={progressText} percent={(100 * doneCount) / steps.length} />
+      </View>
+      {steps.map(({ key, isDone }) => (
+        <Row
+          key={key}
+          leading={
+            <Icon
+              icon={isDone ? CircleCheck : Circle}
+              color={isDone ? "success" : "faint"}
+              size={24}
+            />
+          }
+          title={t(`setup.steps.${key}.title`)}
+          subtitle={t(isDone ? "setup.done" : `setup.steps.${key}.hint`)}
+          onPress={isDone ? undefined : () => router.push(pathsByStep[key])}
+        />
+      ))}
+    </Section>
+  );
+}
