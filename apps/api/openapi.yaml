@@ -3948,6 +3948,30 @@ paths:
                 $ref: "#/components/schemas/IssuedPasswordReset"
         default:
           $ref: "#/components/responses/Error"
+  /users/{id}/open-work:
+    get:
+      operationId: listOpenWork
+      summary: List the unfinished items that a user owns or reviews, by due date
+      tags:
+        - Users
+        - Projects
+        - Nodes
+        - Topics
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - $ref: "#/components/parameters/Limit"
+        - $ref: "#/components/parameters/Cursor"
+      responses:
+        "200":
+          description: One page of items.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OpenWorkPage"
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     bearerAuth:
@@ -9061,5 +9085,52 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/User"
+        nextCursor:
+          type: string
+    OpenWorkType:
+      type: string
+      description: review is a topic that the user reviews and does not own.
+      enum:
+        - project
+        - node
+        - topic
+        - review
+        - task
+    OpenWorkItem:
+      type: object
+      required:
+        - id
+        - type
+        - refId
+        - title
+        - number
+        - dueDate
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          $ref: "#/components/schemas/OpenWorkType"
+        refId:
+          type: string
+          format: uuid
+          description: A task's topic, and otherwise id.
+        title:
+          type: string
+        number:
+          type: integer
+          description: Of the project or the topic.
+        dueDate:
+          type: string
+          format: date
+    OpenWorkPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/OpenWorkItem"
         nextCursor:
           type: string

@@ -1305,6 +1305,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Users"],
       }),
+      listOpenWork: build.query<ListOpenWorkApiResponse, ListOpenWorkApiArg>({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/open-work`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Users", "Projects", "Nodes", "Topics"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -2173,6 +2183,12 @@ export type IssuePasswordResetApiResponse =
   /** status 201 The code, which no other response holds. */ IssuedPasswordReset;
 export type IssuePasswordResetApiArg = {
   id: string;
+};
+export type ListOpenWorkApiResponse = /** status 200 One page of items. */ OpenWorkPage;
+export type ListOpenWorkApiArg = {
+  id: string;
+  limit?: number;
+  cursor?: string;
 };
 export type UserSummary = {
   id: string;
@@ -3932,6 +3948,21 @@ export type UserPatch = {
 export type IssuedPasswordReset = {
   code: string;
   expiresAt: string;
+};
+export type OpenWorkType = "project" | "node" | "topic" | "review" | "task";
+export type OpenWorkItem = {
+  id: string;
+  type: OpenWorkType;
+  /** A task's topic, and otherwise id. */
+  refId: string;
+  title: string;
+  /** Of the project or the topic. */
+  number: number;
+  dueDate: string;
+};
+export type OpenWorkPage = {
+  items: OpenWorkItem[];
+  nextCursor?: string;
 };
 export const {
   useCreateBoardMutation,
