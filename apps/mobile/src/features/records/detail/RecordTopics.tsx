@@ -2,7 +2,8 @@ import { router } from "expo-router";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import { useTranslation } from "react-i18next";
 import { useCompleteList, type QualityRecord } from "@/api";
-import { Callout, IconTile, Row, Section } from "@/components";
+import { Callout, Section } from "@/components";
+import { TopicRow } from "@/features/topics";
 
 /** The topics that were raised from a record, and the way to raise one. */
 export function RecordTopics({ record }: { record: QualityRecord }) {
@@ -14,13 +15,7 @@ export function RecordTopics({ record }: { record: QualityRecord }) {
       {topics.length > 0 && (
         <Section title={t("detail.topics")}>
           {topics.map((topic) => (
-            <Row
-              key={topic.id}
-              leading={<IconTile icon={Lightbulb} />}
-              title={topic.title}
-              subtitle={topic.owner.displayName}
-              onPress={() => router.push(`/topics/${topic.id}`)}
-            />
+            <TopicRow key={topic.id} topic={topic} />
           ))}
         </Section>
       )}
