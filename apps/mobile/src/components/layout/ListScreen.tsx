@@ -109,6 +109,7 @@ export function ListScreen<Item extends object>(props: ListScreenProps<Item>) {
 }
 
 function NextPageState({ query }: { query: Query<unknown> & Partial<ListQuery<unknown>> }) {
+  if (!query.isFetching && !query.error) return null;
   const refetch = () => Promise.resolve(query.fetchNextPage?.());
   return <QueryContent query={{ ...query, data: undefined, refetch }}>{() => null}</QueryContent>;
 }
