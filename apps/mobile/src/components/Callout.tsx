@@ -18,7 +18,7 @@ export function Callout({ icon, label, onPress, className }: CalloutProps) {
       )}
     >
       <Icon icon={icon} color="primary" />
-      <Text weight="semibold" color="primary" className="flex-1">
+      <Text weight="semibold" color="primary" numberOfLines={3} className="flex-1">
         {label}
       </Text>
       <Icon icon={ChevronRight} color="primary" size={18} />
