@@ -20,6 +20,7 @@ test("record detail", async ({ openDemo }) => {
   await captureStates(page, "records/detail");
 
   await pressButton(page, "Review record");
+  await page.getByRole("radio", { name: "Rework" }).click();
   await capture(page, "records/detail--review");
   await pressButton(page, "Close");
   await pressMenuAction(page, "Void record");

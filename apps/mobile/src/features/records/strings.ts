@@ -57,6 +57,7 @@ export const recordsStrings = {
     emptyTitle: "No records yet",
     emptyMessage: "Pick a template and enter your readings. It works without a connection too.",
     mine: "Mine",
+    inReview: "In review",
     waiting: "Waiting",
     needsAttention: "Needs attention",
     enterAnother: "Enter another: {{details}}",

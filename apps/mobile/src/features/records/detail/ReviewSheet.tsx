@@ -1,3 +1,5 @@
+import Circle from "lucide-react-native/icons/circle";
+import CircleDot from "lucide-react-native/icons/circle-dot";
 import { useTranslation } from "react-i18next";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
@@ -10,6 +12,7 @@ import {
 } from "@/api";
 import {
   Button,
+  Icon,
   InlineMessage,
   OptionRow,
   Sheet,
@@ -51,6 +54,13 @@ export function ReviewSheet({ record, onClose }: { record: QualityRecord; onClos
             key={disposition}
             label={t(`dispositions.${disposition}`)}
             description={t(`review.descriptions.${disposition}`)}
+            leading={
+              field.value === disposition ? (
+                <Icon icon={CircleDot} color="primary" />
+              ) : (
+                <Icon icon={Circle} />
+              )
+            }
             isSelected={field.value === disposition}
             onPress={() => field.onChange(disposition)}
           />

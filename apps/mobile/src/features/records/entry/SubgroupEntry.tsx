@@ -1,6 +1,7 @@
+import { clsx } from "clsx";
 import { useTranslation } from "react-i18next";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { FieldFrame, NumberField } from "@/components";
 import { parseNumberText } from "@/formatting";
 import { LimitBar } from "../LimitBar";
@@ -10,15 +11,20 @@ import type { FieldEntryProps } from "./fieldEntryProps";
 import { listTextInputNames } from "./recordForm";
 import { useLimitsAside } from "./useLimitsAside";
 
+/** Below this window width, at the default text size, half a card cuts off a reading. */
+const minTwoColumnWidth = 360;
+
 export function SubgroupEntry({ control, field, reviewNotice }: FieldEntryProps) {
   const { t } = useTranslation("records");
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale >= minTwoColumnWidth;
   const names = listTextInputNames(field);
   const readings = useWatch({ control, name: names }).map((text) => parseNumberText(text ?? ""));
   return (
     <FieldFrame label={field.label} aside={useLimitsAside(field, field.unit)}>
       <View className="-mx-1 flex-row flex-wrap">
         {names.map((name, index) => (
-          <View key={name} className="w-1/2 p-1">
+          <View key={name} className={clsx("p-1", hasTwoColumns ? "w-1/2" : "w-full")}>
             <NumberField
               control={control}
               name={name}

@@ -22,7 +22,7 @@ export function RecordFilterBar({ filter, onChange }: RecordFilterBarProps) {
     { label: t("common:all"), value: {} },
     { label: t("list.mine"), value: { mine: true } },
     { label: t("verdicts.out_of_spec"), value: { verdict: "out_of_spec" } },
-    { label: t("awaitingReview"), value: { awaitingReview: true } },
+    { label: t("list.inReview"), value: { awaitingReview: true } },
   ];
   const preset = presets.find(
     ({ value }) =>

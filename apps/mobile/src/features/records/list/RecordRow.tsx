@@ -24,16 +24,15 @@ export function RecordRow({ record, showsTemplate }: RecordRowProps) {
   const reviewState = record.awaitingReview
     ? t("awaitingReview")
     : disposition && t(`dispositions.${disposition}`);
+  const subtitleLines = [
+    joinDetails(dates.formatAge(enteredAt), getFirstName(author.displayName)),
+    joinDetails(lot && t("lotNamed", { lot }), showsTemplate && outputTitle),
+  ];
   return (
     <Row
       leading={<IconTile {...tilesByVerdict[verdict]} />}
       title={headline}
-      subtitle={joinDetails(
-        dates.formatAge(enteredAt),
-        getFirstName(author.displayName),
-        lot && t("lotNamed", { lot }),
-        showsTemplate && outputTitle,
-      )}
+      subtitle={subtitleLines.filter(Boolean).join("\n")}
       trailing={
         <View className="shrink items-end gap-1">
           <VerdictChip verdict={verdict} />
