@@ -36,7 +36,11 @@ export type TransferRequest = {
 export interface FileService {
   pick(source: FileSource): Promise<LocalFile | "cancelled" | "denied">;
   /** Posts a multipart form with the part `file`, and resolves to the parsed response body. */
-  upload(file: LocalFile, parts: Record<string, string>, request: TransferRequest): Promise<unknown>;
+  upload(
+    file: LocalFile,
+    parts: Record<string, string>,
+    request: TransferRequest,
+  ): Promise<unknown>;
   /** Saves the response under fileName, which is a valid path segment, and resolves to its URI. */
   download(fileName: string, request: TransferRequest): Promise<string>;
   /** Opens the share sheet, from which another app opens or saves the file. */

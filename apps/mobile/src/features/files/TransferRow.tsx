@@ -35,7 +35,13 @@ export function TransferRow({ name, activity, percent, failure, onCancel }: Tran
           </>
         )}
       </View>
-      {failure && <TextButton label={t("common:retry")} onPress={failure.onRetry} />}
+      {failure && (
+        <TextButton
+          label={t("common:retry")}
+          accessibleLabel={t("retry", { name })}
+          onPress={failure.onRetry}
+        />
+      )}
       {onCancel && <IconButton icon={X} label={t("cancel", { name })} onPress={onCancel} />}
     </View>
   );

@@ -13,6 +13,7 @@ export const filesStrings = {
   uploadFailed: "{{name}} was not attached.",
   downloading: "Downloading",
   percent: "{{percent}}%",
+  retry: "Retry {{name}}",
   cancel: "Cancel {{name}}",
   delete: "Delete {{name}}",
   deleteQuestion: "Delete {{name}}?",

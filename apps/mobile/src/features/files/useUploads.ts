@@ -31,7 +31,9 @@ export function useUploads(parent: FileParent, refetchFiles: () => Promise<unkno
   const [uploads, setUploads] = useState<Upload[]>([]);
 
   const updateUpload = (id: string, changes: Partial<Upload>) =>
-    setUploads((all) => all.map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)));
+    setUploads((all) =>
+      all.map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)),
+    );
   const removeUpload = (id: string) => setUploads((all) => all.filter((other) => other.id !== id));
 
   async function sendUpload({ id, file, controller: { signal } }: Upload) {

@@ -77,7 +77,9 @@ export function ColumnsStep({ flow, result }: StepProps) {
                     hint={sample && t("columns.sample", { sample })}
                     options={columnOptions}
                     value={mapping[key] ?? null}
-                    onChange={(index) => setEditedMapping({ ...mapping, [key]: index ?? undefined })}
+                    onChange={(index) =>
+                      setEditedMapping({ ...mapping, [key]: index ?? undefined })
+                    }
                   />
                 );
               })}

@@ -13,7 +13,9 @@ export function PreviewStep({ flow, result }: StepProps) {
   const hasAmbiguity = result.ambiguities.length > 0;
   const notices = [
     ...(result.canCommit ? [t("preview.ready")] : []),
-    ...(result.duplicateCount > 0 ? [t("preview.duplicates", { count: result.duplicateCount })] : []),
+    ...(result.duplicateCount > 0
+      ? [t("preview.duplicates", { count: result.duplicateCount })]
+      : []),
     ...result.notices,
   ];
 
@@ -72,7 +74,9 @@ export function PreviewStep({ flow, result }: StepProps) {
       <Issues
         result={result}
         onExclude={(rows) =>
-          flow.send({ excludedRows: [...new Set([...excludedRows, ...rows])].sort((a, b) => a - b) })
+          flow.send({
+            excludedRows: [...new Set([...excludedRows, ...rows])].sort((a, b) => a - b),
+          })
         }
       />
       <ExcludedRows rows={excludedRows} onChange={(rows) => flow.send({ excludedRows: rows })} />

@@ -15,7 +15,9 @@ export function toFormParts(options: ImportOptions & { planType?: string }) {
   const { mapping, ...otherOptions } = options;
   const entries = Object.entries({ ...otherOptions, mapping: mapping && JSON.stringify(mapping) });
   return Object.fromEntries(
-    entries.flatMap(([name, value]) => (value === undefined ? [] : [[name, String(value)] as const])),
+    entries.flatMap(([name, value]) =>
+      value === undefined ? [] : [[name, String(value)] as const],
+    ),
   );
 }
 

@@ -55,7 +55,10 @@ export function BomNode({ line, ancestorIds, tree }: BomNodeProps) {
                 {name}
               </Text>
               <Text variant="caption" numberOfLines={2}>
-                {joinDetails(code, depth > maxIndentedDepth && t("boms.level", { level: depth + 1 }))}
+                {joinDetails(
+                  code,
+                  depth > maxIndentedDepth && t("boms.level", { level: depth + 1 }),
+                )}
               </Text>
             </View>
             <View className="max-w-[35%]">

@@ -16,7 +16,9 @@ export function MrpItemRow({ run, item }: { run: MrpRun; item: MrpItem }) {
     : t("mrp.covered");
   return (
     <Row
-      leading={<IconTile icon={isLate ? ClockAlert : Package} tone={isLate ? "danger" : "neutral"} />}
+      leading={
+        <IconTile icon={isLate ? ClockAlert : Package} tone={isLate ? "danger" : "neutral"} />
+      }
       title={item.itemName}
       subtitle={joinDetails(
         item.itemCode,

@@ -43,7 +43,9 @@ export function WeeklyTable({ periods }: { periods: MrpPeriod[] }) {
   const scrollView = useRef<ScrollView>(null);
   const scale = useTextScale();
   const figures = listFigures(periods);
-  const textLengths = periods.flatMap((week) => figures.map((name) => formatCell(week, name).length));
+  const textLengths = periods.flatMap((week) =>
+    figures.map((name) => formatCell(week, name).length),
+  );
   const columnWidth = Math.max(3, ...textLengths) * characterWidth * scale + columnGap;
   const firstActiveIndex = periods.findIndex(
     (week) => week.grossRequirement > 0 || week.firmReceipt > 0 || week.plannedRelease > 0,

@@ -62,20 +62,17 @@ function PlanLineForm({ line }: { line: PlanLine }) {
   });
 
   const confirmDeletion = () =>
-    deletion.run(
-      () => deletePlanLine({ id }).unwrap().then(goBack),
-      {
-        confirmation: {
-          title: t("lines.deleteQuestion"),
-          message: t("lines.deleteMessage", {
-            item: line.itemName,
-            period: formatPeriod(line.periodKey),
-          }),
-          confirmLabel: t("common:delete"),
-          isDestructive: true,
-        },
+    deletion.run(() => deletePlanLine({ id }).unwrap().then(goBack), {
+      confirmation: {
+        title: t("lines.deleteQuestion"),
+        message: t("lines.deleteMessage", {
+          item: line.itemName,
+          period: formatPeriod(line.periodKey),
+        }),
+        confirmLabel: t("common:delete"),
+        isDestructive: true,
       },
-    );
+    });
 
   return (
     <FormScreen

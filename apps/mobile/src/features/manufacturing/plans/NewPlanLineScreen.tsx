@@ -13,7 +13,11 @@ import { planTypes, usePlanTypeParam } from "./planTypes";
 export function NewPlanLineScreen() {
   const { t } = useTranslation("manufacturing");
   const type = usePlanTypeParam();
-  const params = useLocalSearchParams<{ materialId?: string; periodKey?: string; quantity?: string }>();
+  const params = useLocalSearchParams<{
+    materialId?: string;
+    periodKey?: string;
+    quantity?: string;
+  }>();
   const { today } = useDates();
   const { showToast } = useFeedback();
   const prefilledMaterial = useMaterial(params.materialId);

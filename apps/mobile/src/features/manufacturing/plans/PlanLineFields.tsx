@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import type { Control } from "react-hook-form";
+import { useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { zPlanLinePeriodKey, zPlanLineQuantity, type PlanLineType } from "@/api";
@@ -33,14 +33,16 @@ export function PlanLineFields({ control, type, unit, savedPeriodKey }: PlanLine
   const { t } = useTranslation("manufacturing");
   const dates = useDates();
   const { periodKind } = planTypes[type];
+  // A restored draft may hold a period that has passed.
+  const chosenKey = useWatch({ control, name: "periodKey" });
   const periodOptions = useMemo(
     () =>
-      listPeriodKeys(periodKind, dates.today, savedPeriodKey).map((periodKey) => ({
+      listPeriodKeys(periodKind, dates.today, savedPeriodKey ?? chosenKey).map((periodKey) => ({
         value: periodKey,
         label: formatPeriod(periodKey, dates.today),
         description: formatWeekDates(periodKey, dates),
       })),
-    [periodKind, dates, savedPeriodKey],
+    [periodKind, dates, savedPeriodKey, chosenKey],
   );
   return (
     <>

@@ -24,7 +24,8 @@ export function PlanLineRow({ line }: { line: PlanLine }) {
 
   function describeProgress() {
     const quantity = formatNumber(remainingQuantity);
-    if (line.isOverdue) return { caption: t("lines.overdue", { quantity }), captionColor: "danger" } as const;
+    if (line.isOverdue)
+      return { caption: t("lines.overdue", { quantity }), captionColor: "danger" } as const;
     if (isDone) return { caption: t("lines.done"), captionColor: "success" } as const;
     return { caption: completedQuantity > 0 && t("lines.remaining", { quantity }) };
   }
@@ -34,7 +35,10 @@ export function PlanLineRow({ line }: { line: PlanLine }) {
       title={line.itemName}
       subtitle={demandText ? `${line.itemCode}\n${demandText}` : line.itemCode}
       trailing={
-        <QuantityColumn quantity={formatQuantity(line.quantity, line.unit)} {...describeProgress()} />
+        <QuantityColumn
+          quantity={formatQuantity(line.quantity, line.unit)}
+          {...describeProgress()}
+        />
       }
       hasChevron={canEdit}
       onPress={canEdit ? () => router.push(`/plans/${line.type}/${line.id}`) : undefined}

@@ -1,0 +1,137 @@
+import type { Material } from "@/api/generated/endpoints";
+import { expect, test } from "../support/fixtures";
+import {
+  findButton,
+  findField,
+  findText,
+  openPath,
+  pickOption,
+  pressButton,
+  pressMenuAction,
+  pressTab,
+} from "../support/phone";
+import type { ApiUser } from "../support/plant";
+
+/** A bracket, a clamp with 125 on hand, and a handle. */
+async function createMaterials(lead: ApiUser) {
+  return {
+    bracket: await lead.post<Material>("/materials", { code: "A", name: "Bracket" }),
+    clamp: await lead.post<Material>("/materials", { code: "B", name: "Clamp", openingStock: 125 }),
+    handle: await lead.post<Material>("/materials", { code: "C", name: "Handle" }),
+  };
+}
+
+async function createBom(lead: ApiUser) {
+  const materials = await createMaterials(lead);
+  await lead.post("/bom-lines", { parentItemCode: "A", childItemCode: "B", qtyPer: 4 });
+  await lead.post("/bom-lines", { parentItemCode: "B", childItemCode: "C", qtyPer: 1 });
+  return materials;
+}
+
+test("a BOM and an MPS line give a shortage, which a firm order covers", async ({
+  plant,
+  openPhone,
+}) => {
+  await createMaterials(plant.lead);
+  const page = await openPhone(plant.lead, "/manufacturing");
+
+  await pressButton(page, /^Bills of materials/);
+  await pressButton(page, "New bill of materials");
+  await pickOption(page, "Product or assembly", "Bracket");
+  await pickOption(page, "Component", "Clamp");
+  await findField(page, "Quantity per").fill("4");
+  await pressButton(page, "Add component");
+  await expect(findButton(page, /^Clamp.*4 pcs/)).toBeVisible();
+
+  await openPath(page, "/plans/mps");
+  await pressButton(page, "New MPS line");
+  await pickOption(page, "Item", "Bracket");
+  await findField(page, "Quantity").fill("50");
+  await pressButton(page, "Add to plan");
+  await expect(findButton(page, /^Bracket.*50 pcs/)).toBeVisible();
+
+  await openPath(page, "/mrp");
+  await pressButton(page, "Run MRP");
+  await pressButton(page, /^Clamp.*75 pcs/);
+  await expect(page.getByRole("group", { name: /Gross need 200.*Net need 75/ })).toBeVisible();
+  await expect(findText(page, /^50 in week \d+ × 4 each$/)).toBeVisible();
+
+  await pressButton(page, "Enter as a firm order");
+  await expect(findField(page, "Quantity")).toHaveValue("75");
+  await pressButton(page, "Add to plan");
+  await pressButton(page, "Recompute");
+  await expect(page.getByRole("group", { name: /Firm orders 75.*Net need 0/ })).toBeVisible();
+
+  await pressButton(page, "Back");
+  await expect(findText(page, "No shortages")).toBeVisible();
+  await pressMenuAction(page, "Earlier runs");
+  await page.getByRole("radio", { name: "Run 1" }).click();
+  await expect(findButton(page, /^Clamp.*75 pcs/)).toBeVisible();
+  await pressButton(page, "Show latest");
+  await expect(findText(page, "No shortages")).toBeVisible();
+});
+
+test("a component that closes a cycle is refused with its path", async ({ plant, openPhone }) => {
+  const { handle } = await createBom(plant.lead);
+  const page = await openPhone(plant.lead, `/boms/${handle.id}`);
+
+  await pressButton(page, "Add component");
+  await pickOption(page, "Component", "Bracket");
+  await pressButton(page, "Add component");
+
+  await expect(findText(page, "An item cannot contain itself: C → A → B → C.")).toBeVisible();
+});
+
+test("a nested component is changed and removed in the tree", async ({ plant, openPhone }) => {
+  const { bracket } = await createBom(plant.lead);
+  const page = await openPhone(plant.lead, `/boms/${bracket.id}`);
+  await pressButton(page, /^Clamp/);
+
+  await pressButton(page, "Actions for Handle");
+  await pressButton(page, "Change quantity");
+  await findField(page, "Quantity per").fill("2,5");
+  await pressButton(page, "Save changes");
+  await expect(findButton(page, /^Handle.*2\.5 pcs/)).toBeVisible();
+
+  await pressButton(page, "Actions for Handle");
+  await pressButton(page, "Remove component");
+  await pressButton(page, "Remove");
+  await expect(findText(page, "Handle")).toHaveCount(0);
+});
+
+test("a member follows where-used upwards and is offered no change", async ({
+  plant,
+  openPhone,
+}) => {
+  const { handle } = await createBom(plant.lead);
+  const page = await openPhone(plant.member, `/boms/${handle.id}`);
+  await expect(findText(page, "No components")).toBeVisible();
+  await expect(findButton(page, "Add component")).toHaveCount(0);
+
+  await pressTab(page, "Where used");
+  await pressButton(page, /^Clamp/);
+  await pressButton(page, "Actions for Bracket");
+
+  await expect(page.getByRole("dialog").getByRole("button", { name: /\w \w/ })).toHaveText([
+    "Show its components",
+    "Show where it is used",
+  ]);
+});
+
+test("a forecast line is created, edited and deleted", async ({ plant, openPhone }) => {
+  await createMaterials(plant.lead);
+  const page = await openPhone(plant.lead, "/plans/forecast");
+  await pressButton(page, "New forecast line");
+  await pickOption(page, "Item", "Bracket");
+  await findField(page, "Quantity").fill("200");
+  await pressButton(page, "Add to plan");
+
+  await pressButton(page, /^Bracket.*200 pcs/);
+  await findField(page, "Quantity").fill("240");
+  await pressButton(page, "Save changes");
+
+  await pressButton(page, /^Bracket.*240 pcs/);
+  await pressMenuAction(page, "Delete line");
+  await pressButton(page, "Delete");
+  await expect(findText(page, "No forecast ahead")).toBeVisible();
+});
