@@ -1,6 +1,6 @@
 import { render, screen, userEvent } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { buildUser, createId, passTime, TestPhone, testServerUrl } from "@dev/testing";
 import { createClientError, toThrowable, type FileListAction } from "@/api";
 import { FeedbackProvider } from "@/components";
@@ -23,11 +23,11 @@ async function renderAttachments(files: Partial<FileService>, allowedActions: Fi
   };
   render(
     <AppProviders services={services}>
-      <SafeAreaProvider>
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
         <FeedbackProvider>
           <Attachments parentType="node" parentId={createId()} />
         </FeedbackProvider>
-      </SafeAreaProvider>
+      </SafeAreaInsetsContext>
     </AppProviders>,
   );
   await passTime(0);
