@@ -66,7 +66,10 @@ plantTest("boards with no, extreme and long content", async ({ plant, openPhone 
   };
   for (const [name, values] of Object.entries(charts)) {
     const { id } = await plant.head.post<Board>("/boards", {
-      name: name === "long-title" ? "Final inspection of the valve housing line ".repeat(5).slice(0, 200) : name,
+      name:
+        name === "long-title"
+          ? "Final inspection of the valve housing line ".repeat(5).slice(0, 200)
+          : name,
       unit: "pcs",
       ...(name === "negative" ? { redThreshold: -20 } : { amberThreshold: 380, redThreshold: 320 }),
     });

@@ -32,7 +32,11 @@ async function createScrapRate(plant: Plant, values: number[] = []) {
   const { id } = await plant.head.post<Indicator>("/indicators", input);
   for (const [index, value] of values.entries()) {
     const periodKey = getMonth(index - values.length).key;
-    await plant.head.post(`/indicators/${id}/actuals`, { clientId: randomUUID(), periodKey, value });
+    await plant.head.post(`/indicators/${id}/actuals`, {
+      clientId: randomUUID(),
+      periodKey,
+      value,
+    });
   }
   return `/indicators/${id}`;
 }

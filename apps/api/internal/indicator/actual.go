@@ -136,6 +136,9 @@ func replaceExistingActual(tx *gorm.DB, indicator model.Indicator, input ActualI
 	}
 	if !input.ReplaceExisting {
 		amount := strings.TrimSpace(existing.Value.String() + " " + indicator.Unit)
+		if indicator.Unit == "%" {
+			amount = existing.Value.String() + "%"
+		}
 		return apperror.Newf(apperror.ActualExists, "This period already has an actual of %s.", amount)
 	}
 	if err := tx.Model(&existing).Update("replaced_at", replacedAt).Error; err != nil {

@@ -83,7 +83,7 @@ func TestCreateIndicatorActual_RejectsSecondActualOfPeriod(t *testing.T) {
 	refusal := postActual(plant.Lead, path, "2027-02", 4).DecodeRefusal()
 
 	assert.Equal(t, apperror.ActualExists, refusal.Code)
-	assert.Equal(t, "This period already has an actual of 6 %.", refusal.Message)
+	assert.Equal(t, "This period already has an actual of 6%.", refusal.Message)
 }
 
 func TestCreateIndicatorActual_KeepsReplacedActualAsHistory(t *testing.T) {

@@ -5,7 +5,12 @@ const values = [4, 6, 5];
 
 function renderChart() {
   render(
-    <Chart label="Output" pointCount={3} values={values} describePoint={(index) => `Point ${index}`}>
+    <Chart
+      label="Output"
+      pointCount={3}
+      values={values}
+      describePoint={(index) => `Point ${index}`}
+    >
       <LineSeries values={values} />
     </Chart>,
   );

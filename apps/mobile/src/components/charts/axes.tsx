@@ -47,7 +47,10 @@ export function PointAxis({ labels, mode }: { labels: readonly string[]; mode: A
   }
 
   const isTruncated = mode === "truncated";
-  const step = isTruncated ? 1 : Math.ceil((measureLabels(labels) + labelGap) / slotWidth);
+  const labelWidth = measureLabels(labels);
+  // An outermost label moves inwards by up to this much, to stay inside the frame.
+  const edgeShift = Math.max(0, labelWidth / 2 - (width - getX(labels.length - 1)));
+  const step = isTruncated ? 1 : Math.ceil((labelWidth + edgeShift + labelGap) / slotWidth);
   return labels.map((label, index) => {
     // Counts from the end, so that the latest point always has a label.
     if ((labels.length - 1 - index) % step !== 0) return null;

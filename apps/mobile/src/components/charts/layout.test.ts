@@ -21,7 +21,9 @@ it("keeps every value inside the plot", () => {
     fc.property(fc.array(thousandths), fc.boolean(), (values, includesZero) => {
       const layout = createLayout({ ...frame, pointCount: values.length, values, includesZero });
 
-      return values.map(layout.getY).every((y) => y > layout.top - 0.01 && y < layout.bottom + 0.01);
+      return values
+        .map(layout.getY)
+        .every((y) => y > layout.top - 0.01 && y < layout.bottom + 0.01);
     }),
     { seed: 1 },
   );

@@ -11,6 +11,7 @@ import {
 } from "@/components";
 import { DepartmentField } from "@/features/directory";
 import { DirectionField } from "@/features/indicators";
+import { useHasPlantWideAccess } from "@/session";
 
 const zThreshold = zOptionalNumberText.pipe(zDecimal.optional());
 
@@ -29,12 +30,15 @@ type BoardFieldsProps = {
 
 export function BoardFields({ control }: BoardFieldsProps) {
   const { t } = useTranslation("boards");
+  const canChooseDepartment = useHasPlantWideAccess();
   const direction = useWatch({ control, name: "direction" });
   return (
     <>
       <FieldGroup>
         <TextField control={control} name="name" label={t("form.name")} />
-        <DepartmentField control={control} name="departmentId" label={t("form.department")} />
+        {canChooseDepartment && (
+          <DepartmentField control={control} name="departmentId" label={t("form.department")} />
+        )}
         <TextField
           control={control}
           name="unit"

@@ -31,9 +31,9 @@ function BoardTile({ board }: { board: Board }) {
       className="grow overflow-hidden rounded-card border border-border bg-surface active:bg-tint"
     >
       <View className="h-1" style={{ backgroundColor: stripeColor }} />
-      <View className="grow justify-between gap-1 px-3.5 py-3">
+      <View className="grow justify-between gap-1 p-3">
         <View className="flex-row flex-wrap items-start gap-1">
-          <Text weight="semibold" numberOfLines={3} className="min-w-[76px] flex-1">
+          <Text weight="semibold" numberOfLines={3} className="min-w-[72px] flex-1">
             {name}
           </Text>
           <StatusChip status={status} />

@@ -5,7 +5,11 @@ import { Text } from "@/components";
 import { formatNumber, formatQuantity, useDates } from "@/formatting";
 import { useWaitingValues } from "./queuedValues";
 
-const maxFigureLength = 7;
+/** A long number takes a smaller size, so that a tile does not break it across lines. */
+function getFigureVariant({ length }: string) {
+  if (length <= 7) return "figure";
+  return length <= 11 ? "title" : "body";
+}
 
 /** A board's last value and its age, and a newer value that waits on this phone. */
 export function BoardReading({ board }: { board: Board }) {
@@ -17,7 +21,8 @@ export function BoardReading({ board }: { board: Board }) {
   return (
     <View className="shrink">
       <Text
-        variant={figure.length > maxFigureLength ? "title" : "figure"}
+        variant={getFigureVariant(figure)}
+        weight="bold"
         color={lastValue === undefined ? "secondary" : "text"}
         numberOfLines={2}
       >

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import type { Indicator, IndicatorActual } from "@/api";
 import { Chip, Row, Text } from "@/components";
 import { formatPeriod, formatQuantity, joinDetails, useDates } from "@/formatting";
@@ -29,8 +30,12 @@ export function ActualRow({ actual, indicator }: ActualRowProps) {
       )}
       onPress={canReplace ? () => openActualForm(indicator.id, periodKey) : undefined}
       trailing={
-        <>
-          <Text weight="semibold" color={replacedAt ? "secondary" : "text"} className="shrink">
+        <View className="shrink flex-row flex-wrap items-center justify-end gap-x-2 gap-y-1">
+          <Text
+            weight="semibold"
+            color={replacedAt ? "secondary" : "text"}
+            className="shrink text-right"
+          >
             {formatQuantity(value, indicator.unit)}
           </Text>
           {replacedAt ? (
@@ -38,7 +43,7 @@ export function ActualRow({ actual, indicator }: ActualRowProps) {
           ) : (
             <Chip tone={verdictStyles[verdict].tone} label={t(`verdicts.${verdict}`)} />
           )}
-        </>
+        </View>
       }
     />
   );

@@ -9,6 +9,7 @@ import { getVerdict, verdictStyles } from "./verdict";
 /** Bars start at zero, which hides differences below this share of the values. */
 const minSpreadRatioForBars = 0.1;
 const targetLabelHalfWidth = 36;
+const maxLabelUnitLength = 4;
 
 type IndicatorChartProps = {
   points: IndicatorPoint[];
@@ -80,6 +81,7 @@ function TargetLine({ points, unit }: Pick<IndicatorChartProps, "points" | "unit
     })
     .filter((slot) => slot.hasLastTarget)
     .sort((a, b) => a.peak - b.peak || b.index - a.index);
+  const labelUnit = unit.length <= maxLabelUnitLength ? unit : undefined;
   const x = getX(labelSlot?.index ?? 0);
   const isAtStart = x - left < 2 * targetLabelHalfWidth;
   const isAtEnd = right - x < 2 * targetLabelHalfWidth;
@@ -94,7 +96,7 @@ function TargetLine({ points, unit }: Pick<IndicatorChartProps, "points" | "unit
         color="text"
         hasOutline
       >
-        {t("target", { target: formatQuantity(target, unit) })}
+        {t("target", { target: formatQuantity(target, labelUnit) })}
       </ChartText>
     </>
   );

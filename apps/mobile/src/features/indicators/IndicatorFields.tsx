@@ -11,6 +11,7 @@ import {
   zRequiredPick,
 } from "@/components";
 import { DepartmentField } from "@/features/directory";
+import { useHasPlantWideAccess } from "@/session";
 import { DirectionField } from "./DirectionField";
 
 export const indicatorSchema = z.object({
@@ -29,11 +30,14 @@ type IndicatorFieldsProps = {
 
 export function IndicatorFields({ control, hasActuals }: IndicatorFieldsProps) {
   const { t } = useTranslation("indicators");
+  const canChooseDepartment = useHasPlantWideAccess();
   return (
     <>
       <FieldGroup>
         <TextField control={control} name="name" label={t("form.name")} />
-        <DepartmentField control={control} name="departmentId" label={t("form.department")} />
+        {canChooseDepartment && (
+          <DepartmentField control={control} name="departmentId" label={t("form.department")} />
+        )}
         {!hasActuals && (
           <SegmentedField
             control={control}

@@ -7,6 +7,8 @@ import { formatNumber, formatQuantity, formatShortPeriod, joinDetails } from "@/
 import { getVerdict, verdictStyles } from "./verdict";
 
 const sparklineWidthRatio = 0.2;
+/** A longer value needs the sparkline's room. */
+const maxValueLengthWithSparkline = 9;
 
 export function IndicatorRow({ indicator }: { indicator: Indicator }) {
   const { t } = useTranslation("indicators");
@@ -14,6 +16,7 @@ export function IndicatorRow({ indicator }: { indicator: Indicator }) {
   const { id, name, unit, target, direction, latest, series } = indicator;
   const verdict = getVerdict(latest);
   const values = series.map((point) => point.value).filter((value) => value !== undefined);
+  const valueText = latest?.value === undefined ? t("noValue") : formatQuantity(latest.value, unit);
   const isLatestOutdated = latest && latest.periodKey !== series.at(-1)?.periodKey;
 
   return (
@@ -26,7 +29,7 @@ export function IndicatorRow({ indicator }: { indicator: Indicator }) {
       onPress={() => router.push(`/indicators/${id}`)}
       trailing={
         <>
-          {values.length > 1 && (
+          {values.length > 1 && valueText.length <= maxValueLengthWithSparkline && (
             <Sparkline
               values={values}
               label={t("trend", { values: values.map(formatNumber).join("; ") })}
@@ -35,8 +38,8 @@ export function IndicatorRow({ indicator }: { indicator: Indicator }) {
             />
           )}
           <View className="min-w-14 shrink items-end">
-            <Text weight="semibold" numberOfLines={1}>
-              {latest?.value === undefined ? t("noValue") : formatQuantity(latest.value, unit)}
+            <Text weight="semibold" numberOfLines={2} className="text-right">
+              {valueText}
             </Text>
             <Text variant="caption" color={verdictStyles[verdict].tone}>
               {t(`verdicts.${verdict}`)}
