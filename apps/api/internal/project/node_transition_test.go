@@ -117,6 +117,15 @@ func TestGetNode_OffersOwnerActionsOfState(t *testing.T) {
 	}
 }
 
+func TestGetNode_UnassignedNodeIsLeadTurn(t *testing.T) {
+	f := newFixture(t)
+	node := f.createNode(f.Member)
+	f.Deactivate(f.Member)
+
+	assert.True(t, getNode(f.Lead, node).IsYourTurn)
+	assert.False(t, getNode(f.Manager, node).IsYourTurn)
+}
+
 func TestGetNode_SubmittedNodeIsLeadTurn(t *testing.T) {
 	f := newFixture(t)
 	ownerView := f.createNodeInState(f.Member, model.NodeSubmitted)

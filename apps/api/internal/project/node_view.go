@@ -130,7 +130,8 @@ func (s *Service) deriveNodeValues(actor policy.Actor, view *NodeView) {
 	view.Deadline = calculateDeadline(view.State, view.DueDate, s.getToday(actor))
 	view.DataKeys = orderDataKeys(view.DataKeys, view.Data)
 	view.AllowedActions = listNodeActions(actor, *view)
-	view.IsYourTurn = slices.ContainsFunc(model.NodeTransitions[view.State], func(target model.NodeState) bool {
+	mustReassign := view.IsUnassigned() && actor.LeadsProject(view.Project)
+	view.IsYourTurn = mustReassign || slices.ContainsFunc(model.NodeTransitions[view.State], func(target model.NodeState) bool {
 		return policy.CanTransitionNode(actor, view.Node, view.Project, target)
 	})
 }

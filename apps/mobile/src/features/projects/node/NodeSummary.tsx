@@ -6,7 +6,7 @@ import type { Node } from "@/api";
 import { Avatar, IconTile, Row, Text } from "@/components";
 import { joinDetails, useDates } from "@/formatting";
 
-/** The longest title that the header's two lines always show in full. */
+/** The header may truncate a longer title, so the body repeats it in full. */
 const maxHeaderTitleLength = 36;
 
 /** The node's rejection comment, owner, deadline and project. */

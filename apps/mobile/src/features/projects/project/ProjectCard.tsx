@@ -13,13 +13,13 @@ export function ProjectCard({ project }: { project: Project }) {
     <Pressable
       role="button"
       onPress={() => router.push(`/projects/${id}`)}
-      className="flex-1 justify-between gap-1 rounded-card border border-border bg-surface p-4 active:bg-tint"
+      className="flex-1 justify-between gap-1 rounded-card border border-border bg-surface px-3 py-3.5 active:bg-tint"
     >
       <Text weight="semibold" numberOfLines={2}>
         {title}
       </Text>
       <View className="gap-1.5">
-        <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
           <Text variant="figure">{percentComplete}%</Text>
           <Text variant="caption">
             {nodeCount === 0

@@ -49,7 +49,7 @@ function StateGroup({ group, scope }: { group: TeamBoardGroup; scope: NodeScope 
   const { state, nodes, nodeCount } = group;
   return (
     <View className="flex-row items-start border-b border-separator py-1 pl-4">
-      <View className="w-24 flex-row pt-2.5">
+      <View className="min-w-24 max-w-[50%] flex-row pr-2 pt-2">
         <NodeStateChip state={state} />
       </View>
       <View className="flex-1">
