@@ -17,6 +17,7 @@ export function Section({ title, action, children }: SectionProps) {
           role="heading"
           variant="caption"
           weight="semibold"
+          numberOfLines={2}
           className="flex-1 uppercase tracking-wide"
         >
           {title}
