@@ -133,7 +133,6 @@ export const projectsStrings = {
     allDepartments: "All departments",
     changeDepartment: "Change department",
     deactivated: "Deactivated",
-    noNodes: "No nodes",
     emptyTitle: "Nobody here yet",
     emptyMessage: "People appear here when an administrator adds them to the department.",
     emptyProjectMessage: "People appear here when a node of this project is assigned to them.",
