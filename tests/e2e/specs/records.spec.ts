@@ -5,11 +5,13 @@ import {
   findField,
   findText,
   openPath,
+  pickDate,
+  pickOption,
   pressButton,
   pressMenuAction,
   pressTab,
 } from "../support/phone";
-import type { Plant } from "../support/plant";
+import { getDate, type Plant } from "../support/plant";
 import { createRecord, createTemplate } from "../support/records";
 
 async function listRecords(plant: Plant) {
@@ -160,7 +162,7 @@ test("a template keeps its draft across a restart", async ({ plant, openPhone })
   await expect(findField(page, "Gap")).toHaveValue("7,25");
 });
 
-test("the list is filtered by lot and verdict, and the filter can be cleared", async ({
+test("the list is filtered by lot, template, date and verdict, and the filter can be cleared", async ({
   plant,
   openPhone,
 }) => {
@@ -172,6 +174,8 @@ test("the list is filtered by lot and verdict, and the filter can be cleared", a
 
   await pressButton(page, "Filter records");
   await findField(page, "Lot").fill("a");
+  await pickOption(page, "Template", "Final inspection");
+  await pickDate(page, "From", getDate(-1));
   await page.getByRole("radio", { name: "Out of spec" }).click();
   await pressButton(page, "Show records");
   await expect(findText(page, /^Gap \d+ mm$/)).toHaveText(["Gap 12 mm"]);

@@ -17,6 +17,10 @@ const maxKeyStemLength = 50
 
 var keySeparators = regexp.MustCompile(`[^a-z0-9]+`)
 
+// isUnsafeKey holds the object keys that JavaScript clients, axios included, drop from a request
+// body to prevent prototype pollution. A value under such a key would be lost without an error.
+var isUnsafeKey = map[string]bool{"__proto__": true, "constructor": true, "prototype": true}
+
 // prepareFields returns the trimmed and validated inputs, each with a key. earlierFields holds the
 // fields of every stored version by key, because a chart reads one key across all of them.
 func prepareFields(inputs []model.TemplateField, earlierFields map[string]model.TemplateField) ([]model.TemplateField, error) {
@@ -38,6 +42,9 @@ func prepareFields(inputs []model.TemplateField, earlierFields map[string]model.
 		}
 		if isKeyUsed[field.Key] {
 			propertyErrors["key"] = "Another field has the same key."
+		}
+		if isUnsafeKey[field.Key] {
+			propertyErrors["key"] = "This key is reserved. Choose another."
 		}
 		isKeyUsed[field.Key] = true
 		for property, text := range propertyErrors {
@@ -81,7 +88,7 @@ func deriveKey(label string, reservedFields map[string]model.TemplateField) stri
 	stem = cmp.Or(stem[:min(len(stem), maxKeyStemLength)], "field")
 	key := stem
 	for suffix := 2; ; suffix++ {
-		if _, isReserved := reservedFields[key]; !isReserved {
+		if _, isReserved := reservedFields[key]; !isReserved && !isUnsafeKey[key] {
 			return key
 		}
 		key = fmt.Sprintf("%s_%d", stem, suffix)

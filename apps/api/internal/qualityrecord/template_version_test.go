@@ -37,6 +37,7 @@ func TestCreateOutput_RejectsInvalidFields(t *testing.T) {
 		"templateFields.0.expectedAnswer": {{"label": "Bore", "type": "number", "expectedAnswer": true}},
 		"templateFields.0.subgroupSize":   {{"label": "Bore", "type": "number", "subgroupSize": 11}},
 		"templateFields.0.label":          {{"label": " ", "type": "text"}},
+		"templateFields.0.key":            {{"key": "constructor", "label": "Constructor", "type": "text"}},
 		"templateFields.1.key":            {buildBoreField(10), buildBoreField(10)},
 		"templateFields":                  slices.Repeat([]apitest.JSON{{"label": "Note", "type": "text"}}, 101),
 	}
@@ -61,6 +62,14 @@ func TestCreateOutput_DerivesDistinctKeysFromLabels(t *testing.T) {
 		actual = append(actual, field.Key)
 	}
 	assert.Equal(t, []string{"bore_top", "bore_2", "field", "bore"}, actual)
+}
+
+func TestCreateOutput_DerivesNoKeyThatJavaScriptClientsDrop(t *testing.T) {
+	f := newFixture(t)
+
+	template := f.createTemplate(apitest.JSON{"label": "Prototype", "type": "bool"})
+
+	assert.Equal(t, "prototype_2", template.TemplateFields[0].Key)
 }
 
 func TestUpdateOutput_ChangedFieldsCreateNextVersion(t *testing.T) {

@@ -121,15 +121,15 @@ describe("record entry", () => {
     expect(server.listRequests("createQualityRecord")).toHaveLength(0);
   });
 
-  it("saves a field whose key is the name of an object property", async () => {
-    const templateFields = [{ ...torque, key: "prototype" }];
+  it("saves a field whose key equals the name of the lot input", async () => {
+    const templateFields = [{ ...torque, key: "lot" }];
     const server = await renderEntry(buildTemplate({ templateFields }));
 
     await userEvent.paste(screen.getByLabelText("Torque"), "2.5");
     await pressButton("Save record");
 
     await screen.findByText("Record saved");
-    expect(server.listRequests("createQualityRecord")[0]?.body.values).toEqual({ prototype: 2.5 });
+    expect(server.listRequests("createQualityRecord")[0]?.body.values).toEqual({ lot: 2.5 });
   });
 
   it("shows the server's refusal of a value beside its field", async () => {

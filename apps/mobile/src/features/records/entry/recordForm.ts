@@ -18,7 +18,7 @@ export type InputName = TextInputName | AnswerInputName;
 
 /**
  * One flat entry per input, so that a draft of an earlier template version merges by field key. The
- * prefixes are needed because react-hook-form ignores some valid keys, such as "prototype".
+ * prefixes keep a field key such as "lot" apart from the form's own inputs.
  */
 export type RecordFormValues = {
   lot: string;
