@@ -1,15 +1,13 @@
 import { router } from "expo-router";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 import type { QualityOverview } from "@/api";
-import { IconTile, Row, Section } from "@/components";
-import { joinDetails, useDates } from "@/formatting";
+import { Section } from "@/components";
+import { PendingActionRow } from "@/features/home";
 
 type ReviewSectionProps = { overview: QualityOverview; departmentId: string | undefined };
 
 export function ReviewSection({ overview, departmentId }: ReviewSectionProps) {
   const { t } = useTranslation(["checkAct", "common"]);
-  const dates = useDates();
   const { awaitingReview, awaitingReviewCount } = overview;
   if (awaitingReviewCount === 0) return null;
   return (
@@ -24,14 +22,8 @@ export function ReviewSection({ overview, departmentId }: ReviewSectionProps) {
         }
       }
     >
-      {awaitingReview.map(({ refId, title, failedField, requester, waitingSince }) => (
-        <Row
-          key={refId}
-          title={joinDetails(failedField?.label, title)}
-          subtitle={joinDetails(requester.displayName, dates.formatDateTime(waitingSince))}
-          leading={<IconTile icon={TriangleAlert} tone="danger" />}
-          onPress={() => router.push(`/records/${refId}`)}
-        />
+      {awaitingReview.map((action) => (
+        <PendingActionRow key={action.refId} action={action} />
       ))}
     </Section>
   );

@@ -59,9 +59,7 @@ describe("signals", () => {
       }),
     );
 
-    expect(signals.map((signal) => formatSignalValue(signal, formatter))).toEqual([
-      "7.9 to 8.1 mm",
-    ]);
+    expect(signals.map((signal) => formatSignalValue(signal, formatter))).toEqual(["7.9 – 8.1 mm"]);
   });
 
   it.each([

@@ -30,9 +30,9 @@ export function createChartFormatter({ points, field }: Pick<ControlChart, "poin
     appendUnit(formatInterval(formatBare(lower), formatBare(upper)), field.unit);
   return {
     formatBareValue,
-    /** A plotted value or an interval of them: "12.08 mm", "11.99 to 12 mm". */
+    /** A plotted value or an interval of them: "12.08 mm", "11.99 – 12 mm". */
     formatValue: (lower: number, upper?: number) => formatWithUnit(formatBareValue, lower, upper),
-    /** A mean or control limits, with one decimal more than the readings: "11.9660 to 12.0347 mm". */
+    /** A mean or control limits, with one decimal more than the readings: "11.9660 – 12.0347 mm". */
     formatStatistic: (lower: number, upper?: number) =>
       formatWithUnit(formatBareStatistic, lower, upper),
     formatSigma: (sigma: number) =>

@@ -26,7 +26,7 @@ export function getProcessStatus(chart: ControlChart, signals: Signal[]) {
   return chart.capability.isPreliminary ? "noSignalsYet" : "stable";
 }
 
-/** "Limits fixed from 40 readings, 4 Jan to 7 Jan" */
+/** "Limits fixed from 40 readings, 4 Jan – 7 Jan" */
 export function describeLimitSource(
   { baseline, centerLine, capability }: ControlChart,
   formatDay: (instant: string) => string,

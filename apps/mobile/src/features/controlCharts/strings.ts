@@ -10,7 +10,7 @@ export const controlChartsStrings = {
   enterRecord: "Enter a record",
   readingCount_one: "1 reading",
   readingCount_other: "{{count}} readings",
-  interval: "{{from}} to {{to}}",
+  interval: "{{from}} – {{to}}",
   views: {
     individuals: { values: "Individuals", ranges: "Moving range", histogram: "Histogram" },
     xbar_r: { values: "X-bar", ranges: "Range", histogram: "Histogram" },

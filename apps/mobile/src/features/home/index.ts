@@ -1,2 +1,3 @@
 export { HomeScreen } from "./HomeScreen";
+export { PendingActionRow } from "./PendingActionRow";
 export { YourTurnScreen } from "./YourTurnScreen";
