@@ -1,6 +1,6 @@
 import { line } from "d3-shape";
 import type { EffectComparison } from "@/api";
-import { createLayout } from "@/components/charts/layout";
+import { createLayout } from "@/components/charts";
 import { formatNumber, html, type Html } from "@/formatting";
 import { colors, type ColorName } from "@/theme/tokens";
 import { buildEffectSeries } from "./effect";

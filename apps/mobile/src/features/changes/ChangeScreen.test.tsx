@@ -1,0 +1,91 @@
+import { screen, userEvent } from "@testing-library/react-native";
+import {
+  anyTime,
+  buildUser,
+  buildUserSummary,
+  createId,
+  createInMemoryServer,
+  renderApp,
+} from "@dev/testing";
+import { zChangeAction, type Change } from "@/api";
+
+const transitionName =
+  /^(Submit for approval|Approve|Reject|Mark as implemented|Close change|Revise as a draft)$/;
+
+async function renderChange(overrides: Partial<Change>, subpath = "") {
+  const author = buildUserSummary();
+  const change: Change = {
+    id: createId(),
+    number: 14,
+    title: "New coolant",
+    type: "material",
+    productRef: "Housing",
+    element: "Line 1",
+    description: "",
+    firstLot: "",
+    productStatus: "",
+    state: "draft",
+    departmentId: createId(),
+    departmentName: "Machining",
+    createdBy: author.id,
+    author,
+    checklist: [],
+    isYourTurn: false,
+    waitingFor: [],
+    allowedActions: [],
+    version: 3,
+    createdAt: anyTime,
+    updatedAt: anyTime,
+    ...overrides,
+  };
+  const server = createInMemoryServer();
+  server.respond("getChange", change);
+  server.respond("updateChange", change);
+  await renderApp({ path: `/changes/${change.id}${subpath}`, user: buildUser(), server });
+  await screen.findAllByText("New coolant");
+  return server;
+}
+
+function listTransitionLabels(): unknown[] {
+  const buttons = screen.queryAllByRole("button", { name: transitionName });
+  return buttons.map((button): unknown => button.props.accessibilityLabel);
+}
+
+it.each([
+  ["draft", ["Submit for approval"]],
+  ["under_review", ["Reject", "Approve"]],
+  ["approved", ["Mark as implemented"]],
+  ["implemented", ["Close change"]],
+  ["closed", []],
+  ["rejected", ["Revise as a draft"]],
+] as const)("shows no illegal transition from %s", async (state, expectedLabels) => {
+  await renderChange({ state, allowedActions: zChangeAction.options });
+
+  expect(listTransitionLabels()).toEqual(expectedLabels);
+});
+
+it("shows no transition to a user without allowedActions", async () => {
+  await renderChange({ state: "under_review", allowedActions: [] });
+
+  expect(listTransitionLabels()).toEqual([]);
+});
+
+it("shows blockedReason to a user who has no action", async () => {
+  await renderChange({ state: "under_review", blockedReason: "Nobody can approve this." });
+
+  expect(screen.getByText("Nobody can approve this.")).toBeOnTheScreen();
+});
+
+it("sends only the change point and product status after approval", async () => {
+  const server = await renderChange(
+    { state: "approved", allowedActions: ["record_change_point"] },
+    "/change-point",
+  );
+
+  await userEvent.paste(screen.getByLabelText("First lot"), "2701-C");
+  await userEvent.press(screen.getByRole("button", { name: "Save changes" }));
+
+  expect(server.listRequests("updateChange").map(({ body }) => body)).toEqual([
+    { version: 3, effectiveDate: null, firstLot: "2701-C", productStatus: "" },
+  ]);
+});

@@ -1,0 +1,114 @@
+import type { Topic, TopicState, User } from "@/api/generated/endpoints";
+import { expect, test } from "../support/fixtures";
+import {
+  findButton,
+  findField,
+  findStep,
+  findText,
+  pickOption,
+  pressButton,
+  pressMenuAction,
+  pressTab,
+} from "../support/phone";
+import { getDate, type ApiUser } from "../support/plant";
+
+function createTopic(owner: ApiUser, overrides: object = {}) {
+  const input = { title: "Oversize bores", kind: "inspection", dueDate: getDate(30) };
+  return owner.post<Topic>("/topics", { ...input, ...overrides });
+}
+
+async function createSubmittedTopic(owner: ApiUser, overrides: object = {}) {
+  const transitionTopic = ({ id, version }: Topic, state: TopicState) =>
+    owner.post<Topic>(`/topics/${id}/transitions`, { state, version });
+  const started = await transitionTopic(await createTopic(owner, overrides), "in_progress");
+  return transitionTopic(started, "in_review");
+}
+
+test("a topic goes from creation to closure", async ({ plant, openPhone }) => {
+  const owner = await openPhone(plant.lead, "/topics");
+  await pressButton(owner, "New topic");
+  await findField(owner, "Title").fill("Oversize bores");
+  await pressButton(owner, "Add people");
+  await owner.getByRole("radio", { name: "Jonas Okafor" }).click();
+  await pressButton(owner, "Close");
+  await pressButton(owner, "Create topic");
+  await pressButton(owner, "Start work");
+
+  await expect(findStep(owner, "In progress")).toBeVisible();
+  await pressButton(owner, "Ask why, five times");
+  await findField(owner, "Why 1").fill("The reamer was worn");
+  await pressButton(owner, "Ask why again");
+  await findField(owner, "Why 2").fill("No tool counter");
+  await pressButton(owner, "Save root cause");
+  await pressButton(owner, "Add task");
+  await findField(owner, "Task").fill("Fit a tool counter");
+  await pressButton(owner, "Add task");
+  await expect(findText(owner, "1 task still open")).toBeVisible();
+  await expect(findButton(owner, "Submit to Mira for review")).toBeDisabled();
+  await owner.getByRole("checkbox", { name: "Fit a tool counter" }).click();
+  await pressButton(owner, "Submit to Mira for review");
+
+  const reviewer = await openPhone(plant.head, "/topics");
+  await pressButton(reviewer, /Oversize bores.*Your turn/);
+  await pressButton(reviewer, "Close topic");
+  await reviewer.getByRole("radio", { name: "Effective", exact: true }).click();
+  await pressButton(reviewer, "Confirm and close");
+
+  await expect(findText(owner, "The fix was effective")).toBeVisible();
+  await expect(findText(owner, "No tool counter")).toBeVisible();
+  await expect(findText(owner, "Jonas Okafor")).toBeVisible();
+});
+
+test("a returned topic shows the reviewer's comment", async ({ plant, openPhone }) => {
+  const topic = await createSubmittedTopic(plant.lead);
+  const page = await openPhone(plant.head, `/topics/${topic.id}`);
+
+  await pressButton(page, "Return");
+  await findField(page, "What is missing?").fill("Add a preventive task");
+  await pressButton(page, "Return topic");
+
+  await expect(findText(page, "Returned for more work")).toBeVisible();
+  await expect(findText(page, "Add a preventive task").first()).toBeVisible();
+});
+
+test("a deactivated reviewer is replaced during review", async ({ plant, openPhone }) => {
+  const topic = await createSubmittedTopic(plant.lead, { reviewerId: plant.member.id });
+  const { version } = await plant.admin.get<User>(`/users/${plant.member.id}`);
+  await plant.admin.patch(`/users/${plant.member.id}`, { version, active: false });
+  const page = await openPhone(plant.lead, `/topics/${topic.id}`);
+
+  await pressButton(page, "Reassign");
+  await page.getByRole("radio", { name: "Mira Haddad" }).click();
+
+  await expect(findText(page, "Waiting for Mira Haddad")).toBeVisible();
+});
+
+test("a task's owner edits it without managing the topic", async ({ plant, openPhone }) => {
+  const topic = await createTopic(plant.lead);
+  await plant.lead.post(`/topics/${topic.id}/tasks`, { title: "Sort", ownerId: plant.member.id });
+  const page = await openPhone(plant.member, `/topics/${topic.id}`);
+
+  await pressButton(page, /^Sort/);
+  await pickOption(page, "Type", "Containment");
+  await pressButton(page, "Save changes");
+
+  await expect(findButton(page, /^Sort.*Containment/)).toBeVisible();
+  await expect(findButton(page, "Edit topic")).toBeHidden();
+});
+
+test("the list and its export follow the filters", async ({ plant, openPhone }) => {
+  await createTopic(plant.lead);
+  await createTopic(plant.lead, { title: "Late plans", kind: "rd_schedule" });
+  await createTopic(plant.member, { title: "Handle cracks", kind: "rd_design" });
+  const page = await openPhone(plant.lead, "/topics");
+
+  await pressTab(page, "R&D");
+  await pickOption(page, "My role", "Owner");
+  await expect(findText(page, "Late plans")).toBeVisible();
+  await expect(findText(page, /Oversize bores|Handle cracks/)).toHaveCount(0);
+
+  const request = page.waitForRequest(/exports\/topics/);
+  await pressMenuAction(page, "Export to Excel");
+  const { searchParams } = new URL((await request).url());
+  expect(Object.fromEntries(searchParams)).toEqual({ module: "rd_improvement", role: "owner" });
+});
