@@ -121,10 +121,8 @@ func (p *plant) buildLeakTestEntries(outputID uuid.UUID, random *rand.Rand) []re
 	for index := range entries {
 		entries[index] = recordEntry{
 			outputID: outputID, lot: fmt.Sprintf("V-%d", 880+index/7), author: p.assembler,
-			age: getDayDuration(len(entries)-1-index) + 40*time.Minute,
-			values: map[string]any{
-				"leak_rate": drawReading(random, 0.22, 0.05, 2), "operating_torque": drawReading(random, 3, 0.13, 2), "seal_seated": true,
-			},
+			age:    getDayDuration(len(entries)-1-index) + 40*time.Minute,
+			values: drawLeakTestValues(random),
 		}
 	}
 	entries = applyDefects(entries, p.assemblyHead, map[int]recordDefect{
@@ -138,7 +136,32 @@ func (p *plant) buildLeakTestEntries(outputID uuid.UUID, random *rand.Rand) []re
 	})
 	entries[38].values["operating_torque"] = 31
 	entries[38].recordOutcome = recordOutcome{actor: p.assemblyHead, comment: "Typing error: 31 instead of 3.1."}
+	return insertVerificationEntries(entries)
+}
+
+// insertVerificationEntries raises the daily leak test to four for the week after the guide cone
+// came in, so that its topic closes on more than the 25 readings that a Ppk needs.
+func insertVerificationEntries(dailyEntries []recordEntry) []recordEntry {
+	random := rand.New(rand.NewPCG(27, 2))
+	var entries []recordEntry
+	for _, daily := range dailyEntries {
+		entries = append(entries, daily)
+		if daily.age > getDayDuration(10) || daily.age < getDayDuration(3) {
+			continue
+		}
+		for range 3 {
+			daily.age -= 2 * time.Hour
+			daily.values = drawLeakTestValues(random)
+			entries = append(entries, daily)
+		}
+	}
 	return entries
+}
+
+func drawLeakTestValues(random *rand.Rand) map[string]any {
+	return map[string]any{
+		"leak_rate": drawReading(random, 0.22, 0.05, 2), "operating_torque": drawReading(random, 3, 0.13, 2), "seal_seated": true,
+	}
 }
 
 func applyDefects(entries []recordEntry, reviewer policy.Actor, defects map[int]recordDefect) []recordEntry {
