@@ -80,7 +80,7 @@ export function useUploads(parent: FileParent, refetchFiles: () => Promise<unkno
     uploads,
     addFile: (source: FileSource) => void addFile(source),
     retryUpload: (upload: Upload) => void sendUpload(upload),
-    cancelUpload({ id, controller }: Upload) {
+    cancelUpload: ({ id, controller }: Upload) => {
       controller.abort();
       removeUpload(id);
     },

@@ -1,7 +1,9 @@
+import Circle from "lucide-react-native/icons/circle";
+import CircleDot from "lucide-react-native/icons/circle-dot";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { ImportAmbiguity } from "@/api";
-import { OptionRow, Section, Text } from "@/components";
+import { Icon, OptionRow, Section, Text } from "@/components";
 
 type AmbiguityCardProps = {
   ambiguity: ImportAmbiguity;
@@ -26,6 +28,13 @@ export function AmbiguityCard({ ambiguity, value, onChange }: AmbiguityCardProps
           <OptionRow
             key={choice.value}
             label={choice.label}
+            leading={
+              choice.value === value ? (
+                <Icon icon={CircleDot} color="primary" />
+              ) : (
+                <Icon icon={Circle} />
+              )
+            }
             isSelected={choice.value === value}
             onPress={() => onChange(choice.value)}
           />

@@ -1,12 +1,21 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionBar, FieldGroup, Section, Select } from "@/components";
+import { joinDetails } from "@/formatting";
 import { AmbiguityCard } from "./AmbiguityCard";
 import { getMapping, type ColumnMapping, type ImportOptions } from "./importOptions";
 import { StepScreen, type StepProps } from "./StepScreen";
 
 /** The server looks for the header in this many rows. */
 const headerRowCount = 30;
+
+const maxSampleTextLength = 80;
+
+/** Returns only the first sample when the joined text exceeds maxSampleTextLength. */
+function joinSamples(samples: string[]): string | undefined {
+  const text = joinDetails(...samples);
+  return text.length <= maxSampleTextLength ? text : samples[0];
+}
 
 export function ColumnsStep({ flow, result }: StepProps) {
   const { t } = useTranslation("spreadsheets");
@@ -28,7 +37,7 @@ export function ColumnsStep({ flow, result }: StepProps) {
   const columnOptions = columns.map(({ index, header, samples }) => ({
     value: index,
     label: header,
-    description: samples.join(" · "),
+    description: joinSamples(samples),
   }));
   const headerRowOptions = Array.from(
     { length: Math.max(headerRowCount, result.headerRow) + 1 },

@@ -97,7 +97,7 @@ export function useImport(type: ImportType, planType: string | undefined) {
       if (!request || isCommitting) return;
       void sendRequest({ file: request.file, options: { ...options, ...changes }, nextStep });
     },
-    showColumns() {
+    showColumns: () => {
       previewController.current?.abort();
       updateState({ step: "columns", uploadPercent: undefined, errorMessage: undefined });
     },
