@@ -34,11 +34,12 @@ export function sendRequest(
       }
     };
 
+    const request = encodeBody(config);
     let body: unknown;
     try {
       body = account
-        ? await clients.get(account).request(config)
-        : (await createHttpClient(serverUrl).request<unknown>(config)).data;
+        ? await clients.get(account).request(request)
+        : (await createHttpClient(serverUrl).request<unknown>(request)).data;
     } catch (thrown) {
       const error = toApiError(thrown);
       if (isConnectionError(error)) reportConnectivity(false);
@@ -53,4 +54,11 @@ export function sendRequest(
     reportConnectivity(true);
     return { data: parsed.data };
   };
+}
+
+/** Given an object, axios would drop keys such as "constructor", which a user can type as a name. */
+function encodeBody(config: AxiosRequestConfig): AxiosRequestConfig {
+  if (config.data === undefined) return config;
+  const headers = { ...config.headers, "Content-Type": "application/json" };
+  return { ...config, headers, data: JSON.stringify(config.data) };
 }

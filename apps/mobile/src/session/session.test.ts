@@ -6,8 +6,10 @@ import { createHttpClient, getAccountKey } from "@/api/AccountClient";
 import { operations } from "@/api/generated/operations";
 import { readApi } from "@/api/readApi";
 import { findResponseSchema } from "@/api/responseSchemas";
+import { sendRequest } from "@/api/sendRequest";
 import { submitEntry } from "@/offline";
 import type { AppStore } from "@/store/createStore";
+import { selectAccount } from "./sessionSlice";
 import { signOut } from "./sessionThunks";
 
 function readDepartments(store: AppStore, limit = 30) {
@@ -140,4 +142,14 @@ it("has a response schema for every operation", () => {
   expect(Object.keys(operations).filter((operationId) => !findResponseSchema(operationId))).toEqual(
     [],
   );
+});
+
+it("sends map keys that are also names of object properties", async () => {
+  const { server, store } = await startPhone();
+  const data = { version: 1, data: { prototype: "P2", constructor: "Acme" } };
+  const request = { url: "/nodes/1", method: "PATCH", data };
+
+  await store.dispatch(sendRequest("updateNode", request, selectAccount(store.getState())));
+
+  expect(JSON.stringify(server.listRequests("updateNode")[0]?.body)).toBe(JSON.stringify(data));
 });
