@@ -99,3 +99,30 @@ func TestListMaterialChanges_RestartsForUnusableCursor(t *testing.T) {
 		assert.Len(t, page.Items, 1)
 	}
 }
+
+func TestListMaterialChanges_RestartsAfterRestore(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	createStockedMaterial(plant, 0)
+	cursor := fetchChanges(plant, "").NextCursor
+	// Like pg_restore, this creates the table anew with the same rows.
+	require.NoError(t, plant.DB.Exec("ALTER TABLE materials RENAME TO dumped; CREATE TABLE materials AS TABLE dumped").Error)
+
+	page := fetchChanges(plant, "cursor="+cursor)
+
+	assert.True(t, page.IsReset)
+	assert.Len(t, page.Items, 1)
+}
+
+func TestListMaterialChanges_SendsRowFromAnotherClusterOnce(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	createStockedMaterial(plant, 0)
+	for _, table := range []string{"materials", "stock_levels"} {
+		require.NoError(t, plant.DB.Exec("ALTER TABLE "+table+" DISABLE TRIGGER USER; UPDATE "+table+" SET transaction_id = '900000000000'").Error)
+	}
+	download := fetchChanges(plant, "")
+
+	page := fetchChanges(plant, "cursor="+download.NextCursor)
+
+	assert.Len(t, download.Items, 1)
+	assert.Empty(t, page.Items)
+}
