@@ -48,6 +48,9 @@ func receiveUpload(c *echo.Context, handle func(upload) error) error {
 	if err != nil {
 		return convertMultipartError(err)
 	}
+	if err := checkText(form.Value); err != nil {
+		return err
+	}
 	if len(form.File[fileFieldName]) != 1 {
 		return apperror.NewInvalidField(fileFieldName, "Choose one file.")
 	}

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"io"
 	"net/http"
+	"net/url"
 	"regexp"
 	"strings"
 	"unicode/utf8"
@@ -47,9 +48,9 @@ func limitBody(operation operation) echo.MiddlewareFunc {
 	}
 }
 
-// checkQueryText refuses text that PostgreSQL cannot store.
-func checkQueryText(request *http.Request) error {
-	for _, values := range request.URL.Query() {
+// checkText refuses query or form text that PostgreSQL cannot store.
+func checkText(fields url.Values) error {
+	for _, values := range fields {
 		for _, value := range values {
 			if !utf8.ValidString(value) || strings.ContainsRune(value, 0) {
 				return errInvalidText

@@ -50,7 +50,7 @@ func validateRequest(operation operation) echo.MiddlewareFunc {
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return func(c *echo.Context) error {
 			request := c.Request()
-			if err := checkQueryText(request); err != nil {
+			if err := checkText(request.URL.Query()); err != nil {
 				return err
 			}
 			if hasJSONBody {

@@ -58,10 +58,10 @@ const projectColumns = `projects.*, (` + unassignedProjectCondition + `) AS is_u
 // ownerColumns fills Owner, whose columns GORM omits from a Select that has arguments.
 const ownerColumns = `"Owner".id AS "Owner__id", "Owner".display_name AS "Owner__display_name", "Owner".active AS "Owner__active"`
 
-var projectKeyset = database.Keyset[View, int]{
+var projectKeyset = database.Keyset[View, int32]{
 	Column:       "projects.number",
 	IsDescending: true,
-	GetPosition:  func(view View) (int, uuid.UUID) { return view.Number, view.ID },
+	GetPosition:  func(view View) (int32, uuid.UUID) { return int32(view.Number), view.ID },
 }
 
 // ListProjects returns the projects that the actor may view, newest first.
