@@ -1,4 +1,5 @@
-import { pressButton } from "../support/phone";
+import { expect } from "@playwright/test";
+import { findButton, findField, findText, pressButton, pressMenuAction } from "../support/phone";
 import { capture, captureStates, test } from "../support/screenshots";
 
 test("departments", async ({ openDemo }) => {
@@ -10,4 +11,69 @@ test("departments", async ({ openDemo }) => {
 
   await pressButton(page, /^Head: /);
   await capture(page, "admin/department--head-picker");
+});
+
+test("hub and organisation", async ({ openDemo }) => {
+  const page = await openDemo("admin", "/admin");
+  await capture(page, "admin/hub");
+
+  await pressButton(page, /^Organisation/);
+  await captureStates(page, "admin/organisation");
+
+  await pressButton(page, /^Time zone: /);
+  await capture(page, "admin/organisation--time-zone-picker");
+});
+
+test("users", async ({ openDemo }) => {
+  const page = await openDemo("admin", "/admin/users");
+  await captureStates(page, "admin/users");
+
+  await pressButton(page, /Paul Renner/);
+  await capture(page, "admin/user--deactivated");
+  await pressButton(page, "Back");
+
+  await pressButton(page, "Search");
+  await page.getByRole("searchbox").fill("no such name");
+  await expect(findText(page, "No matches")).toBeVisible();
+  await capture(page, "admin/users--no-match");
+});
+
+test("user", async ({ openDemo }) => {
+  const page = await openDemo("admin", "/admin/users");
+  await pressButton(page, /Jonas Okafor/);
+  await captureStates(page, "admin/user");
+
+  await pressMenuAction(page, "Deactivate user");
+  await capture(page, "admin/user--deactivate");
+  await pressButton(page, "Cancel");
+
+  await pressMenuAction(page, "Issue password reset code");
+  await expect(findButton(page, "Copy code")).toBeVisible();
+  await capture(page, "admin/user--reset-code");
+  await pressButton(page, "Done");
+
+  await pressButton(page, "Edit user");
+  await capture(page, "admin/user-edit");
+  await pressButton(page, /^Role: /);
+  await capture(page, "admin/user-edit--role");
+});
+
+test("invitations", async ({ openDemo }) => {
+  const page = await openDemo("admin", "/admin/invitations");
+  await capture(page, "admin/invitations--empty");
+
+  await pressButton(page, "Invite someone");
+  await findField(page, "E-mail").fill("rosa.lindqvist@example.com");
+  await capture(page, "admin/invitation-new");
+
+  await pressButton(page, "Send invitation");
+  await pressButton(page, "Copy code");
+  await capture(page, "admin/invitation-new--code");
+
+  await pressButton(page, "Done");
+  await expect(findButton(page, /^rosa/)).toBeVisible();
+  await captureStates(page, "admin/invitations");
+
+  await pressButton(page, /^rosa/);
+  await capture(page, "admin/invitations--actions");
 });
