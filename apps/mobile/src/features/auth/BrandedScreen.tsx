@@ -22,7 +22,7 @@ export function BrandedScreen(props: BrandedScreenProps) {
       <KeyboardForm>
         <SafeArea edge="both" className="grow px-8">
           <View className="grow justify-center gap-4 py-8">
-            <View className="mb-6 items-center gap-1">
+            <View className="mb-6 items-center gap-2">
               <Logo />
               <Text role="heading" variant={titleVariant} className="text-center" numberOfLines={4}>
                 {title}

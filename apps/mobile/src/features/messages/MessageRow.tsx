@@ -73,7 +73,7 @@ export function MessageRow({ message }: { message: Message }) {
             {title}
           </Text>
           {detailLines.map((line) => (
-            <Text key={line} color="neutral" className="mb-0.5">
+            <Text key={line} color="neutral" className="my-1">
               {line}
             </Text>
           ))}
