@@ -2,7 +2,6 @@ package board
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -47,32 +46,29 @@ func (s *Service) ListValues(ctx context.Context, actor policy.Actor, boardID uu
 	if err := visibility.Require(db, actor, model.Ref{Type: model.RefBoard, ID: boardID}); err != nil {
 		return database.Page[ValueView]{}, err
 	}
-	return valueKeyset.FindPage(selectValues(db, actor, boardID), request)
+	return valueKeyset.FindPage(selectValues(db, actor).Where("board_id = ?", boardID), request)
 }
 
-// EnterValue adds a value to a board's history. isCreated is false when input.ClientID was stored before.
+// EnterValue adds a value to a board's history. isCreated is false when input.ClientID was stored
+// before, whoever sends it now and whatever has changed since.
 func (s *Service) EnterValue(ctx context.Context, actor policy.Actor, boardID uuid.UUID, input ValueInput) (view ValueView, isCreated bool, err error) {
 	err = s.Transact(ctx, func(tx *gorm.DB) error {
-		board, err := lockBoard(tx, actor, boardID)
-		if err != nil {
-			return err
-		}
-		// A retry succeeds even if the thresholds or the author's department have changed since.
-		stored := selectValues(tx, actor, boardID).Where("client_id = ?", input.ClientID).Find(&view)
-		if stored.Error != nil {
-			return fmt.Errorf("find board value with clientId %s: %w", input.ClientID, stored.Error)
-		}
-		if isCreated = stored.RowsAffected == 0; !isCreated {
-			return nil
-		}
-		view.Author = &model.UserSummary{ID: actor.UserID, DisplayName: actor.DisplayName, Active: true}
-		view.BoardValue, err = s.insertValue(tx, actor, board, input)
+		view.BoardValue, err = s.insertValue(tx, actor, boardID, input)
 		return err
 	})
-	return view, isCreated, err
+	if err != nil {
+		view, err = database.FindRepeatedEntry[ValueView](selectValues(s.DB.WithContext(ctx), actor), input.ClientID, err)
+		return view, false, err
+	}
+	view.Author = actor.ToUserSummary()
+	return view, true, nil
 }
 
-func (s *Service) insertValue(tx *gorm.DB, actor policy.Actor, board model.Board, input ValueInput) (model.BoardValue, error) {
+func (s *Service) insertValue(tx *gorm.DB, actor policy.Actor, boardID uuid.UUID, input ValueInput) (model.BoardValue, error) {
+	board, err := lockBoard(tx, actor, boardID)
+	if err != nil {
+		return model.BoardValue{}, err
+	}
 	if !policy.CanEnterBoardValue(actor, board) {
 		return model.BoardValue{}, apperror.ErrForbidden
 	}
@@ -85,18 +81,10 @@ func (s *Service) insertValue(tx *gorm.DB, actor policy.Actor, board model.Board
 		ID: model.NewID(), OrgID: actor.OrgID, ClientID: input.ClientID, BoardID: board.ID, Value: input.Value, Status: status,
 		EnteredBy: actor.UserID, EnteredAt: model.ClampCaptureTime(input.CapturedAt, receivedAt), ReceivedAt: receivedAt,
 	}
-	isInserted, err := database.InsertOnce(tx, &value, "client_id")
-	if err != nil {
+	if err := database.InsertEntry(tx, &value); err != nil {
 		return value, err
 	}
-	if !isInserted {
-		return value, apperror.New(apperror.DuplicateKey, "This entry was already saved on another board.")
-	}
-	// The version stays, so that an entry never conflicts with an open edit form.
-	if err := tx.Model(&board).Update("updated_at", receivedAt).Error; err != nil {
-		return value, fmt.Errorf("set updated_at of board %s: %w", board.ID, err)
-	}
-	return value, nil
+	return value, database.SetUpdatedAt(tx, "boards", board.ID)
 }
 
 func determineStatus(board model.Board, input ValueInput) (model.BoardStatus, error) {
@@ -117,6 +105,6 @@ func determineStatus(board model.Board, input ValueInput) (model.BoardStatus, er
 	}
 }
 
-func selectValues(db *gorm.DB, actor policy.Actor, boardID uuid.UUID) *gorm.DB {
-	return db.Joins("Author").Scopes(database.InOrganisation(actor.OrgID)).Where("board_id = ?", boardID)
+func selectValues(db *gorm.DB, actor policy.Actor) *gorm.DB {
+	return db.Joins("Author").Scopes(database.InOrganisation(actor.OrgID))
 }

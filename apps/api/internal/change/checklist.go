@@ -38,8 +38,8 @@ func (s *Service) TickChecklistItem(ctx context.Context, actor policy.Actor, cha
 		if err := tx.Model(&item).Updates(columns).Error; err != nil {
 			return fmt.Errorf("update checklist item %s: %w", itemID, err)
 		}
-		if err := tx.Model(&change).Update("updated_at", s.Now()).Error; err != nil {
-			return fmt.Errorf("set updated_at of change %s: %w", changeID, err)
+		if err := database.SetUpdatedAt(tx, "changes", changeID); err != nil {
+			return err
 		}
 		return audit.Record(tx, actor, toRef(change), model.AuditEntry{
 			Action:  model.AuditUpdated,

@@ -55,6 +55,15 @@ func InsertOnce(tx *gorm.DB, row any, uniqueColumn string) (isInserted bool, err
 	return result.RowsAffected > 0, nil
 }
 
+// SetUpdatedAt makes updatedSince report a row whose parts have changed. The row keeps its version,
+// so that an open edit form gets no conflict.
+func SetUpdatedAt(tx *gorm.DB, table string, id uuid.UUID) error {
+	if err := tx.Table(table).Where("id = ?", id).Update("updated_at", tx.NowFunc()).Error; err != nil {
+		return fmt.Errorf("set updated_at of %s %s: %w", table, id, err)
+	}
+	return nil
+}
+
 // AllocateNumber returns the next value of an organisation's counter, starting at 1.
 func AllocateNumber(tx *gorm.DB, orgID uuid.UUID, counterName string) (int, error) {
 	var number int

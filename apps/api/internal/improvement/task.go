@@ -104,7 +104,7 @@ func (s *Service) UpdateTask(ctx context.Context, actor policy.Actor, id uuid.UU
 		if err := s.notifyTaskChange(tx, actor, topic, task, updated); err != nil {
 			return err
 		}
-		if err := s.touchTopic(tx, topic); err != nil {
+		if err := database.SetUpdatedAt(tx, "topics", topic.ID); err != nil {
 			return err
 		}
 		view, err = s.findTaskView(tx, actor, topic, id)
@@ -129,7 +129,7 @@ func (s *Service) DeleteTask(ctx context.Context, actor policy.Actor, id uuid.UU
 		if err := audit.RecordRemoval(tx, actor, toRef(topic), "task", task.Title); err != nil {
 			return err
 		}
-		return s.touchTopic(tx, topic)
+		return database.SetUpdatedAt(tx, "topics", topic.ID)
 	})
 }
 
@@ -168,7 +168,7 @@ func (s *Service) insertTask(tx *gorm.DB, actor policy.Actor, topic model.Topic,
 	if err := s.notifyTaskChange(tx, actor, topic, model.TopicTask{}, task); err != nil {
 		return false, err
 	}
-	return true, s.touchTopic(tx, topic)
+	return true, database.SetUpdatedAt(tx, "topics", topic.ID)
 }
 
 func (s *Service) applyTaskPatch(task model.TopicTask, input TaskPatch) model.TopicTask {
@@ -217,15 +217,6 @@ func lockTask(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (model.Topic, model
 	}
 	task, err = database.FindByID[model.TopicTask](tx, id)
 	return topic, task, err
-}
-
-// touchTopic makes updatedSince report the new task counts. The version stays, so that work on a
-// task does not conflict with someone's edit of the topic.
-func (s *Service) touchTopic(tx *gorm.DB, topic model.Topic) error {
-	if err := tx.Table("topics").Where("id = ?", topic.ID).Update("updated_at", s.Now()).Error; err != nil {
-		return fmt.Errorf("set updated_at of topic %s: %w", topic.ID, err)
-	}
-	return nil
 }
 
 func (s *Service) findTaskView(db *gorm.DB, actor policy.Actor, topic model.Topic, id uuid.UUID) (TaskView, error) {

@@ -50,7 +50,7 @@ func (s *Service) ListActuals(ctx context.Context, actor policy.Actor, indicator
 	if err := visibility.Require(db, actor, model.Ref{Type: model.RefIndicator, ID: indicatorID}); err != nil {
 		return database.Page[ActualView]{}, err
 	}
-	query := selectActuals(db, actor, indicatorID)
+	query := selectActuals(db, actor).Where("indicator_id = ?", indicatorID)
 	if !includeReplaced {
 		query = query.Where("replaced_at IS NULL")
 	}
@@ -58,33 +58,26 @@ func (s *Service) ListActuals(ctx context.Context, actor policy.Actor, indicator
 }
 
 // EnterActual stores the actual of a period. isCreated is false when input.ClientID was stored
-// before, also if that actual has since been replaced.
+// before, whoever sends it now and also if that actual has since been replaced.
 func (s *Service) EnterActual(ctx context.Context, actor policy.Actor, indicatorID uuid.UUID, input ActualInput) (view ActualView, isCreated bool, err error) {
 	err = s.Transact(ctx, func(tx *gorm.DB) error {
-		// The lock serialises the entries of one indicator.
-		indicator, lockErr := lockIndicator(tx, actor, indicatorID)
-		if lockErr != nil && !apperror.HasCode(lockErr, apperror.NotFound) {
-			return lockErr
-		}
-		// A retry succeeds even if its author can no longer view the indicator.
-		stored := selectActuals(tx, actor, indicatorID).Where("client_id = ? AND entered_by = ?", input.ClientID, actor.UserID).Find(&view)
-		if stored.Error != nil {
-			return fmt.Errorf("find actual with clientId %s: %w", input.ClientID, stored.Error)
-		}
-		if isCreated = stored.RowsAffected == 0; !isCreated {
-			return nil
-		}
-		if lockErr != nil {
-			return lockErr
-		}
-		view.Author = &model.UserSummary{ID: actor.UserID, DisplayName: actor.DisplayName, Active: true}
-		view.IndicatorActual, err = s.insertActual(tx, actor, indicator, input)
+		view.IndicatorActual, err = s.insertActual(tx, actor, indicatorID, input)
 		return err
 	})
-	return view, isCreated, err
+	if err != nil {
+		view, err = database.FindRepeatedEntry[ActualView](selectActuals(s.DB.WithContext(ctx), actor), input.ClientID, err)
+		return view, false, err
+	}
+	view.Author = actor.ToUserSummary()
+	return view, true, nil
 }
 
-func (s *Service) insertActual(tx *gorm.DB, actor policy.Actor, indicator model.Indicator, input ActualInput) (model.IndicatorActual, error) {
+func (s *Service) insertActual(tx *gorm.DB, actor policy.Actor, indicatorID uuid.UUID, input ActualInput) (model.IndicatorActual, error) {
+	// The lock serialises the entries of one indicator.
+	indicator, err := lockIndicator(tx, actor, indicatorID)
+	if err != nil {
+		return model.IndicatorActual{}, err
+	}
 	receivedAt := s.Now()
 	if err := validatePeriodKey(indicator, input.PeriodKey, actor.ToLocalDate(receivedAt)); err != nil {
 		return model.IndicatorActual{}, err
@@ -97,18 +90,10 @@ func (s *Service) insertActual(tx *gorm.DB, actor policy.Actor, indicator model.
 		Value: input.Value, Target: indicator.Target, IsTargetMet: !indicator.Direction.IsWorse(input.Value, indicator.Target),
 		EnteredBy: actor.UserID, EnteredAt: model.ClampCaptureTime(input.CapturedAt, receivedAt), ReceivedAt: receivedAt,
 	}
-	isInserted, err := database.InsertOnce(tx, &actual, "client_id")
-	if err != nil {
+	if err := database.InsertEntry(tx, &actual); err != nil {
 		return actual, err
 	}
-	if !isInserted {
-		return actual, apperror.New(apperror.DuplicateKey, "This entry was already saved elsewhere.")
-	}
-	// The version stays, so that an entry never conflicts with an open edit form.
-	if err := tx.Model(&indicator).Update("updated_at", receivedAt).Error; err != nil {
-		return actual, fmt.Errorf("set updated_at of indicator %s: %w", indicator.ID, err)
-	}
-	return actual, nil
+	return actual, database.SetUpdatedAt(tx, "indicators", indicator.ID)
 }
 
 func validatePeriodKey(indicator model.Indicator, periodKey string, today civil.Date) error {
@@ -147,6 +132,6 @@ func replaceExistingActual(tx *gorm.DB, indicator model.Indicator, input ActualI
 	return nil
 }
 
-func selectActuals(db *gorm.DB, actor policy.Actor, indicatorID uuid.UUID) *gorm.DB {
-	return db.Joins("Author").Scopes(database.InOrganisation(actor.OrgID)).Where("indicator_id = ?", indicatorID)
+func selectActuals(db *gorm.DB, actor policy.Actor) *gorm.DB {
+	return db.Joins("Author").Scopes(database.InOrganisation(actor.OrgID))
 }

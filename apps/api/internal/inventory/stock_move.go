@@ -120,7 +120,7 @@ func (s *Service) applyMove(db *gorm.DB, actor policy.Actor, input MoveInput, re
 		return MoveView{}, false, fmt.Errorf("apply stock move with clientId %s: %w", input.ClientID, result.Error)
 	}
 	view.StockMove = move
-	view.Author = &model.UserSummary{ID: actor.UserID, DisplayName: actor.DisplayName, Active: true}
+	view.Author = actor.ToUserSummary()
 	return view, result.RowsAffected > 0, nil
 }
 

@@ -29,6 +29,11 @@ func (actor Actor) ToLocalDate(instant time.Time) civil.Date {
 	return civil.DateOf(instant.In(actor.Location))
 }
 
+// ToUserSummary returns the actor as the author of a resource.
+func (actor Actor) ToUserSummary() *model.UserSummary {
+	return &model.UserSummary{ID: actor.UserID, DisplayName: actor.DisplayName, Active: true}
+}
+
 // HasPlantWideAccess reports whether the actor is a manager or an administrator.
 func (actor Actor) HasPlantWideAccess() bool {
 	return actor.Role == model.RoleManager || actor.Role == model.RoleAdmin

@@ -51,29 +51,29 @@ const entryContextQuery = `SELECT ` + contextColumns + `, outputs.review_departm
 // CreateRecord judges and stores a record. isCreated is false when input.ClientID was stored
 // before. A new record is answered without reading it back.
 func (s *Service) CreateRecord(ctx context.Context, actor policy.Actor, input RecordInput) (view RecordView, isCreated bool, err error) {
-	view, err = s.buildRecord(ctx, actor, input)
-	if apperror.HasCode(err, apperror.ValidationFailed) {
-		// A retry must not be refused once its first attempt is stored.
-		view, err = s.findRepeatedRecord(ctx, actor, input.ClientID, err)
-		return view, false, err
+	if view, err = s.buildRecord(ctx, actor, input); err == nil {
+		err = s.Transact(ctx, func(tx *gorm.DB) error { return s.insertRecord(tx, actor, &view) })
 	}
+	if err == nil {
+		return view, true, nil
+	}
+	records := s.DB.WithContext(ctx).Select("id").Scopes(database.InOrganisation(actor.OrgID))
+	stored, err := database.FindRepeatedEntry[model.QualityRecord](records, input.ClientID, err)
 	if err != nil {
 		return RecordView{}, false, err
 	}
-	err = s.Transact(ctx, func(tx *gorm.DB) error {
-		isCreated, err = database.InsertOnce(tx, &view.QualityRecord, "client_id")
-		if err != nil || !isCreated {
-			return err
-		}
-		if err := s.requestReview(tx, actor, &view); err != nil {
-			return err
-		}
-		return controlchart.NotifyViolations(tx, s.Events, actor, view.QualityRecord, view.Fields)
-	})
-	if err == nil && !isCreated {
-		view, err = s.findRepeatedRecord(ctx, actor, input.ClientID, apperror.ErrNotFound)
+	view, err = s.GetRecord(ctx, actor, stored.ID)
+	return view, false, err
+}
+
+func (s *Service) insertRecord(tx *gorm.DB, actor policy.Actor, view *RecordView) error {
+	if err := database.InsertEntry(tx, &view.QualityRecord); err != nil {
+		return err
 	}
-	return view, isCreated, err
+	if err := s.requestReview(tx, actor, view); err != nil {
+		return err
+	}
+	return controlchart.NotifyViolations(tx, s.Events, actor, view.QualityRecord, view.Fields)
 }
 
 func (s *Service) buildRecord(ctx context.Context, actor policy.Actor, input RecordInput) (RecordView, error) {
@@ -101,8 +101,7 @@ func (s *Service) buildRecord(ctx context.Context, actor policy.Actor, input Rec
 	record.OutOfSpec = len(record.OutOfSpecKeys) > 0
 	record.ReviewRequested = record.OutOfSpec || record.FailedTemplateVersion != nil
 
-	author := model.UserSummary{ID: actor.UserID, DisplayName: actor.DisplayName, Active: true}
-	view := RecordView{QualityRecord: record, RecordContext: entry.RecordContext, Author: &author}
+	view := RecordView{QualityRecord: record, RecordContext: entry.RecordContext, Author: actor.ToUserSummary()}
 	view.fillDerivedValues(actor)
 	return view, nil
 }
@@ -126,18 +125,4 @@ func loadEntryContext(db *gorm.DB, actor policy.Actor, input RecordInput) (entry
 	default:
 		return entry, nil
 	}
-}
-
-// findRepeatedRecord returns the organisation's record that has clientID, or else missingErr.
-func (s *Service) findRepeatedRecord(ctx context.Context, actor policy.Actor, clientID uuid.UUID, missingErr error) (RecordView, error) {
-	var ids []uuid.UUID
-	err := s.DB.WithContext(ctx).Model(&model.QualityRecord{}).Scopes(database.InOrganisation(actor.OrgID)).
-		Where("client_id = ?", clientID).Pluck("id", &ids).Error
-	if err != nil {
-		return RecordView{}, fmt.Errorf("find record with client ID %s: %w", clientID, err)
-	}
-	if len(ids) == 0 {
-		return RecordView{}, missingErr
-	}
-	return s.GetRecord(ctx, actor, ids[0])
 }
