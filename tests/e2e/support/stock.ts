@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import type {
   Material,
   MaterialInput,
@@ -5,6 +6,7 @@ import type {
   StockMove,
   StockMovePage,
 } from "@/api/generated/endpoints";
+import { findField, pressButton } from "./phone";
 import type { Plant } from "./plant";
 
 export function createMaterial(
@@ -38,4 +40,12 @@ export async function importMaterials(serverUrl: string, plant: Plant, materialC
   });
   if (!response.ok)
     throw new Error(`The import returned ${response.status}: ${await response.text()}`);
+}
+
+/** Books a move from the material's detail screen. */
+export async function bookStock(page: Page, direction: "In" | "Out", quantity: number) {
+  await pressButton(page, "Book stock");
+  await page.getByRole("radio", { name: direction }).click();
+  await findField(page, "Quantity").fill(String(quantity));
+  await pressButton(page, `Book ${quantity} ${direction.toLowerCase()}`);
 }

@@ -27,7 +27,7 @@ export function EntryCard({ entry }: { entry: QueueEntry }) {
             {entry.title}
           </Text>
           <Text variant="caption">
-            {joinDetails(t(`kinds.${kind}`), authorName, dates.formatAge(entry.capturedAt))}
+            {joinDetails(authorName, dates.formatAge(entry.capturedAt))}
           </Text>
         </View>
         <Chip label={t(`statuses.${status}`)} tone={isWaiting ? "info" : "danger"} />

@@ -6,7 +6,6 @@ export const queueStrings = {
   needsAttention: "Needs attention",
   waiting: "Waiting to send",
   statuses: { waiting: "Waiting", refused: "Refused", suspended: "Not sent" },
-  kinds: { stockMove: "Stock move", record: "Record", boardValue: "Board value", actual: "Actual" },
   suspendedMessage: "The session of {{name}} ended before this was sent.",
   unknownOutcome: "The server may already have this entry, so it cannot be changed or discarded.",
   sendNow: "Send now",
