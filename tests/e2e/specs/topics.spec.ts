@@ -67,7 +67,7 @@ test("a returned topic shows the reviewer's comment", async ({ plant, openPhone 
   await findField(page, "What is missing?").fill("Add a preventive task");
   await pressButton(page, "Return topic");
 
-  await expect(findText(page, "Returned for more work")).toBeVisible();
+  await expect(findText(page, "Returned for more work").first()).toBeVisible();
   await expect(findText(page, "Add a preventive task").first()).toBeVisible();
 });
 

@@ -43,7 +43,7 @@ function TopicDetail({ topic, query }: { topic: Topic; query: Query<Topic> }) {
       query={{ ...query, refetch: () => Promise.all([query.refetch(), effectQuery.refetch()]) }}
       actions={
         <>
-          {isYourTurn && <YourTurnChip />}
+          {isYourTurn && state !== "in_progress" && <YourTurnChip />}
           <HeaderButton
             icon={Share2}
             label={t("report.share")}
