@@ -35,6 +35,13 @@ paths:
         - Topics
         - Materials
         - SalesOrders
+        - Records
+        - ControlCharts
+        - Departments
+        - Organisation
+        - Invitations
+        - PlanLines
+        - BomLines
       x-roles:
         - everyRole
       parameters:
@@ -186,6 +193,7 @@ paths:
       summary: List a board's values, newest first
       tags:
         - Boards
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -264,6 +272,7 @@ paths:
       tags:
         - BomLines
         - Materials
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -328,6 +337,7 @@ paths:
       tags:
         - BomLines
         - Materials
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -570,6 +580,8 @@ paths:
         - ControlCharts
         - Records
         - Outputs
+        - Projects
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -977,6 +989,7 @@ paths:
         - Topics
         - Departments
         - Users
+        - Outputs
       x-roles:
         - everyRole
       parameters:
@@ -1002,6 +1015,7 @@ paths:
         - Indicators
         - Changes
         - SalesOrders
+        - Users
       x-roles:
         - everyRole
       responses:
@@ -1139,6 +1153,7 @@ paths:
       summary: List an indicator's actuals, latest period first
       tags:
         - Indicators
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -1281,6 +1296,7 @@ paths:
       tags:
         - Materials
         - StockMoves
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -1341,6 +1357,7 @@ paths:
       tags:
         - Materials
         - StockMoves
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -1691,6 +1708,7 @@ paths:
         - Records
         - Outputs
         - ControlCharts
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -1726,6 +1744,7 @@ paths:
         - BomLines
         - Materials
         - StockMoves
+        - Users
       x-roles:
         - everyRole
       responses:
@@ -1766,6 +1785,7 @@ paths:
         - BomLines
         - Materials
         - StockMoves
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -1821,6 +1841,7 @@ paths:
         - BomLines
         - Materials
         - StockMoves
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -2374,6 +2395,7 @@ paths:
         - PlanLines
         - Materials
         - SalesOrders
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -2453,6 +2475,7 @@ paths:
         - PlanLines
         - Materials
         - SalesOrders
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -2694,6 +2717,7 @@ paths:
         - Projects
         - Departments
         - Users
+        - Materials
       x-roles:
         - everyRole
       parameters:
@@ -2792,6 +2816,7 @@ paths:
         - Projects
         - Departments
         - Users
+        - Materials
       x-roles:
         - everyRole
       parameters:
@@ -2864,6 +2889,7 @@ paths:
       tags:
         - SalesOrders
         - Materials
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -2928,6 +2954,7 @@ paths:
       tags:
         - SalesOrders
         - Materials
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -3442,6 +3469,7 @@ paths:
       tags:
         - StockMoves
         - Materials
+        - Users
       x-roles:
         - everyRole
       parameters:
@@ -3684,6 +3712,11 @@ paths:
         - Topics
         - Users
         - Departments
+        - Projects
+        - Nodes
+        - Outputs
+        - Boards
+        - Indicators
       x-roles:
         - everyRole
       parameters:
@@ -5333,8 +5366,8 @@ components:
         - topic
     PendingAction:
       type: object
-      description: A record to review, a node to accept, a change to approve or a
-        topic to close.
+      description: A record to review, a change to approve, or a node or topic to
+        decide on or reassign.
       required:
         - refType
         - refId
@@ -5366,6 +5399,10 @@ components:
           type: string
         lot:
           type: string
+        needsNewOwner:
+          type: boolean
+          description: Present for an unassigned node or topic. `requester` is its
+            deactivated owner.
         failedField:
           $ref: "#/components/schemas/PendingActionField"
     PendingActionField:
@@ -7563,7 +7600,7 @@ components:
           type: boolean
         isYourTurn:
           type: boolean
-          description: The record awaits a review that the caller may give.
+          description: The record awaits the caller's review.
         disposition:
           $ref: "#/components/schemas/QualityRecordDisposition"
         enteredBy:
@@ -7667,7 +7704,7 @@ components:
           type: boolean
         isYourTurn:
           type: boolean
-          description: The record awaits a review that the caller may give.
+          description: The record awaits the caller's review.
         waitingFor:
           type: array
           description: Who is asked to review. Empty unless awaitingReview.

@@ -17,6 +17,13 @@ paths:
         - Topics
         - Materials
         - SalesOrders
+        - Records
+        - ControlCharts
+        - Departments
+        - Organisation
+        - Invitations
+        - PlanLines
+        - BomLines
       x-roles: [everyRole]
       parameters:
         - name: refType

@@ -84,7 +84,7 @@ paths:
     get:
       operationId: listBoardValues
       summary: List a board's values, newest first
-      tags: [Boards]
+      tags: [Boards, Users]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Id"

@@ -20,7 +20,7 @@ paths:
       operationId: listBomLines
       summary: List an item's components (parentMaterialId) or where it is used (childMaterialId)
       description: With parentMaterialId, the order and query apply to the child; otherwise to the parent.
-      tags: [BomLines, Materials]
+      tags: [BomLines, Materials, Users]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Limit"
@@ -58,7 +58,7 @@ paths:
     get:
       operationId: getBomLine
       summary: Read a BOM line
-      tags: [BomLines, Materials]
+      tags: [BomLines, Materials, Users]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Id"

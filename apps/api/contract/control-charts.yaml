@@ -3,7 +3,7 @@ paths:
     get:
       operationId: getControlChart
       summary: Read the control chart of a template's number field
-      tags: [ControlCharts, Records, Outputs]
+      tags: [ControlCharts, Records, Outputs, Projects, Users]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Id"

@@ -84,7 +84,7 @@ paths:
     get:
       operationId: listIndicatorActuals
       summary: List an indicator's actuals, latest period first
-      tags: [Indicators]
+      tags: [Indicators, Users]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Id"

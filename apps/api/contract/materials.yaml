@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listMaterials
       summary: List materials by code, searching code, name, location and barcodes
-      tags: [Materials, StockMoves]
+      tags: [Materials, StockMoves, Users]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Limit"
@@ -47,7 +47,7 @@ paths:
     get:
       operationId: getMaterial
       summary: Read a material
-      tags: [Materials, StockMoves]
+      tags: [Materials, StockMoves, Users]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Id"

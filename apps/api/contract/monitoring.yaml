@@ -37,7 +37,7 @@ paths:
     get:
       operationId: getQualityOverview
       summary: Read yield, Pareto, records awaiting review and rule violations
-      tags: [Monitoring, Records, Outputs, ControlCharts]
+      tags: [Monitoring, Records, Outputs, ControlCharts, Users]
       x-roles: [everyRole]
       parameters:
         - name: departmentId

@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listMrpRuns
       summary: List the last five runs; the first is the latest
-      tags: &runTags [MrpRuns, PlanLines, BomLines, Materials, StockMoves]
+      tags: &runTags [MrpRuns, PlanLines, BomLines, Materials, StockMoves, Users]
       x-roles: [everyRole]
       responses:
         "200":

@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listPlanLines
       summary: List plan lines by period; query searches the item's code and name
-      tags: [PlanLines, Materials, SalesOrders]
+      tags: [PlanLines, Materials, SalesOrders, Users]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Limit"
@@ -47,7 +47,7 @@ paths:
     get:
       operationId: getPlanLine
       summary: Read a plan line
-      tags: [PlanLines, Materials, SalesOrders]
+      tags: [PlanLines, Materials, SalesOrders, Users]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Id"

@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listQualityRecords
       summary: List quality records, newest first
-      tags: &recordReadTags [Records, Outputs, Projects, Departments, Users]
+      tags: &recordReadTags [Records, Outputs, Projects, Departments, Users, Materials]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Limit"
@@ -165,8 +165,7 @@ components:
         outOfSpec: { type: boolean }
         verdict: { $ref: "#/components/schemas/QualityRecordVerdict" }
         awaitingReview: { type: boolean }
-        isYourTurn:
-          { type: boolean, description: The record awaits a review that the caller may give. }
+        isYourTurn: { type: boolean, description: The record awaits the caller's review. }
         disposition: { $ref: "#/components/schemas/QualityRecordDisposition" }
         enteredBy: { type: string, format: uuid }
         author: { $ref: "#/components/schemas/UserSummary" }
@@ -230,8 +229,7 @@ components:
           items: { $ref: "#/components/schemas/TemplateField" }
         verdict: { $ref: "#/components/schemas/QualityRecordVerdict" }
         awaitingReview: { type: boolean }
-        isYourTurn:
-          { type: boolean, description: The record awaits a review that the caller may give. }
+        isYourTurn: { type: boolean, description: The record awaits the caller's review. }
         waitingFor:
           type: array
           description: Who is asked to review. Empty unless awaitingReview.

@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listSalesOrders
       summary: List sales orders by due date, searching number, customer and item
-      tags: [SalesOrders, Materials]
+      tags: [SalesOrders, Materials, Users]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Limit"
@@ -48,7 +48,7 @@ paths:
     get:
       operationId: getSalesOrder
       summary: Read a sales order
-      tags: [SalesOrders, Materials]
+      tags: [SalesOrders, Materials, Users]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Id"

@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listStockMoves
       summary: List stock moves, newest first
-      tags: [StockMoves, Materials]
+      tags: [StockMoves, Materials, Users]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Limit"

@@ -64,7 +64,7 @@ paths:
     get:
       operationId: getTopic
       summary: Read a topic with its source, participants and tasks
-      tags: [Topics, Users, Departments]
+      tags: [Topics, Users, Departments, Projects, Nodes, Outputs, Boards, Indicators]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Id"
