@@ -32,7 +32,7 @@ paths:
     get:
       operationId: listPendingActions
       summary: List what awaits the caller's decision, newest first
-      tags: [Home, Records, Nodes, Projects, Changes, Topics, Departments, Users]
+      tags: [Home, Records, Nodes, Projects, Changes, Topics, Departments, Users, Outputs]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Limit"
@@ -47,7 +47,7 @@ paths:
     get:
       operationId: getDoSummary
       summary: Read the figures of the Do tab
-      tags: [Home, Records, Boards, Indicators, Changes, SalesOrders]
+      tags: [Home, Records, Boards, Indicators, Changes, SalesOrders, Users]
       x-roles: [everyRole]
       responses:
         "200":
@@ -96,7 +96,7 @@ components:
     PendingActionRefType: { type: string, enum: [record, node, change, topic] }
     PendingAction:
       type: object
-      description: A record to review, a node to accept, a change to approve or a topic to close.
+      description: A record to review, a change to approve, or a node or topic to decide on or reassign.
       required: [refType, refId, title, waitingSince, requester]
       properties:
         refType: { $ref: "#/components/schemas/PendingActionRefType" }
@@ -109,6 +109,9 @@ components:
         changeType: { type: string }
         topicKind: { type: string }
         lot: { type: string }
+        needsNewOwner:
+          type: boolean
+          description: Present for an unassigned node or topic. `requester` is its deactivated owner.
         failedField: { $ref: "#/components/schemas/PendingActionField" }
     PendingActionField:
       type: object

@@ -69,6 +69,9 @@ func toPendingAction(action report.PendingAction) openapi.PendingAction {
 		TopicKind:    action.TopicKind,
 		Lot:          action.Lot,
 	}
+	if action.NeedsNewOwner {
+		response.NeedsNewOwner = new(true)
+	}
 	if field := action.FailedField; field != nil {
 		response.FailedField = &openapi.PendingActionField{Key: field.Key, Label: field.Label, Unit: field.Unit, Readings: append([]float64{}, action.Readings...)}
 	}

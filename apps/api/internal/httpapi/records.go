@@ -2,12 +2,10 @@ package httpapi
 
 import (
 	"context"
-	"slices"
 
 	"rondel/internal/database"
 	"rondel/internal/model"
 	"rondel/internal/openapi"
-	"rondel/internal/policy"
 	"rondel/internal/qualityrecord"
 	"rondel/internal/recordfilter"
 )
@@ -92,7 +90,7 @@ func toQualityRecordSummary(record qualityrecord.RecordView) openapi.QualityReco
 		OutOfSpec:       record.OutOfSpec,
 		Verdict:         openapi.QualityRecordVerdict(record.GetVerdict()),
 		AwaitingReview:  record.IsAwaitingReview(),
-		IsYourTurn:      slices.Contains(record.AllowedActions, policy.RecordReview),
+		IsYourTurn:      record.IsYourTurn,
 		Disposition:     convertOptionalEnum[openapi.QualityRecordDisposition](record.Disposition),
 		EnteredBy:       record.EnteredBy,
 		Author:          toUserSummary(*record.Author),
@@ -121,7 +119,7 @@ func toQualityRecord(record qualityrecord.RecordView) openapi.QualityRecord {
 		FailedCurrentFields:    convertAll(record.FailedNewerFields, toTemplateField),
 		Verdict:                openapi.QualityRecordVerdict(record.GetVerdict()),
 		AwaitingReview:         record.IsAwaitingReview(),
-		IsYourTurn:             slices.Contains(record.AllowedActions, policy.RecordReview),
+		IsYourTurn:             record.IsYourTurn,
 		WaitingFor:             convertAll(record.WaitingFor, toUserSummary),
 		Review:                 toQualityRecordReview(record),
 		Voiding:                toQualityRecordVoiding(record),

@@ -92,13 +92,13 @@ func (s *Service) deriveValues(actor policy.Actor, view *TopicView) {
 	}
 	view.IsOverdue = view.DueDate.Before(actor.ToLocalDate(s.Now()))
 	view.IsUnassigned = !view.Owner.Active
+	view.IsYourTurn = policy.IsTopicTurn(actor, view.Topic)
 	nextUser := view.Owner
 	if view.State == model.TopicInReview {
 		nextUser = view.Reviewer
 	}
 	if nextUser.Active {
 		view.WaitingFor = nextUser
-		view.IsYourTurn = nextUser.ID == actor.UserID
 	}
 }
 

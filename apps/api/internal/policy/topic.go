@@ -61,6 +61,21 @@ func CanTransitionTopic(actor Actor, topic model.Topic, target model.TopicState)
 	return CanManageTopic(actor, topic)
 }
 
+// IsTopicTurn reports whether the topic waits for the actor. A manager replaces a deactivated
+// reviewer, and the department's head chooses a new owner. topic.Owner and topic.Reviewer must be loaded.
+func IsTopicTurn(actor Actor, topic model.Topic) bool {
+	switch {
+	case topic.State == model.TopicClosed:
+		return false
+	case topic.State == model.TopicInReview:
+		return CanReviewTopic(actor, topic) && (topic.ReviewerID == actor.UserID || !topic.Reviewer.Active)
+	case topic.Owner.Active:
+		return topic.OwnerID == actor.UserID
+	default:
+		return actor.IsHeadOf(topic.DepartmentID)
+	}
+}
+
 // CanWorkOnTopicTask reports whether the actor may edit, complete and reopen the task while its
 // topic is not locked.
 func CanWorkOnTopicTask(actor Actor, topic model.Topic, task model.TopicTask) bool {

@@ -136,3 +136,12 @@ func TestGetNode_SubmittedNodeIsLeadTurn(t *testing.T) {
 	assert.True(t, leadView.IsYourTurn)
 	assert.Equal(t, []openapi.NodeAction{"edit", "delete", "accept", "reject"}, leadView.AllowedActions)
 }
+
+func TestGetNode_DoesNotWaitForProjectOwnerWhoBecameMember(t *testing.T) {
+	f := newFixture(t)
+	node := f.createNodeInState(f.Member, model.NodeSubmitted)
+
+	f.Admin.Patch("/users/"+f.Lead.User.ID.String(), apitest.JSON{"version": 1, "role": "member"})
+
+	assert.Nil(t, getNode(f.Member, node).WaitingFor)
+}

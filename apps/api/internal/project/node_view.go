@@ -17,11 +17,12 @@ import (
 // NodeView is a node with its project and derived values.
 type NodeView struct {
 	model.Node
-	Project        model.Project `gorm:"foreignKey:ProjectID"`
-	MilestoneTitle *string       `gorm:"->"`
-	Deadline       Deadline      `gorm:"-"`
-	IsYourTurn     bool          `gorm:"-"`
-	AllowedActions []Action      `gorm:"-"`
+	Project             model.Project `gorm:"foreignKey:ProjectID"`
+	MilestoneTitle      *string       `gorm:"->"`
+	IsProjectUnassigned bool          `gorm:"->"`
+	Deadline            Deadline      `gorm:"-"`
+	IsYourTurn          bool          `gorm:"-"`
+	AllowedActions      []Action      `gorm:"-"`
 }
 
 // TableName implements GORM's Tabler.
@@ -32,17 +33,19 @@ func (view NodeView) IsUnassigned() bool {
 	return view.State != model.NodeDone && !view.Owner.Active
 }
 
-// GetAwaitedUser returns the user who must act next, or nil when the node is done or that user is
-// deactivated.
+// GetAwaitedUser returns the user who must act next, or nil when the node is done or that user can no
+// longer act.
 func (view NodeView) GetAwaitedUser() *model.UserSummary {
-	user := view.Owner
-	if view.State == model.NodeSubmitted || view.IsUnassigned() {
-		user = view.Project.Owner
-	}
-	if view.State == model.NodeDone || !user.Active {
+	switch {
+	case view.State == model.NodeDone:
 		return nil
+	case view.State != model.NodeSubmitted && !view.IsUnassigned():
+		return view.Owner
+	case view.IsProjectUnassigned:
+		return nil
+	default:
+		return view.Project.Owner
 	}
-	return user
 }
 
 // Deadline relates a node's due date to the organisation's today.
@@ -142,7 +145,8 @@ func calculateDeadline(state model.NodeState, dueDate, today civil.Date) Deadlin
 
 func selectNodes(db *gorm.DB) *gorm.DB {
 	return db.Joins("Owner").Joins("Project").Joins("Project.Owner").
-		Select("nodes.*, (SELECT title FROM milestones WHERE id = nodes.milestone_id) AS milestone_title")
+		Select(`nodes.*, (SELECT title FROM milestones WHERE id = nodes.milestone_id) AS milestone_title,
+			NOT "Project__Owner".active OR "Project__Owner".role = 'member' AS is_project_unassigned`)
 }
 
 func filterViewableNodes(actor policy.Actor) database.Scope {

@@ -112,7 +112,7 @@ func (s *Service) requestReview(tx *gorm.DB, actor policy.Actor, view *RecordVie
 	if !view.ReviewRequested {
 		return nil
 	}
-	if err := view.fillWaitingFor(tx); err != nil {
+	if err := fillWaitingFor(tx, actor, view); err != nil {
 		return err
 	}
 	recipientIDs := make([]uuid.UUID, len(view.WaitingFor))

@@ -3,6 +3,7 @@ package qualityrecord
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -67,8 +68,8 @@ type RecordView struct {
 	Headline          string                `gorm:"-"`
 	FailedNewerFields []model.TemplateField `gorm:"-"`
 	AllowedActions    []policy.RecordAction `gorm:"-"`
-	// WaitingFor is not filled in lists.
-	WaitingFor []model.UserSummary `gorm:"-"`
+	WaitingFor        []model.UserSummary   `gorm:"-"`
+	IsYourTurn        bool                  `gorm:"-"`
 }
 
 // TableName implements GORM's Tabler.
@@ -81,12 +82,25 @@ func (view *RecordView) fillDerivedValues(actor policy.Actor) {
 	view.AllowedActions = policy.ListRecordActions(actor, view.QualityRecord, view.getProject(), view.IsTemplateOffered)
 }
 
-func (view *RecordView) fillWaitingFor(db *gorm.DB) error {
-	if !view.IsAwaitingReview() {
+// fillWaitingFor names the reviewers of each record that awaits review. A manager may review any
+// record, but it is their turn only while its department has no active head.
+func fillWaitingFor(db *gorm.DB, actor policy.Actor, views ...*RecordView) error {
+	var awaitingViews []*RecordView
+	var departmentIDs []uuid.UUID
+	for _, view := range views {
+		if view.IsAwaitingReview() {
+			awaitingViews, departmentIDs = append(awaitingViews, view), append(departmentIDs, view.DepartmentID)
+		}
+	}
+	if len(awaitingViews) == 0 {
 		return nil
 	}
-	reviewers, err := findReviewers(db, view.OrgID, view.DepartmentID)
-	view.WaitingFor = reviewers[view.DepartmentID]
+	reviewers, err := findReviewers(db, actor.OrgID, departmentIDs...)
+	for _, view := range awaitingViews {
+		view.WaitingFor = reviewers[view.DepartmentID]
+		isReviewer := slices.ContainsFunc(view.WaitingFor, func(user model.UserSummary) bool { return user.ID == actor.UserID })
+		view.IsYourTurn = isReviewer || actor.IsHeadOf(view.DepartmentID)
+	}
 	return err
 }
 
@@ -114,10 +128,12 @@ func (s *Service) ListRecords(ctx context.Context, actor policy.Actor, filter re
 	if err != nil {
 		return page, fmt.Errorf("find records of the page: %w", err)
 	}
+	views := make([]*RecordView, len(page.Items))
 	for index := range page.Items {
-		page.Items[index].fillDerivedValues(actor)
+		views[index] = &page.Items[index]
+		views[index].fillDerivedValues(actor)
 	}
-	return page, nil
+	return page, fillWaitingFor(db, actor, views...)
 }
 
 // GetRecord returns one record.
@@ -128,7 +144,7 @@ func (s *Service) GetRecord(ctx context.Context, actor policy.Actor, id uuid.UUI
 		return view, err
 	}
 	view.fillDerivedValues(actor)
-	err = view.fillWaitingFor(db)
+	err = fillWaitingFor(db, actor, &view)
 	return view, err
 }
 

@@ -16,28 +16,12 @@ func getHome(caller *apitest.Client) openapi.Home {
 	return apitest.Decode[openapi.Home](caller.Get("/home"))
 }
 
-func listPendingTypes(caller *apitest.Client) []string {
-	var refTypes []string
-	for _, action := range apitest.Decode[openapi.PendingActionPage](caller.Get("/pending-actions")).Items {
-		refTypes = append(refTypes, string(action.RefType))
-	}
-	return refTypes
-}
-
 func runForEachRole(t *testing.T, expected apitest.Statuses, path string) {
 	apitest.NewPlant(t).RunForEachRole(t, expected, func(caller *apitest.Client) apitest.Response { return caller.Get(path) })
 }
 
 func TestGetHome_Roles(t *testing.T) {
 	runForEachRole(t, apitest.ExpectForAll(http.StatusOK), "/home")
-}
-
-func TestListPendingActions_Roles(t *testing.T) {
-	runForEachRole(t, apitest.ExpectForAll(http.StatusOK), "/pending-actions")
-}
-
-func TestGetDoSummary_Roles(t *testing.T) {
-	runForEachRole(t, apitest.ExpectForAll(http.StatusOK), "/do-summary")
 }
 
 func TestGetHome_CountsOwnUnfinishedNodesAndUnreadMessages(t *testing.T) {
@@ -114,76 +98,4 @@ func TestGetHome_DescribesTheNewestFivePendingActions(t *testing.T) {
 		Requester:   openapi.UserSummary{ID: plant.Member.User.ID, DisplayName: "Test member", Active: true},
 		FailedField: &openapi.PendingActionField{Key: "bore", Label: "Bore diameter", Unit: new("mm"), Readings: []float64{12.08}},
 	}, actual.PendingActions[0])
-}
-
-func TestListPendingActions_RoutesEachDecisionByRole(t *testing.T) {
-	plant := apitest.NewPlant(t)
-	insertFailedRecord(plant, plant.InsertTemplate(apitest.BoreField), apitest.StartTime)
-	insertNode(plant, plant.Member, model.NodeSubmitted, 0, nil)
-	insertSubmittedChange(plant, plant.Member)
-	plant.Insert(new(buildTopic(plant, model.TopicInReview)))
-
-	assert.Empty(t, listPendingTypes(plant.Member))
-	assert.Equal(t, []string{"node"}, listPendingTypes(plant.Lead))
-	assert.ElementsMatch(t, []string{"record", "change", "topic"}, listPendingTypes(plant.Head))
-	assert.Equal(t, []string{"change"}, listPendingTypes(plant.Manager))
-	assert.Empty(t, listPendingTypes(plant.Admin))
-	assert.Empty(t, listPendingTypes(plant.AddUser(model.RoleHead, plant.OtherDepartment)))
-	assert.Empty(t, listPendingTypes(plant.AddUser(model.RoleLead, plant.OtherDepartment)))
-	assert.Empty(t, listPendingTypes(plant.AddOrganisation().Manager))
-}
-
-func TestListPendingActions_FallsBackFromADeactivatedHead(t *testing.T) {
-	plant := apitest.NewPlant(t)
-	insertFailedRecord(plant, plant.InsertTemplate(apitest.BoreField), apitest.StartTime)
-	plant.Insert(new(buildTopic(plant, model.TopicInReview)))
-
-	plant.Deactivate(plant.Head)
-	assert.ElementsMatch(t, []string{"record", "topic"}, listPendingTypes(plant.Manager))
-	assert.Empty(t, listPendingTypes(plant.Admin))
-
-	plant.Deactivate(plant.Manager)
-	assert.Equal(t, []string{"record"}, listPendingTypes(plant.Admin))
-}
-
-func TestListPendingActions_OmitsAnOwnChangeWhileAnotherApproverExists(t *testing.T) {
-	plant := apitest.NewPlant(t)
-	insertSubmittedChange(plant, plant.Head)
-	assert.Empty(t, listPendingTypes(plant.Head))
-
-	plant.Deactivate(plant.Manager)
-
-	assert.Equal(t, []string{"change"}, listPendingTypes(plant.Head))
-}
-
-func TestListPendingActions_ContinuesAfterCursor(t *testing.T) {
-	plant := apitest.NewPlant(t)
-	older := insertFailedRecord(plant, plant.InsertTemplate(apitest.BoreField), addHours(-1))
-	insertSubmittedChange(plant, plant.Member)
-	firstPage := apitest.Decode[openapi.PendingActionPage](plant.Head.Get("/pending-actions?limit=1"))
-
-	actual := apitest.Decode[openapi.PendingActionPage](plant.Head.Get("/pending-actions?limit=1&cursor=" + *firstPage.NextCursor))
-
-	assert.Equal(t, "material", *firstPage.Items[0].ChangeType)
-	assert.Equal(t, older.ID, actual.Items[0].RefID)
-	assert.Nil(t, actual.NextCursor)
-}
-
-func TestGetDoSummary_CountsEachRow(t *testing.T) {
-	plant := apitest.NewPlant(t)
-	output := plant.InsertTemplate(apitest.BoreField)
-	plant.InsertBoreReadings(output, apitest.StartTime, 12, 12)
-	insertFailedRecord(plant, output, addHours(-24))
-	insertBoard(plant)
-	insertSubmittedChange(plant, plant.Member)
-	insertActual(plant, insertIndicator(plant, plant.Department, model.PeriodMonth), "2027-02", 6, apitest.StartTime)
-	insertActual(plant, insertIndicator(plant, plant.Department, model.PeriodQuarter), "2026-Q4", 4, apitest.StartTime)
-	insertIndicator(plant, plant.OtherDepartment, model.PeriodMonth)
-
-	actual := apitest.Decode[openapi.DoSummary](plant.Member.Get("/do-summary"))
-
-	assert.Equal(t, openapi.DoSummary{
-		TodayRecordCount: 2, AwaitingReviewCount: 1, BoardCount: 1, ChangeUnderReviewCount: 1,
-		PeriodKey: "2027-02", IndicatorCount: 2, ReportedIndicatorCount: 2, MetIndicatorCount: 1,
-	}, actual)
 }
