@@ -13,19 +13,19 @@ export const addTagTypes = [
   "Topics",
   "Materials",
   "SalesOrders",
-  "Departments",
-  "BomLines",
-  "ControlCharts",
   "Records",
+  "ControlCharts",
+  "Departments",
+  "Organisation",
+  "Invitations",
+  "PlanLines",
+  "BomLines",
   "Health",
   "Home",
   "StockMoves",
   "Messages",
-  "Invitations",
-  "Organisation",
   "Monitoring",
   "MrpRuns",
-  "PlanLines",
   "Session",
   "TopicEffects",
 ] as const;
@@ -59,6 +59,13 @@ const injectedRtkApi = api
           "Topics",
           "Materials",
           "SalesOrders",
+          "Records",
+          "ControlCharts",
+          "Departments",
+          "Organisation",
+          "Invitations",
+          "PlanLines",
+          "BomLines",
         ],
       }),
       listBoards: build.query<ListBoardsApiResponse, ListBoardsApiArg>({
@@ -106,7 +113,7 @@ const injectedRtkApi = api
             updatedSince: queryArg.updatedSince,
           },
         }),
-        providesTags: ["Boards"],
+        providesTags: ["Boards", "Users"],
       }),
       createBoardValue: build.mutation<CreateBoardValueApiResponse, CreateBoardValueApiArg>({
         query: (queryArg) => ({
@@ -139,7 +146,7 @@ const injectedRtkApi = api
             childMaterialId: queryArg.childMaterialId,
           },
         }),
-        providesTags: ["BomLines", "Materials"],
+        providesTags: ["BomLines", "Materials", "Users"],
       }),
       createBomLine: build.mutation<CreateBomLineApiResponse, CreateBomLineApiArg>({
         query: (queryArg) => ({ url: `/bom-lines`, method: "POST", body: queryArg.bomLineInput }),
@@ -147,7 +154,7 @@ const injectedRtkApi = api
       }),
       getBomLine: build.query<GetBomLineApiResponse, GetBomLineApiArg>({
         query: (queryArg) => ({ url: `/bom-lines/${encodeURIComponent(String(queryArg.id))}` }),
-        providesTags: ["BomLines", "Materials"],
+        providesTags: ["BomLines", "Materials", "Users"],
       }),
       updateBomLine: build.mutation<UpdateBomLineApiResponse, UpdateBomLineApiArg>({
         query: (queryArg) => ({
@@ -226,7 +233,7 @@ const injectedRtkApi = api
             to: queryArg.to,
           },
         }),
-        providesTags: ["ControlCharts", "Records", "Outputs"],
+        providesTags: ["ControlCharts", "Records", "Outputs", "Projects", "Users"],
       }),
       fixControlChartBaseline: build.mutation<
         FixControlChartBaselineApiResponse,
@@ -380,11 +387,20 @@ const injectedRtkApi = api
           "Topics",
           "Departments",
           "Users",
+          "Outputs",
         ],
       }),
       getDoSummary: build.query<GetDoSummaryApiResponse, GetDoSummaryApiArg>({
         query: () => ({ url: `/do-summary` }),
-        providesTags: ["Home", "Records", "Boards", "Indicators", "Changes", "SalesOrders"],
+        providesTags: [
+          "Home",
+          "Records",
+          "Boards",
+          "Indicators",
+          "Changes",
+          "SalesOrders",
+          "Users",
+        ],
       }),
       listIndicators: build.query<ListIndicatorsApiResponse, ListIndicatorsApiArg>({
         query: (queryArg) => ({
@@ -439,7 +455,7 @@ const injectedRtkApi = api
             includeReplaced: queryArg.includeReplaced,
           },
         }),
-        providesTags: ["Indicators"],
+        providesTags: ["Indicators", "Users"],
       }),
       createIndicatorActual: build.mutation<
         CreateIndicatorActualApiResponse,
@@ -497,7 +513,7 @@ const injectedRtkApi = api
             archived: queryArg.archived,
           },
         }),
-        providesTags: ["Materials", "StockMoves"],
+        providesTags: ["Materials", "StockMoves", "Users"],
       }),
       createMaterial: build.mutation<CreateMaterialApiResponse, CreateMaterialApiArg>({
         query: (queryArg) => ({ url: `/materials`, method: "POST", body: queryArg.materialInput }),
@@ -505,7 +521,7 @@ const injectedRtkApi = api
       }),
       getMaterial: build.query<GetMaterialApiResponse, GetMaterialApiArg>({
         query: (queryArg) => ({ url: `/materials/${encodeURIComponent(String(queryArg.id))}` }),
-        providesTags: ["Materials", "StockMoves"],
+        providesTags: ["Materials", "StockMoves", "Users"],
       }),
       updateMaterial: build.mutation<UpdateMaterialApiResponse, UpdateMaterialApiArg>({
         query: (queryArg) => ({
@@ -628,11 +644,11 @@ const injectedRtkApi = api
             dayCount: queryArg.dayCount,
           },
         }),
-        providesTags: ["Monitoring", "Records", "Outputs", "ControlCharts"],
+        providesTags: ["Monitoring", "Records", "Outputs", "ControlCharts", "Users"],
       }),
       listMrpRuns: build.query<ListMrpRunsApiResponse, ListMrpRunsApiArg>({
         query: () => ({ url: `/mrp-runs` }),
-        providesTags: ["MrpRuns", "PlanLines", "BomLines", "Materials", "StockMoves"],
+        providesTags: ["MrpRuns", "PlanLines", "BomLines", "Materials", "StockMoves", "Users"],
       }),
       createMrpRun: build.mutation<CreateMrpRunApiResponse, CreateMrpRunApiArg>({
         query: () => ({ url: `/mrp-runs`, method: "POST" }),
@@ -640,7 +656,7 @@ const injectedRtkApi = api
       }),
       getMrpRun: build.query<GetMrpRunApiResponse, GetMrpRunApiArg>({
         query: (queryArg) => ({ url: `/mrp-runs/${encodeURIComponent(String(queryArg.id))}` }),
-        providesTags: ["MrpRuns", "PlanLines", "BomLines", "Materials", "StockMoves"],
+        providesTags: ["MrpRuns", "PlanLines", "BomLines", "Materials", "StockMoves", "Users"],
       }),
       listMrpItems: build.query<ListMrpItemsApiResponse, ListMrpItemsApiArg>({
         query: (queryArg) => ({
@@ -659,7 +675,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/mrp-runs/${encodeURIComponent(String(queryArg.id))}/items/${encodeURIComponent(String(queryArg.materialId))}`,
         }),
-        providesTags: ["MrpRuns", "PlanLines", "BomLines", "Materials", "StockMoves"],
+        providesTags: ["MrpRuns", "PlanLines", "BomLines", "Materials", "StockMoves", "Users"],
       }),
       listMrpDemands: build.query<ListMrpDemandsApiResponse, ListMrpDemandsApiArg>({
         query: (queryArg) => ({
@@ -840,7 +856,7 @@ const injectedRtkApi = api
             isOpen: queryArg.isOpen,
           },
         }),
-        providesTags: ["PlanLines", "Materials", "SalesOrders"],
+        providesTags: ["PlanLines", "Materials", "SalesOrders", "Users"],
       }),
       createPlanLine: build.mutation<CreatePlanLineApiResponse, CreatePlanLineApiArg>({
         query: (queryArg) => ({ url: `/plan-lines`, method: "POST", body: queryArg.planLineInput }),
@@ -848,7 +864,7 @@ const injectedRtkApi = api
       }),
       getPlanLine: build.query<GetPlanLineApiResponse, GetPlanLineApiArg>({
         query: (queryArg) => ({ url: `/plan-lines/${encodeURIComponent(String(queryArg.id))}` }),
-        providesTags: ["PlanLines", "Materials", "SalesOrders"],
+        providesTags: ["PlanLines", "Materials", "SalesOrders", "Users"],
       }),
       updatePlanLine: build.mutation<UpdatePlanLineApiResponse, UpdatePlanLineApiArg>({
         query: (queryArg) => ({
@@ -932,7 +948,7 @@ const injectedRtkApi = api
             mine: queryArg.mine,
           },
         }),
-        providesTags: ["Records", "Outputs", "Projects", "Departments", "Users"],
+        providesTags: ["Records", "Outputs", "Projects", "Departments", "Users", "Materials"],
       }),
       createQualityRecord: build.mutation<
         CreateQualityRecordApiResponse,
@@ -949,7 +965,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/quality-records/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["Records", "Outputs", "Projects", "Departments", "Users"],
+        providesTags: ["Records", "Outputs", "Projects", "Departments", "Users", "Materials"],
       }),
       reviewQualityRecord: build.mutation<
         ReviewQualityRecordApiResponse,
@@ -982,7 +998,7 @@ const injectedRtkApi = api
             materialId: queryArg.materialId,
           },
         }),
-        providesTags: ["SalesOrders", "Materials"],
+        providesTags: ["SalesOrders", "Materials", "Users"],
       }),
       createSalesOrder: build.mutation<CreateSalesOrderApiResponse, CreateSalesOrderApiArg>({
         query: (queryArg) => ({
@@ -994,7 +1010,7 @@ const injectedRtkApi = api
       }),
       getSalesOrder: build.query<GetSalesOrderApiResponse, GetSalesOrderApiArg>({
         query: (queryArg) => ({ url: `/sales-orders/${encodeURIComponent(String(queryArg.id))}` }),
-        providesTags: ["SalesOrders", "Materials"],
+        providesTags: ["SalesOrders", "Materials", "Users"],
       }),
       updateSalesOrder: build.mutation<UpdateSalesOrderApiResponse, UpdateSalesOrderApiArg>({
         query: (queryArg) => ({
@@ -1158,7 +1174,7 @@ const injectedRtkApi = api
             by: queryArg.by,
           },
         }),
-        providesTags: ["StockMoves", "Materials"],
+        providesTags: ["StockMoves", "Materials", "Users"],
       }),
       createStockMove: build.mutation<CreateStockMoveApiResponse, CreateStockMoveApiArg>({
         query: (queryArg) => ({
@@ -1218,7 +1234,16 @@ const injectedRtkApi = api
       }),
       getTopic: build.query<GetTopicApiResponse, GetTopicApiArg>({
         query: (queryArg) => ({ url: `/topics/${encodeURIComponent(String(queryArg.id))}` }),
-        providesTags: ["Topics", "Users", "Departments"],
+        providesTags: [
+          "Topics",
+          "Users",
+          "Departments",
+          "Projects",
+          "Nodes",
+          "Outputs",
+          "Boards",
+          "Indicators",
+        ],
       }),
       updateTopic: build.mutation<UpdateTopicApiResponse, UpdateTopicApiArg>({
         query: (queryArg) => ({
@@ -2650,6 +2675,8 @@ export type PendingAction = {
   changeType?: string;
   topicKind?: string;
   lot?: string;
+  /** Present for an unassigned node or topic. `requester` is its deactivated owner. */
+  needsNewOwner?: boolean;
   failedField?: PendingActionField;
 };
 export type SetupStepKey =
@@ -3397,7 +3424,7 @@ export type QualityRecordSummary = {
   outOfSpec: boolean;
   verdict: QualityRecordVerdict;
   awaitingReview: boolean;
-  /** The record awaits a review that the caller may give. */
+  /** The record awaits the caller's review. */
   isYourTurn: boolean;
   disposition?: QualityRecordDisposition;
   enteredBy: string;
@@ -3448,7 +3475,7 @@ export type QualityRecord = {
   failedCurrentFields: TemplateField[];
   verdict: QualityRecordVerdict;
   awaitingReview: boolean;
-  /** The record awaits a review that the caller may give. */
+  /** The record awaits the caller's review. */
   isYourTurn: boolean;
   /** Who is asked to review. Empty unless awaitingReview. */
   waitingFor: UserSummary[];
