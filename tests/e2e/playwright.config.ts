@@ -21,6 +21,7 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testDir: "specs" },
+    { name: "bench", testDir: "bench", timeout: 900_000 },
     { name: "screenshots", testDir: "screenshots", use: { deviceScaleFactor: 2 } },
   ],
 });

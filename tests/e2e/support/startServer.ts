@@ -23,8 +23,15 @@ function getDatabaseUrl(databaseName: string): string {
 export async function startServer(options: {
   isDemo?: boolean;
   smtpPort?: number;
+  /** Starts on a copy of this database instead of an empty one. */
+  templateName?: string;
 }): Promise<RunningServer> {
   const databaseName = `rondel_e2e_${randomUUID().replaceAll("-", "")}`;
+  if (options.templateName) {
+    await runStatement(
+      `CREATE DATABASE ${databaseName} TEMPLATE ${options.templateName} STRATEGY FILE_COPY`,
+    );
+  }
   const fileDirectory = await mkdtemp(join(tmpdir(), "rondel-e2e-"));
   const serverProcess = spawn(serverBinary, options.isDemo ? ["-demo"] : [], {
     cwd: rootDirectory,
@@ -47,7 +54,9 @@ export async function startServer(options: {
     async stop() {
       serverProcess.kill("SIGKILL");
       await exit;
-      await dropDatabase(options.isDemo ? `${databaseName}_demo` : databaseName);
+      await runStatement(
+        `DROP DATABASE ${databaseName}${options.isDemo ? "_demo" : ""} WITH (FORCE)`,
+      );
       await rm(fileDirectory, { recursive: true });
     },
   };
@@ -65,9 +74,9 @@ function waitForAddress(serverProcess: ChildProcessWithoutNullStreams): Promise<
   });
 }
 
-async function dropDatabase(databaseName: string) {
+async function runStatement(statement: string) {
   const client = new Client(getDatabaseUrl("postgres"));
   await client.connect();
-  await client.query(`DROP DATABASE ${databaseName} WITH (FORCE)`);
+  await client.query(statement);
   await client.end();
 }

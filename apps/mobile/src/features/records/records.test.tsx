@@ -101,6 +101,19 @@ describe("record entry", () => {
     expect(server.listRequests("createQualityRecord")[0]?.body.values).toEqual({ torque: 2.55 });
   });
 
+  it("renders no other field again on a keystroke", async () => {
+    await renderEntry(
+      buildTemplate({ templateFields: [torque, { ...torque, key: "angle", label: "Angle" }] }),
+    );
+    // The first keystroke marks the whole form as edited.
+    await userEvent.paste(screen.getByLabelText("Torque"), "2");
+    const propsBefore = screen.getByLabelText("Angle").props;
+
+    await userEvent.type(screen.getByLabelText("Torque"), ".55");
+
+    expect(screen.getByLabelText("Angle").props === propsBefore).toBe(true);
+  });
+
   it("shows a field error and stores nothing when a required number is blank", async () => {
     const server = await renderEntry();
 
