@@ -27,6 +27,15 @@ export type PickedItem = z.infer<typeof zPickedItem>;
 /** A PickerField that starts as null and must be filled. */
 export const zRequiredPick = zPickedItem.nullable().pipe(zPickedItem);
 
+/** The ID of a required PickerField's item. */
+export const zRequiredPickId = zRequiredPick.transform((item) => item.id);
+
+/** The ID of an optional PickerField's item, or undefined. */
+export const zOptionalPickId = zPickedItem.nullable().transform((item) => item?.id);
+
+/** A DateField that starts as null and must be filled. */
+export const zRequiredDate = z.string().nullable().pipe(z.iso.date());
+
 /** Words zod's issues for users, so that forms can use the generated schemas as they are. */
 export function describeIssue(issue: z.core.$ZodRawIssue): string {
   const { input } = issue;

@@ -1,9 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
-import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import {
-  useApiQuery,
   useDeleteDepartmentMutation,
   useUpdateDepartmentMutation,
   zTitle,
@@ -13,10 +10,10 @@ import {
   FieldGroup,
   FormScreen,
   goBack,
-  QueryGate,
+  ResourceGate,
   TextField,
-  useAction,
   useAppForm,
+  useDeleteAction,
   zPickedItem,
 } from "@/components";
 import { toPickedUser, UserField } from "@/features/directory";
@@ -25,12 +22,10 @@ const schema = z.object({ name: zTitle, headUserId: zPickedItem.nullable() });
 
 export function EditDepartmentScreen() {
   const { t } = useTranslation("admin");
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery("getDepartment", { id });
   return (
-    <QueryGate query={query} title={t("departments.edit")}>
+    <ResourceGate operationId="getDepartment" title={t("departments.edit")}>
       {(department) => <DepartmentForm department={department} />}
-    </QueryGate>
+    </ResourceGate>
   );
 }
 
@@ -39,7 +34,6 @@ function DepartmentForm({ department }: { department: Department }) {
   const { id, name, head } = department;
   const [updateDepartment] = useUpdateDepartmentMutation();
   const [deleteDepartment] = useDeleteDepartmentMutation();
-  const deletion = useAction();
   const form = useAppForm({
     schema,
     defaultValues: { name, headUserId: head ? toPickedUser(head) : null },
@@ -52,28 +46,18 @@ function DepartmentForm({ department }: { department: Department }) {
     onSaved: goBack,
   });
 
-  const confirmDeletion = () =>
-    deletion.run(() => deleteDepartment({ id }).unwrap().then(goBack), {
-      confirmation: {
-        title: t("departments.deleteQuestion", { name }),
-        message: t("departments.deleteMessage"),
-        confirmLabel: t("common:delete"),
-        isDestructive: true,
-      },
-    });
+  const deleteAction = useDeleteAction({
+    label: t("departments.delete"),
+    question: t("departments.deleteQuestion", { name }),
+    message: t("departments.deleteMessage"),
+    deleteResource: () => deleteDepartment({ id }).unwrap(),
+  });
 
   return (
     <FormScreen
       title={t("departments.edit")}
       subtitle={name}
-      menu={[
-        {
-          label: t("departments.delete"),
-          icon: Trash,
-          isDestructive: true,
-          onPress: confirmDeletion,
-        },
-      ]}
+      menu={[deleteAction]}
       form={form}
       submitLabel={t("common:saveChanges")}
     >

@@ -1,32 +1,28 @@
-import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { useApiQuery, useUpdateUserMutation, zRole, zTitle, type User } from "@/api";
+import { useUpdateUserMutation, zRole, zTitle, type User } from "@/api";
 import {
   FieldFrame,
   FieldGroup,
   FormScreen,
   goBack,
   Input,
-  QueryGate,
+  ResourceGate,
   TextField,
   useAppForm,
   zPickedItem,
 } from "@/components";
-import { DepartmentField } from "@/features/directory";
+import { DepartmentField, toPickedDepartment } from "@/features/directory";
 import { RoleField } from "./RoleField";
-import { toPickedDepartment } from "./toPickedDepartment";
 
 const schema = z.object({ displayName: zTitle, role: zRole, departmentId: zPickedItem.nullable() });
 
 export function EditUserScreen() {
   const { t } = useTranslation("admin");
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery("getUser", { id });
   return (
-    <QueryGate query={query} title={t("users.edit")}>
+    <ResourceGate operationId="getUser" title={t("users.edit")}>
       {(user) => <UserForm user={user} />}
-    </QueryGate>
+    </ResourceGate>
   );
 }
 

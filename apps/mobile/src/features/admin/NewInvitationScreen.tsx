@@ -15,11 +15,10 @@ import {
   zPickedItem,
   zRequiredPick,
 } from "@/components";
-import { DepartmentField } from "@/features/directory";
+import { DepartmentField, toPickedDepartment } from "@/features/directory";
 import { useCurrentUser } from "@/session";
 import { InvitationCodeSheet } from "./InvitationCodeSheet";
 import { RoleField } from "./RoleField";
-import { toPickedDepartment } from "./toPickedDepartment";
 
 function createSchema(hasDepartments: boolean) {
   const departmentId = hasDepartments ? zRequiredPick : zPickedItem.nullable();

@@ -1,11 +1,10 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { router } from "expo-router";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Pencil from "lucide-react-native/icons/pencil";
 import UserX from "lucide-react-native/icons/user-x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
-  useApiQuery,
   useIssuePasswordResetMutation,
   useUpdateUserMutation,
   type IssuedPasswordReset,
@@ -13,7 +12,7 @@ import {
   type User,
   type UserAction,
 } from "@/api";
-import { ActionBar, Banner, QueryGate, ScrollScreen, useAction, ValueRow } from "@/components";
+import { ActionBar, Banner, ResourceGate, ScrollScreen, useAction, ValueRow } from "@/components";
 import { History } from "@/features/history";
 import { useDates } from "@/formatting";
 import { useIsAllowed } from "@/session";
@@ -22,12 +21,10 @@ import { OpenWorkSection } from "./OpenWorkSection";
 
 export function UserScreen() {
   const { t } = useTranslation("admin");
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery("getUser", { id });
   return (
-    <QueryGate query={query} title={t("users.user")}>
-      {(user) => <UserDetail user={user} query={query} />}
-    </QueryGate>
+    <ResourceGate operationId="getUser" title={t("users.user")}>
+      {(user, query) => <UserDetail user={user} query={query} />}
+    </ResourceGate>
   );
 }
 

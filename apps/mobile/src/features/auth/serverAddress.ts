@@ -1,6 +1,6 @@
 import i18next from "i18next";
 import { z } from "zod";
-import { isConnectionError, toApiError, type ApiError } from "@/api";
+import { isConnectionError, toApiError, toThrowable } from "@/api";
 import { createHttpClient } from "@/api/AccountClient";
 import { parseResponse } from "@/api/responseSchemas";
 
@@ -33,6 +33,5 @@ export async function checkServerHealth(serverUrl: string): Promise<void> {
     if (isConnectionError(failure)) message = i18next.t("auth:server.unreachable");
     else if (failure.code === "unavailable") message = failure.message;
   }
-  const error: ApiError = { code: "validation_failed", message, fields: { serverUrl: message } };
-  throw Object.assign(new Error(), error);
+  throw toThrowable({ code: "validation_failed", message, fields: { serverUrl: message } });
 }

@@ -7,7 +7,7 @@ import {
   NumberField,
   TextField,
   zOptionalNumberText,
-  zRequiredPick,
+  zRequiredPickId,
 } from "@/components";
 import { DepartmentField } from "@/features/directory";
 import { DirectionField } from "@/features/indicators";
@@ -17,7 +17,7 @@ const zThreshold = zOptionalNumberText.pipe(zDecimal.optional());
 
 export const boardSchema = z.object({
   name: zTitle,
-  departmentId: zRequiredPick.transform((department) => department.id),
+  departmentId: zRequiredPickId,
   unit: zShortText,
   direction: zTargetDirection,
   amberThreshold: zThreshold,

@@ -2,11 +2,10 @@ import { router } from "expo-router";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
-import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useApiQuery, useDeleteBoardMutation, type Board, type Query } from "@/api";
-import { ActionBar, Callout, Card, goBack, QueryGate, ScrollScreen, useAction } from "@/components";
+import { ActionBar, Callout, Card, QueryGate, ScrollScreen, useDeleteAction } from "@/components";
 import { History } from "@/features/history";
 import { joinDetails } from "@/formatting";
 import { BoardChart } from "./BoardChart";
@@ -28,23 +27,19 @@ export function BoardScreen() {
 }
 
 function BoardDetail({ board, query }: { board: Board; query: Query<Board> }) {
-  const { t } = useTranslation(["boards", "common"]);
+  const { t } = useTranslation("boards");
   const { id, name, departmentName, direction, allowedActions } = board;
   const values = useApiQuery("listBoardValues", { id, limit: chartValueCount });
   const entries = values.data?.items ?? [];
   const [deleteBoard] = useDeleteBoardMutation();
-  const deletion = useAction();
 
-  const confirmDeletion = () =>
-    deletion.run(() => deleteBoard({ id }).unwrap().then(goBack), {
-      successMessage: t("deleted"),
-      confirmation: {
-        title: t("deleteQuestion", { name }),
-        message: t("deleteMessage"),
-        confirmLabel: t("common:delete"),
-        isDestructive: true,
-      },
-    });
+  const deleteAction = useDeleteAction({
+    label: t("delete"),
+    question: t("deleteQuestion", { name }),
+    message: t("deleteMessage"),
+    successMessage: t("deleted"),
+    deleteResource: () => deleteBoard({ id }).unwrap(),
+  });
 
   return (
     <ScrollScreen
@@ -57,12 +52,7 @@ function BoardDetail({ board, query }: { board: Board; query: Query<Board> }) {
           icon: Pencil,
           onPress: () => router.push(`/boards/${id}/edit`),
         },
-        allowedActions.includes("delete") && {
-          label: t("delete"),
-          icon: Trash,
-          isDestructive: true,
-          onPress: confirmDeletion,
-        },
+        allowedActions.includes("delete") && deleteAction,
       ]}
       footer={
         allowedActions.includes("enterValue") && (

@@ -1,18 +1,16 @@
-import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useApiQuery, useUpdateBoardMutation, type Board } from "@/api";
-import { FormScreen, goBack, QueryGate, useAppForm } from "@/components";
+import { useUpdateBoardMutation, type Board } from "@/api";
+import { FormScreen, goBack, ResourceGate, useAppForm } from "@/components";
 import { toPickedDepartment } from "@/features/directory";
 import { toNumberText } from "@/formatting";
 import { BoardFields, boardSchema } from "./BoardFields";
 
 export function EditBoardScreen() {
   const { t } = useTranslation("boards");
-  const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryGate query={useApiQuery("getBoard", { id })} title={t("edit")}>
+    <ResourceGate operationId="getBoard" title={t("edit")}>
       {(board) => <BoardForm board={board} />}
-    </QueryGate>
+    </ResourceGate>
   );
 }
 

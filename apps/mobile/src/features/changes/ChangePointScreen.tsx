@@ -1,16 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { useUpdateChangeMutation, type Change } from "@/api";
-import { FormScreen, goBack, useAppForm } from "@/components";
+import { FormScreen, goBack, ResourceGate, useAppForm } from "@/components";
 import { changePointSchema, toChangePointValues } from "./changeForm";
-import { ChangeGate } from "./ChangeGate";
 import { ChangePointFields } from "./ChangePointFields";
 
 export function ChangePointScreen() {
   const { t } = useTranslation("changes");
   return (
-    <ChangeGate title={t("changePoint.title")}>
+    <ResourceGate operationId="getChange" title={t("changePoint.title")}>
       {(change) => <ChangePointForm change={change} />}
-    </ChangeGate>
+    </ResourceGate>
   );
 }
 

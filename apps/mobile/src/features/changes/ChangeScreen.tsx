@@ -5,11 +5,17 @@ import Pencil from "lucide-react-native/icons/pencil";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 import type { Change, ChangeDecision, Query } from "@/api";
-import { Banner, ScrollScreen, VerdictCard, WorkflowSteps, YourTurnChip } from "@/components";
+import {
+  Banner,
+  ResourceGate,
+  ScrollScreen,
+  VerdictCard,
+  WorkflowSteps,
+  YourTurnChip,
+} from "@/components";
 import { Attachments } from "@/features/files";
 import { History } from "@/features/history";
 import { joinDetails, useDates } from "@/formatting";
-import { ChangeGate } from "./ChangeGate";
 import { ChangePointSection, ChecklistSection, DetailsSection } from "./changeSections";
 import { useChangeActions } from "./useChangeActions";
 import { listSteps } from "./workflow";
@@ -17,9 +23,9 @@ import { listSteps } from "./workflow";
 export function ChangeScreen() {
   const { t } = useTranslation("changes");
   return (
-    <ChangeGate title={t("change")}>
+    <ResourceGate operationId="getChange" title={t("change")}>
       {(change, query) => <ChangeDetail change={change} query={query} />}
-    </ChangeGate>
+    </ResourceGate>
   );
 }
 

@@ -1,13 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { useUpdateChangeMutation, type Change } from "@/api";
-import { FormScreen, goBack, useAppForm } from "@/components";
+import { FormScreen, goBack, ResourceGate, useAppForm } from "@/components";
 import { changeSchema, toChangeValues } from "./changeForm";
-import { ChangeGate } from "./ChangeGate";
 import { ChangeFields } from "./ChangeFields";
 
 export function EditChangeScreen() {
   const { t } = useTranslation("changes");
-  return <ChangeGate title={t("edit")}>{(change) => <ChangeForm change={change} />}</ChangeGate>;
+  return (
+    <ResourceGate operationId="getChange" title={t("edit")}>
+      {(change) => <ChangeForm change={change} />}
+    </ResourceGate>
+  );
 }
 
 function ChangeForm({ change }: { change: Change }) {

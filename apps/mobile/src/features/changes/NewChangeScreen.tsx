@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useCreateChangeMutation } from "@/api";
 import { FormScreen, useAppForm } from "@/components";
+import { toPickedDepartment } from "@/features/directory";
 import { useCurrentUser } from "@/session";
 import { ChangeFields } from "./ChangeFields";
 import { changeSchema } from "./changeForm";
@@ -9,7 +10,7 @@ import { changeSchema } from "./changeForm";
 export function NewChangeScreen() {
   const { t } = useTranslation("changes");
   const { productRef = "" } = useLocalSearchParams<{ productRef?: string }>();
-  const { departmentId, departmentName = "" } = useCurrentUser();
+  const user = useCurrentUser();
   const [createChange] = useCreateChangeMutation();
   const form = useAppForm({
     schema: changeSchema,
@@ -19,7 +20,7 @@ export function NewChangeScreen() {
       productRef,
       element: "",
       description: "",
-      departmentId: departmentId ? { id: departmentId, label: departmentName } : null,
+      departmentId: toPickedDepartment(user),
       effectiveDate: null,
       firstLot: "",
       productStatus: "",

@@ -7,7 +7,8 @@ import {
   zTitle,
   type Change,
 } from "@/api";
-import { zRequiredPick, zTextList } from "@/components";
+import { zRequiredPickId, zTextList } from "@/components";
+import { toPickedDepartment } from "@/features/directory";
 
 export const changePointSchema = z.object({
   effectiveDate: z.iso.date().nullable(),
@@ -20,7 +21,7 @@ export const changeSchema = changePointSchema.extend({
   type: zChangeType.nullable().pipe(zChangeType),
   productRef: zTitle,
   element: zTitle,
-  departmentId: zRequiredPick.transform((department) => department.id),
+  departmentId: zRequiredPickId,
   description: zLongText,
   checklistTitles: zTextList.pipe(zChangeChecklistTitles),
 });
@@ -43,7 +44,7 @@ export function toChangeValues(change: Change): ChangeValues {
     productRef,
     element,
     description,
-    departmentId: { id: change.departmentId, label: change.departmentName },
+    departmentId: toPickedDepartment(change),
     checklistTitles: change.checklist.map((item) => item.title),
   };
 }

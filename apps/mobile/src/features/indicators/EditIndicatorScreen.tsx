@@ -1,18 +1,16 @@
-import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useApiQuery, useUpdateIndicatorMutation, type Indicator } from "@/api";
-import { FormScreen, goBack, QueryGate, useAppForm } from "@/components";
+import { useUpdateIndicatorMutation, type Indicator } from "@/api";
+import { FormScreen, goBack, ResourceGate, useAppForm } from "@/components";
 import { toPickedDepartment } from "@/features/directory";
 import { toNumberText } from "@/formatting";
 import { IndicatorFields, indicatorSchema } from "./IndicatorFields";
 
 export function EditIndicatorScreen() {
   const { t } = useTranslation("indicators");
-  const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryGate query={useApiQuery("getIndicator", { id })} title={t("edit")}>
+    <ResourceGate operationId="getIndicator" title={t("edit")}>
       {(indicator) => <IndicatorForm indicator={indicator} />}
-    </QueryGate>
+    </ResourceGate>
   );
 }
 

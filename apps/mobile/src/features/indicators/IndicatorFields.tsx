@@ -8,7 +8,7 @@ import {
   SegmentedField,
   TextField,
   zNumberText,
-  zRequiredPick,
+  zRequiredPickId,
 } from "@/components";
 import { DepartmentField } from "@/features/directory";
 import { useHasPlantWideAccess } from "@/session";
@@ -16,7 +16,7 @@ import { DirectionField } from "./DirectionField";
 
 export const indicatorSchema = z.object({
   name: zTitle,
-  departmentId: zRequiredPick.transform((department) => department.id),
+  departmentId: zRequiredPickId,
   unit: zShortText,
   target: zNumberText.pipe(zDecimal),
   direction: zTargetDirection,

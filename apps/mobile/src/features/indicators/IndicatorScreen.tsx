@@ -1,11 +1,10 @@
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
-import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDeleteIndicatorMutation, type Indicator, type Query } from "@/api";
-import { ActionBar, goBack, QueryGate, ScrollScreen, useAction } from "@/components";
+import { ActionBar, QueryGate, ScrollScreen, useDeleteAction } from "@/components";
 import { History } from "@/features/history";
 import { useExportAction } from "@/features/spreadsheets";
 import { joinDetails } from "@/formatting";
@@ -25,26 +24,22 @@ export function IndicatorScreen() {
 }
 
 function IndicatorDetail({ indicator, query }: { indicator: Indicator; query: Query<Indicator> }) {
-  const { t } = useTranslation(["indicators", "common"]);
+  const { t } = useTranslation("indicators");
   const { id, name, departmentName, period, direction, series, allowedActions } = indicator;
   const [selectedKey, setSelectedKey] = useState<string>();
   const [deleteIndicator] = useDeleteIndicatorMutation();
-  const deletion = useAction();
   const exportAction = useExportAction("actuals", { indicatorId: id });
   const selectedGap = series.find(
     (point) => point.periodKey === selectedKey && point.value === undefined,
   );
 
-  const confirmDeletion = () =>
-    deletion.run(() => deleteIndicator({ id }).unwrap().then(goBack), {
-      successMessage: t("deleted"),
-      confirmation: {
-        title: t("deleteQuestion", { name }),
-        message: t("deleteMessage"),
-        confirmLabel: t("common:delete"),
-        isDestructive: true,
-      },
-    });
+  const deleteAction = useDeleteAction({
+    label: t("delete"),
+    question: t("deleteQuestion", { name }),
+    message: t("deleteMessage"),
+    successMessage: t("deleted"),
+    deleteResource: () => deleteIndicator({ id }).unwrap(),
+  });
 
   return (
     <ScrollScreen
@@ -58,12 +53,7 @@ function IndicatorDetail({ indicator, query }: { indicator: Indicator; query: Qu
           onPress: () => router.push(`/indicators/${id}/edit`),
         },
         exportAction,
-        allowedActions.includes("delete") && {
-          label: t("delete"),
-          icon: Trash,
-          isDestructive: true,
-          onPress: confirmDeletion,
-        },
+        allowedActions.includes("delete") && deleteAction,
       ]}
       footer={
         allowedActions.includes("enterActual") && (

@@ -1,12 +1,12 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { router } from "expo-router";
 import Archive from "lucide-react-native/icons/archive";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import Ruler from "lucide-react-native/icons/ruler";
 import { useTranslation } from "react-i18next";
-import { useApiQuery, useUpdateOutputMutation, type Output, type Query } from "@/api";
-import { ActionBar, Banner, Callout, QueryGate, ScrollScreen, useAction } from "@/components";
+import { useUpdateOutputMutation, type Output, type Query } from "@/api";
+import { ActionBar, Banner, Callout, ResourceGate, ScrollScreen, useAction } from "@/components";
 import { Attachments } from "@/features/files";
 import { History } from "@/features/history";
 import { LatestRecords } from "@/features/records";
@@ -15,12 +15,10 @@ import { TemplateFieldList } from "./TemplateFieldList";
 
 export function OutputDetailScreen() {
   const { t } = useTranslation("outputs");
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery("getOutput", { id });
   return (
-    <QueryGate query={query} title={t("detail.title")}>
-      {(output) => <OutputDetail output={output} query={query} />}
-    </QueryGate>
+    <ResourceGate operationId="getOutput" title={t("detail.title")}>
+      {(output, query) => <OutputDetail output={output} query={query} />}
+    </ResourceGate>
   );
 }
 

@@ -1,5 +1,6 @@
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import { useTranslation } from "react-i18next";
+import { toThrowable } from "@/api";
 import { ActionBar, ListScreen, Section, useAction } from "@/components";
 import { checkServerAndSend, useQueueEntries } from "@/offline";
 import { useAppDispatch } from "@/store/hooks";
@@ -16,7 +17,7 @@ export function QueueScreen() {
 
   async function sendNow() {
     const error = await send();
-    if (error) throw Object.assign(new Error(), error);
+    if (error) throw toThrowable(error);
   }
 
   return (

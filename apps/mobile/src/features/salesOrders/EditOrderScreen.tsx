@@ -1,7 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useApiQuery, useUpdateSalesOrderMutation, type SalesOrder } from "@/api";
-import { FormScreen, goBack, QueryGate, useAppForm } from "@/components";
+import { useUpdateSalesOrderMutation, type SalesOrder } from "@/api";
+import { FormScreen, goBack, ResourceGate, useAppForm } from "@/components";
 import { toPickedMaterial } from "@/features/stock";
 import { toNumberText } from "@/formatting";
 import { OrderFields, orderSchema } from "./OrderFields";
@@ -9,12 +8,10 @@ import { useOrderBody } from "./useOrderBody";
 
 export function EditOrderScreen() {
   const { t } = useTranslation("salesOrders");
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery("getSalesOrder", { id });
   return (
-    <QueryGate query={query} title={t("edit")}>
+    <ResourceGate operationId="getSalesOrder" title={t("edit")}>
       {(order) => <EditOrderForm order={order} />}
-    </QueryGate>
+    </ResourceGate>
   );
 }
 

@@ -8,6 +8,7 @@ import {
   NumberField,
   TextField,
   zNumberText,
+  zRequiredDate,
   zRequiredPick,
 } from "@/components";
 import { MaterialField, useMaterial } from "@/features/stock";
@@ -16,7 +17,7 @@ import { MaterialField, useMaterial } from "@/features/stock";
 export const orderSchema = zSalesOrderInput.pick({ number: true, customer: true }).extend({
   itemCode: zRequiredPick,
   quantity: zNumberText.pipe(zSalesOrderQuantity),
-  dueDate: z.string().nullable().pipe(zSalesOrderInput.shape.dueDate),
+  dueDate: zRequiredDate,
 });
 
 type OrderFieldsProps = {

@@ -1,14 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { useUpdateTopicMutation, type Topic } from "@/api";
-import { FormScreen, goBack, useAppForm } from "@/components";
+import { FormScreen, goBack, ResourceGate, useAppForm } from "@/components";
 import { toPickedUser } from "@/features/directory";
 import { TopicFields } from "./TopicFields";
 import { topicSchema } from "./topicForm";
-import { TopicGate } from "./TopicGate";
 
 export function EditTopicScreen() {
   const { t } = useTranslation("topics");
-  return <TopicGate title={t("edit")}>{(topic) => <TopicForm topic={topic} />}</TopicGate>;
+  return (
+    <ResourceGate operationId="getTopic" title={t("edit")}>
+      {(topic) => <TopicForm topic={topic} />}
+    </ResourceGate>
+  );
 }
 
 function TopicForm({ topic }: { topic: Topic }) {

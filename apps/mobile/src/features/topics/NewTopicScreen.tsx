@@ -9,7 +9,7 @@ import {
   type TopicSourceType,
 } from "@/api";
 import { FormScreen, QueryGate, useAppForm } from "@/components";
-import { toPickedUser } from "@/features/directory";
+import { toPickedDepartment, toPickedUser } from "@/features/directory";
 import { addCalendarDays, useDates } from "@/formatting";
 import { useCurrentUser } from "@/session";
 import { SourceRow } from "./SourceRow";
@@ -42,7 +42,7 @@ function NewTopicForm({ defaults }: { defaults: TopicDefaults }) {
   const user = useCurrentUser();
   const { today } = useDates();
   const [createTopic] = useCreateTopicMutation();
-  const { title = "", kind = null, departmentId, departmentName = "" } = defaults;
+  const { title = "", kind = null } = defaults;
   const source = defaults.source && {
     type: defaults.source.type,
     id: defaults.source.id,
@@ -55,7 +55,7 @@ function NewTopicForm({ defaults }: { defaults: TopicDefaults }) {
       kind,
       problemStatement: "",
       dueDate: addCalendarDays(today, defaultDurationDays),
-      departmentId: departmentId ? { id: departmentId, label: departmentName } : null,
+      departmentId: toPickedDepartment(defaults),
       ownerId: toPickedUser(user),
       reviewerId: null,
       participantIds: [],

@@ -6,19 +6,21 @@ import {
   FieldGroup,
   FormScreen,
   goBack,
+  ResourceGate,
   Text,
   TextListField,
   useAppForm,
   zTextList,
 } from "@/components";
-import { TopicGate } from "./TopicGate";
 
 const schema = z.object({ rootCauseSteps: zTextList.pipe(zTopicRootCauseSteps) });
 
 export function RootCauseScreen() {
   const { t } = useTranslation("topics");
   return (
-    <TopicGate title={t("rootCause.title")}>{(topic) => <RootCauseForm topic={topic} />}</TopicGate>
+    <ResourceGate operationId="getTopic" title={t("rootCause.title")}>
+      {(topic) => <RootCauseForm topic={topic} />}
+    </ResourceGate>
   );
 }
 

@@ -2,15 +2,21 @@ import { useTranslation } from "react-i18next";
 import type { Control } from "react-hook-form";
 import { z } from "zod";
 import { zTitle, zTopicTaskType } from "@/api";
-import { DateField, FieldGroup, SelectField, TextField } from "@/components";
+import {
+  DateField,
+  FieldGroup,
+  SelectField,
+  TextField,
+  zRequiredDate,
+  zRequiredPickId,
+} from "@/components";
 import { UserField } from "@/features/directory";
-import { zDueDate, zOwnerId } from "./topicForm";
 
 export const taskSchema = z.object({
   title: zTitle,
   type: zTopicTaskType.nullable().pipe(zTopicTaskType),
-  ownerId: zOwnerId,
-  dueDate: zDueDate,
+  ownerId: zRequiredPickId,
+  dueDate: zRequiredDate,
 });
 
 type TaskFieldsProps = {

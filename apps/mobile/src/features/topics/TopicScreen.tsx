@@ -1,7 +1,13 @@
 import Share2 from "lucide-react-native/icons/share-2";
 import { useTranslation } from "react-i18next";
 import { useApiQuery, zTopicState, type Query, type Topic } from "@/api";
-import { HeaderButton, ScrollScreen, WorkflowSteps, YourTurnChip } from "@/components";
+import {
+  HeaderButton,
+  ResourceGate,
+  ScrollScreen,
+  WorkflowSteps,
+  YourTurnChip,
+} from "@/components";
 import { Attachments } from "@/features/files";
 import { History } from "@/features/history";
 import { joinDetails, useDates } from "@/formatting";
@@ -11,16 +17,15 @@ import { ReassignmentBanner } from "./ReassignmentBanner";
 import { SourceRow } from "./SourceRow";
 import { TaskSection } from "./TaskSection";
 import { TeamSection } from "./TeamSection";
-import { TopicGate } from "./TopicGate";
 import { useReportSharing } from "./useReportSharing";
 import { useTopicActions } from "./useTopicActions";
 
 export function TopicScreen() {
   const { t } = useTranslation("topics");
   return (
-    <TopicGate title={t("topic")}>
+    <ResourceGate operationId="getTopic" title={t("topic")}>
       {(topic, query) => <TopicDetail topic={topic} query={query} />}
-    </TopicGate>
+    </ResourceGate>
   );
 }
 

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
 import EyeOff from "lucide-react-native/icons/eye-off";
-import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import {
   useCreateTopicTaskMutation,
@@ -9,15 +8,26 @@ import {
   type Topic,
   type TopicTask,
 } from "@/api";
-import { EmptyState, FormScreen, goBack, Screen, useAction, useAppForm } from "@/components";
+import {
+  EmptyState,
+  FormScreen,
+  goBack,
+  ResourceGate,
+  Screen,
+  useAppForm,
+  useDeleteAction,
+} from "@/components";
 import { toPickedUser } from "@/features/directory";
 import { useCurrentUser } from "@/session";
 import { TaskFields, taskSchema } from "./TaskFields";
-import { TopicGate } from "./TopicGate";
 
 export function NewTaskScreen() {
   const { t } = useTranslation("topics");
-  return <TopicGate title={t("tasks.new")}>{(topic) => <NewTaskForm topic={topic} />}</TopicGate>;
+  return (
+    <ResourceGate operationId="getTopic" title={t("tasks.new")}>
+      {(topic) => <NewTaskForm topic={topic} />}
+    </ResourceGate>
+  );
 }
 
 function NewTaskForm({ topic }: { topic: Topic }) {
@@ -54,7 +64,7 @@ export function EditTaskScreen() {
   const { t } = useTranslation("topics");
   const { taskId } = useLocalSearchParams<{ taskId: string }>();
   return (
-    <TopicGate title={t("tasks.edit")}>
+    <ResourceGate operationId="getTopic" title={t("tasks.edit")}>
       {(topic) => {
         const task = topic.tasks.find(({ id }) => id === taskId);
         if (task) return <EditTaskForm topic={topic} task={task} />;
@@ -68,7 +78,7 @@ export function EditTaskScreen() {
           </Screen>
         );
       }}
-    </TopicGate>
+    </ResourceGate>
   );
 }
 
@@ -77,7 +87,6 @@ function EditTaskForm({ topic, task }: { topic: Topic; task: TopicTask }) {
   const { id, title, type, dueDate, allowedActions } = task;
   const [updateTask] = useUpdateTopicTaskMutation();
   const [deleteTask] = useDeleteTopicTaskMutation();
-  const deletion = useAction();
   const form = useAppForm({
     schema: taskSchema,
     defaultValues: { title, type, ownerId: toPickedUser(task.owner), dueDate },
@@ -87,28 +96,18 @@ function EditTaskForm({ topic, task }: { topic: Topic; task: TopicTask }) {
     onSaved: goBack,
   });
 
-  const confirmDeletion = () =>
-    deletion.run(() => deleteTask({ id }).unwrap().then(goBack), {
-      confirmation: {
-        title: t("tasks.deleteQuestion"),
-        message: title,
-        confirmLabel: t("common:delete"),
-        isDestructive: true,
-      },
-    });
+  const deleteAction = useDeleteAction({
+    label: t("tasks.delete"),
+    question: t("tasks.deleteQuestion"),
+    message: title,
+    deleteResource: () => deleteTask({ id }).unwrap(),
+  });
 
   return (
     <FormScreen
       title={t("tasks.edit")}
       subtitle={topic.title}
-      menu={[
-        allowedActions.includes("delete") && {
-          label: t("tasks.delete"),
-          icon: Trash,
-          isDestructive: true,
-          onPress: confirmDeletion,
-        },
-      ]}
+      menu={[allowedActions.includes("delete") && deleteAction]}
       form={form}
       submitLabel={t("common:saveChanges")}
     >

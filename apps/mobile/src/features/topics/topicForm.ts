@@ -1,19 +1,15 @@
 import { z } from "zod";
 import { zLongText, zTitle, zTopicKind, zTopicParticipantIds } from "@/api";
-import { zPickedItem, zRequiredPick } from "@/components";
-
-export const zDueDate = z.iso.date().nullable().pipe(z.iso.date());
-export const zOwnerId = zRequiredPick.transform((owner) => owner.id);
-const zOptionalId = zPickedItem.nullable().transform((picked) => picked?.id);
+import { zOptionalPickId, zPickedItem, zRequiredDate, zRequiredPickId } from "@/components";
 
 export const topicSchema = z.object({
   title: zTitle,
   kind: zTopicKind.nullable().pipe(zTopicKind),
   problemStatement: zLongText,
-  dueDate: zDueDate,
-  departmentId: zOptionalId,
-  ownerId: zOwnerId,
-  reviewerId: zOptionalId,
+  dueDate: zRequiredDate,
+  departmentId: zOptionalPickId,
+  ownerId: zRequiredPickId,
+  reviewerId: zOptionalPickId,
   participantIds: z
     .array(zPickedItem)
     .transform((users) => users.map((user) => user.id))

@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import type { Account } from "@/api/AccountClient";
+import { toApiError, toThrowable } from "@/api/apiError";
 import { selectAccount } from "@/session/sessionSlice";
 import type { AppThunk, RootState } from "@/store/types";
 import type { QueueEntry } from "./queueEntry";
@@ -36,7 +37,7 @@ export function submitEntry(input: EntryInput): AppThunk<Promise<"sent" | "queue
     if (!storedEntry) return "sent";
     if (storedEntry.status !== "refused") return "queued";
     if (!input.replacesClientId) await dispatch(discardEntry(entry.clientId));
-    throw Object.assign(new Error(), storedEntry.refusal);
+    throw toThrowable(toApiError(storedEntry.refusal));
   };
 }
 

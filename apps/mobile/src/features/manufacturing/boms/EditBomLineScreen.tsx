@@ -1,13 +1,12 @@
-import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { useApiQuery, useUpdateBomLineMutation, zBomLineQuantity, type BomLine } from "@/api";
+import { useUpdateBomLineMutation, zBomLineQuantity, type BomLine } from "@/api";
 import {
   FieldGroup,
   FormScreen,
   goBack,
   NumberField,
-  QueryGate,
+  ResourceGate,
   useAppForm,
   zNumberText,
 } from "@/components";
@@ -17,12 +16,10 @@ const schema = z.object({ qtyPer: zNumberText.pipe(zBomLineQuantity) });
 
 export function EditBomLineScreen() {
   const { t } = useTranslation("manufacturing");
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery("getBomLine", { id });
   return (
-    <QueryGate query={query} title={t("boms.edit")}>
+    <ResourceGate operationId="getBomLine" title={t("boms.edit")}>
       {(line) => <BomLineForm line={line} />}
-    </QueryGate>
+    </ResourceGate>
   );
 }
 

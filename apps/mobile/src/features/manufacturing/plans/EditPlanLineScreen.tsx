@@ -1,20 +1,13 @@
-import { useLocalSearchParams } from "expo-router";
-import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
-import {
-  useApiQuery,
-  useDeletePlanLineMutation,
-  useUpdatePlanLineMutation,
-  type PlanLine,
-} from "@/api";
+import { useDeletePlanLineMutation, useUpdatePlanLineMutation, type PlanLine } from "@/api";
 import {
   FieldGroup,
   FigureCard,
   FormScreen,
   goBack,
-  QueryGate,
-  useAction,
+  ResourceGate,
   useAppForm,
+  useDeleteAction,
 } from "@/components";
 import {
   formatPeriod,
@@ -28,13 +21,11 @@ import { usePlanTypeParam } from "./planTypes";
 
 export function EditPlanLineScreen() {
   const { t } = useTranslation("manufacturing");
-  const { id } = useLocalSearchParams<{ id: string }>();
   const type = usePlanTypeParam();
-  const query = useApiQuery("getPlanLine", { id });
   return (
-    <QueryGate query={query} title={t(`plans.${type}.edit`)}>
+    <ResourceGate operationId="getPlanLine" title={t(`plans.${type}.edit`)}>
       {(line) => <PlanLineForm line={line} />}
-    </QueryGate>
+    </ResourceGate>
   );
 }
 
@@ -43,7 +34,6 @@ function PlanLineForm({ line }: { line: PlanLine }) {
   const { id, type, unit, forecastPeriodKey, forecastQuantity } = line;
   const [updatePlanLine] = useUpdatePlanLineMutation();
   const [deletePlanLine] = useDeletePlanLineMutation();
-  const deletion = useAction();
   const form = useAppForm({
     schema: planLineSchema,
     defaultValues: {
@@ -61,31 +51,21 @@ function PlanLineForm({ line }: { line: PlanLine }) {
     onSaved: goBack,
   });
 
-  const confirmDeletion = () =>
-    deletion.run(() => deletePlanLine({ id }).unwrap().then(goBack), {
-      confirmation: {
-        title: t("lines.deleteQuestion"),
-        message: t("lines.deleteMessage", {
-          item: line.itemName,
-          period: formatPeriod(line.periodKey),
-        }),
-        confirmLabel: t("common:delete"),
-        isDestructive: true,
-      },
-    });
+  const deleteAction = useDeleteAction({
+    label: t("lines.delete"),
+    question: t("lines.deleteQuestion"),
+    message: t("lines.deleteMessage", {
+      item: line.itemName,
+      period: formatPeriod(line.periodKey),
+    }),
+    deleteResource: () => deletePlanLine({ id }).unwrap(),
+  });
 
   return (
     <FormScreen
       title={t(`plans.${type}.edit`)}
       subtitle={joinDetails(line.itemCode, line.itemName)}
-      menu={[
-        line.allowedActions.includes("delete") && {
-          label: t("lines.delete"),
-          icon: Trash,
-          isDestructive: true,
-          onPress: confirmDeletion,
-        },
-      ]}
+      menu={[line.allowedActions.includes("delete") && deleteAction]}
       form={form}
       submitLabel={t("common:saveChanges")}
     >

@@ -1,19 +1,16 @@
-import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useApiQuery, useUpdateOutputMutation, type Output } from "@/api";
-import { FormScreen, goBack, QueryGate, useAppForm, useFeedback } from "@/components";
+import { useUpdateOutputMutation, type Output } from "@/api";
+import { FormScreen, goBack, ResourceGate, useAppForm, useFeedback } from "@/components";
 import { OutputFields } from "./OutputFields";
 import { getChanges, outputSchema, toFormValues } from "./outputForm";
 
 export function EditOutputScreen() {
   const { t } = useTranslation("outputs");
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery("getOutput", { id });
   return (
-    <QueryGate query={query} title={t("editor.edit")}>
+    <ResourceGate operationId="getOutput" title={t("editor.edit")}>
       {(output) => <EditOutputForm output={output} />}
-    </QueryGate>
+    </ResourceGate>
   );
 }
 

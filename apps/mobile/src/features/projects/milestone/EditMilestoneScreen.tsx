@@ -1,23 +1,14 @@
-import { useLocalSearchParams } from "expo-router";
-import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
-import {
-  useApiQuery,
-  useDeleteMilestoneMutation,
-  useUpdateMilestoneMutation,
-  type Milestone,
-} from "@/api";
-import { FormScreen, goBack, QueryGate, useAction, useAppForm } from "@/components";
+import { useDeleteMilestoneMutation, useUpdateMilestoneMutation, type Milestone } from "@/api";
+import { FormScreen, goBack, ResourceGate, useAppForm, useDeleteAction } from "@/components";
 import { MilestoneFields, milestoneSchema } from "./MilestoneFields";
 
 export function EditMilestoneScreen() {
   const { t } = useTranslation("projects");
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery("getMilestone", { id });
   return (
-    <QueryGate query={query} title={t("milestones.edit")}>
+    <ResourceGate operationId="getMilestone" title={t("milestones.edit")}>
       {(milestone) => <MilestoneForm milestone={milestone} />}
-    </QueryGate>
+    </ResourceGate>
   );
 }
 
@@ -26,7 +17,6 @@ function MilestoneForm({ milestone }: { milestone: Milestone }) {
   const { id, title, dueDate, allowedActions } = milestone;
   const [updateMilestone] = useUpdateMilestoneMutation();
   const [deleteMilestone] = useDeleteMilestoneMutation();
-  const deletion = useAction();
   const form = useAppForm({
     schema: milestoneSchema,
     defaultValues: { title, dueDate },
@@ -36,28 +26,18 @@ function MilestoneForm({ milestone }: { milestone: Milestone }) {
     onSaved: goBack,
   });
 
-  const confirmDeletion = () =>
-    deletion.run(() => deleteMilestone({ id }).unwrap().then(goBack), {
-      confirmation: {
-        title: t("milestones.deleteQuestion", { title }),
-        message: t("milestones.deleteMessage"),
-        confirmLabel: t("common:delete"),
-        isDestructive: true,
-      },
-    });
+  const deleteAction = useDeleteAction({
+    label: t("milestones.delete"),
+    question: t("milestones.deleteQuestion", { title }),
+    message: t("milestones.deleteMessage"),
+    deleteResource: () => deleteMilestone({ id }).unwrap(),
+  });
 
   return (
     <FormScreen
       title={t("milestones.edit")}
       subtitle={title}
-      menu={[
-        allowedActions.includes("delete") && {
-          label: t("milestones.delete"),
-          icon: Trash,
-          isDestructive: true,
-          onPress: confirmDeletion,
-        },
-      ]}
+      menu={[allowedActions.includes("delete") && deleteAction]}
       form={form}
       submitLabel={t("common:saveChanges")}
     >

@@ -2,11 +2,11 @@ import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { zMilestoneInput } from "@/api";
-import { DateField, FieldGroup, TextField } from "@/components";
+import { DateField, FieldGroup, TextField, zRequiredDate } from "@/components";
 
 export const milestoneSchema = z.object({
   title: zMilestoneInput.shape.title,
-  dueDate: z.string().nullable().pipe(zMilestoneInput.shape.dueDate),
+  dueDate: zRequiredDate,
 });
 
 type MilestoneFieldsProps = {

@@ -1,13 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { useUpdateNodeMutation, type Node } from "@/api";
-import { FormScreen, goBack, useAppForm } from "@/components";
+import { FormScreen, goBack, ResourceGate, useAppForm } from "@/components";
 import { toPickedUser } from "@/features/directory";
 import { NodeFields, nodeSchema } from "./NodeFields";
-import { NodeGate } from "./NodeGate";
 
 export function EditNodeScreen() {
   const { t } = useTranslation("projects");
-  return <NodeGate title={t("node.edit")}>{(node) => <NodeForm node={node} />}</NodeGate>;
+  return (
+    <ResourceGate operationId="getNode" title={t("node.edit")}>
+      {(node) => <NodeForm node={node} />}
+    </ResourceGate>
+  );
 }
 
 function NodeForm({ node }: { node: Node }) {

@@ -2,18 +2,17 @@ import { router } from "expo-router";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useCreateNodeMutation, type Project } from "@/api";
-import { FormScreen, useAppForm, useFeedback } from "@/components";
+import { FormScreen, ResourceGate, useAppForm, useFeedback } from "@/components";
 import { toPickedUser } from "@/features/directory";
 import { useCurrentUser } from "@/session";
-import { ProjectGate } from "../project/ProjectGate";
 import { NodeFields, nodeSchema } from "./NodeFields";
 
 export function NewNodeScreen() {
   const { t } = useTranslation("projects");
   return (
-    <ProjectGate title={t("node.new")}>
+    <ResourceGate operationId="getProject" title={t("node.new")}>
       {(project) => <NewNodeForm project={project} />}
-    </ProjectGate>
+    </ResourceGate>
   );
 }
 

@@ -9,17 +9,21 @@ import {
   FormScreen,
   goBack,
   IconButton,
+  ResourceGate,
   TextField,
   useAppForm,
 } from "@/components";
 import { maxFieldCount, nodeDataSchema } from "./nodeDataSchema";
-import { NodeGate } from "./NodeGate";
 
 const blankField = { name: "", value: "" };
 
 export function NodeDataScreen() {
   const { t } = useTranslation("projects");
-  return <NodeGate title={t("data.edit")}>{(node) => <NodeDataForm node={node} />}</NodeGate>;
+  return (
+    <ResourceGate operationId="getNode" title={t("data.edit")}>
+      {(node) => <NodeDataForm node={node} />}
+    </ResourceGate>
+  );
 }
 
 function NodeDataForm({ node }: { node: Node }) {

@@ -2,13 +2,13 @@ import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useCompleteList, zNodeInput } from "@/api";
-import { DateField, FieldGroup, SelectField, TextField, zRequiredPick } from "@/components";
+import { DateField, FieldGroup, SelectField, TextField, zRequiredPickId } from "@/components";
 import { UserField } from "@/features/directory";
 import { useMilestoneSummary } from "../milestone/useMilestoneSummary";
 
 export const nodeSchema = z.object({
   title: zNodeInput.shape.title,
-  ownerId: zRequiredPick.transform(({ id }) => id),
+  ownerId: zRequiredPickId,
   milestoneId: z.string().nullable(),
   dueDate: zNodeInput.shape.dueDate
     .unwrap()

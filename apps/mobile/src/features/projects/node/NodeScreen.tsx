@@ -1,14 +1,13 @@
 import { router } from "expo-router";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import Pencil from "lucide-react-native/icons/pencil";
-import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { useDeleteNodeMutation, type Node, type NodeState, type Query } from "@/api";
 import {
   Callout,
-  goBack,
+  ResourceGate,
   ScrollScreen,
-  useAction,
+  useDeleteAction,
   WorkflowSteps,
   YourTurnChip,
 } from "@/components";
@@ -16,39 +15,33 @@ import { Attachments } from "@/features/files";
 import { History } from "@/features/history";
 import { useIsAllowed } from "@/session";
 import { NodeDataSection } from "./NodeDataSection";
-import { NodeGate } from "./NodeGate";
 import { NodeSummary } from "./NodeSummary";
 import { useNodeActionBar } from "./useNodeActionBar";
 
 export function NodeScreen() {
   const { t } = useTranslation("projects");
   return (
-    <NodeGate title={t("node.title")}>
+    <ResourceGate operationId="getNode" title={t("node.title")}>
       {(node, query) => <NodeDetail node={node} query={query} />}
-    </NodeGate>
+    </ResourceGate>
   );
 }
 
 function NodeDetail({ node, query }: { node: Node; query: Query<Node> }) {
-  const { t } = useTranslation(["projects", "common"]);
+  const { t } = useTranslation("projects");
   const { id, title, state, isYourTurn, allowedActions } = node;
   const actionBar = useNodeActionBar(node, query);
   const canStartTopic = useIsAllowed("createTopic");
   const [deleteNode] = useDeleteNodeMutation();
-  const deletion = useAction();
   const reviewStep = state === "rejected" ? "rejected" : "submitted";
   const steps: NodeState[] = ["todo", "in_progress", reviewStep, "done"];
 
-  const confirmDeletion = () =>
-    deletion.run(() => deleteNode({ id }).unwrap().then(goBack), {
-      confirmation: {
-        title: t("node.deleteQuestion", { title }),
-        message: t("node.deleteMessage"),
-        confirmLabel: t("common:delete"),
-        isDestructive: true,
-      },
-      successMessage: t("node.deleted"),
-    });
+  const deleteAction = useDeleteAction({
+    label: t("node.delete"),
+    question: t("node.deleteQuestion", { title }),
+    message: t("node.deleteMessage"),
+    deleteResource: () => deleteNode({ id }).unwrap(),
+  });
 
   return (
     <ScrollScreen
@@ -70,12 +63,7 @@ function NodeDetail({ node, query }: { node: Node; query: Query<Node> }) {
           onPress: () => router.push(`/nodes/${id}/edit`),
         },
         actionBar.menuAction,
-        allowedActions.includes("delete") && {
-          label: t("node.delete"),
-          icon: Trash,
-          isDestructive: true,
-          onPress: confirmDeletion,
-        },
+        allowedActions.includes("delete") && deleteAction,
       ]}
       footer={actionBar.footer}
     >

@@ -1,16 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { useUpdateProjectMutation, type Project } from "@/api";
-import { FormScreen, goBack, useAppForm } from "@/components";
-import { toPickedUser } from "@/features/directory";
+import { FormScreen, goBack, ResourceGate, useAppForm } from "@/components";
+import { toPickedDepartment, toPickedUser } from "@/features/directory";
 import { ProjectFields, projectSchema } from "./ProjectFields";
-import { ProjectGate } from "./ProjectGate";
 
 export function EditProjectScreen() {
   const { t } = useTranslation("projects");
   return (
-    <ProjectGate title={t("project.edit")}>
+    <ResourceGate operationId="getProject" title={t("project.edit")}>
       {(project) => <ProjectForm project={project} />}
-    </ProjectGate>
+    </ResourceGate>
   );
 }
 
@@ -23,7 +22,7 @@ function ProjectForm({ project }: { project: Project }) {
     defaultValues: {
       title,
       ownerId: toPickedUser(project.owner),
-      departmentId: { id: project.departmentId, label: project.departmentName },
+      departmentId: toPickedDepartment(project),
       startDate,
       dueDate,
     },

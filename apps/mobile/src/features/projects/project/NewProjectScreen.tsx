@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useCreateProjectMutation } from "@/api";
 import { FormScreen, useAppForm } from "@/components";
-import { toPickedUser } from "@/features/directory";
+import { toPickedDepartment, toPickedUser } from "@/features/directory";
 import { useDates } from "@/formatting";
 import { useCurrentUser } from "@/session";
 import { ProjectFields, projectSchema } from "./ProjectFields";
@@ -12,13 +12,12 @@ export function NewProjectScreen() {
   const user = useCurrentUser();
   const { today } = useDates();
   const [createProject] = useCreateProjectMutation();
-  const { departmentId, departmentName = "" } = user;
   const form = useAppForm({
     schema: projectSchema,
     defaultValues: {
       title: "",
       ownerId: toPickedUser(user),
-      departmentId: departmentId ? { id: departmentId, label: departmentName } : null,
+      departmentId: toPickedDepartment(user),
       startDate: today,
       dueDate: null,
     },

@@ -3,18 +3,15 @@ import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { zProjectInput } from "@/api";
-import { DateField, FieldGroup, TextField, zRequiredPick } from "@/components";
+import { DateField, FieldGroup, TextField, zRequiredDate, zRequiredPickId } from "@/components";
 import { DepartmentField, UserField } from "@/features/directory";
 import { useHasPlantWideAccess } from "@/session";
-
-const zRequiredDate = z.string().nullable().pipe(zProjectInput.shape.dueDate);
-const zPickedId = zRequiredPick.transform(({ id }) => id);
 
 export const projectSchema = z
   .object({
     title: zProjectInput.shape.title,
-    ownerId: zPickedId,
-    departmentId: zPickedId,
+    ownerId: zRequiredPickId,
+    departmentId: zRequiredPickId,
     startDate: zRequiredDate,
     dueDate: zRequiredDate,
   })

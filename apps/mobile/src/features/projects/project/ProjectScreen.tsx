@@ -6,7 +6,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useUpdateProjectMutation, type Project, type Query } from "@/api";
-import { Banner, Pills, ProgressBar, ScrollScreen, Text, type ScreenProps } from "@/components";
+import {
+  Banner,
+  Pills,
+  ProgressBar,
+  ResourceGate,
+  ScrollScreen,
+  Text,
+  type ScreenProps,
+} from "@/components";
 import { History } from "@/features/history";
 import { ProjectOutputs } from "@/features/outputs";
 import { joinDetails, useDates } from "@/formatting";
@@ -14,7 +22,6 @@ import { useProgressText } from "../useProgressText";
 import { useReassignment } from "../useReassignment";
 import { DeleteProjectSheet } from "./DeleteProjectSheet";
 import { projectOwnerFilter } from "./ProjectFields";
-import { ProjectGate } from "./ProjectGate";
 import { ProjectNodesTab } from "./ProjectNodesTab";
 import { ProjectTeamTab } from "./ProjectTeamTab";
 
@@ -23,9 +30,9 @@ const tabs = ["nodes", "outputs", "team", "history"] as const;
 export function ProjectScreen() {
   const { t } = useTranslation("projects");
   return (
-    <ProjectGate title={t("project.title")}>
+    <ResourceGate operationId="getProject" title={t("project.title")}>
       {(project, query) => <ProjectDetail project={project} query={query} />}
-    </ProjectGate>
+    </ResourceGate>
   );
 }
 

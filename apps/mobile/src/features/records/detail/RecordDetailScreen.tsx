@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { router } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
 import BookCheck from "lucide-react-native/icons/book-check";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
@@ -7,11 +7,11 @@ import Package from "lucide-react-native/icons/package";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useApiQuery, useVoidQualityRecordMutation, type QualityRecord, type Query } from "@/api";
+import { useVoidQualityRecordMutation, type QualityRecord, type Query } from "@/api";
 import {
   ActionBar,
   CommentSheet,
-  QueryGate,
+  ResourceGate,
   ScrollScreen,
   useFeedback,
   YourTurnChip,
@@ -27,12 +27,10 @@ import { ReviewSteps } from "./ReviewSteps";
 
 export function RecordDetailScreen() {
   const { t } = useTranslation("records");
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery("getQualityRecord", { id });
   return (
-    <QueryGate query={query} title={t("detail.title")}>
-      {(record) => <RecordDetail record={record} query={query} />}
-    </QueryGate>
+    <ResourceGate operationId="getQualityRecord" title={t("detail.title")}>
+      {(record, query) => <RecordDetail record={record} query={query} />}
+    </ResourceGate>
   );
 }
 

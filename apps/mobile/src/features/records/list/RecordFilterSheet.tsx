@@ -12,7 +12,7 @@ import {
   SwitchField,
   TextField,
   useAppForm,
-  zPickedItem,
+  zOptionalPickId,
   type PickerSource,
 } from "@/components";
 import { MaterialField } from "@/features/stock";
@@ -20,7 +20,6 @@ import { useMatchingTemplates } from "../useMatchingTemplates";
 import type { RecordFilter } from "./recordFilter";
 import type { FilterItems } from "./useFilterItems";
 
-const zPickedId = zPickedItem.nullable().transform((item) => item?.id);
 const zOptionalDate = z
   .string()
   .nullable()
@@ -28,9 +27,9 @@ const zOptionalDate = z
 
 const schema = z
   .object({
-    outputId: zPickedId,
-    materialId: zPickedId,
-    departmentId: zPickedId,
+    outputId: zOptionalPickId,
+    materialId: zOptionalPickId,
+    departmentId: zOptionalPickId,
     lot: zShortText.trim(),
     from: zOptionalDate,
     to: zOptionalDate,

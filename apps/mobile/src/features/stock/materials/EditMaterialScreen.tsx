@@ -1,18 +1,15 @@
-import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useApiQuery, useUpdateMaterialMutation, type Material } from "@/api";
-import { FormScreen, goBack, QueryGate, useAppForm } from "@/components";
+import { useUpdateMaterialMutation, type Material } from "@/api";
+import { FormScreen, goBack, ResourceGate, useAppForm } from "@/components";
 import { MaterialFields } from "./MaterialFields";
 import { materialSchema, toMaterialValues } from "./materialSchema";
 
 export function EditMaterialScreen() {
   const { t } = useTranslation("stock");
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery("getMaterial", { id });
   return (
-    <QueryGate query={query} title={t("material.edit")}>
+    <ResourceGate operationId="getMaterial" title={t("material.edit")}>
       {(material) => <EditMaterialForm material={material} />}
-    </QueryGate>
+    </ResourceGate>
   );
 }
 

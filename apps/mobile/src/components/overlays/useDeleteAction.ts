@@ -1,0 +1,30 @@
+import Trash from "lucide-react-native/icons/trash";
+import { useTranslation } from "react-i18next";
+import { goBack } from "../layout/navigation";
+import type { MenuAction } from "./ActionSheet";
+import { useAction } from "./useAction";
+
+type DeleteActionOptions = {
+  label: string;
+  question: string;
+  message: string;
+  successMessage?: string;
+  deleteResource: () => Promise<unknown>;
+};
+
+/** Returns the menu action that confirms, deletes the screen's resource and navigates back. */
+export function useDeleteAction(options: DeleteActionOptions): MenuAction {
+  const { label, question, message, successMessage, deleteResource } = options;
+  const { t } = useTranslation();
+  const { run } = useAction();
+  return {
+    label,
+    icon: Trash,
+    isDestructive: true,
+    onPress: () =>
+      run(() => deleteResource().then(goBack), {
+        confirmation: { title: question, message, confirmLabel: t("delete"), isDestructive: true },
+        successMessage,
+      }),
+  };
+}
