@@ -9,7 +9,7 @@ export default defineConfig({
   workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  reporter: "list",
+  reporter: [["list"], ["./support/screenshotReporter.ts"]],
   use: {
     viewport: { width: 390, height: 844 },
     locale: "en-GB",

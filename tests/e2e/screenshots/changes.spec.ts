@@ -19,7 +19,7 @@ test("change list", async ({ openDemo }) => {
 
 test("change in review", async ({ openDemo }) => {
   const page = await openDemo("head", "/changes");
-  await pressButton(page, /^Approve new coolant supplier/);
+  await pressButton(page, /^New coolant supplier/);
   await captureStates(page, "changes/change");
 
   await pressButton(page, "Approve");

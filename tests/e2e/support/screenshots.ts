@@ -1,7 +1,9 @@
 import { join } from "node:path";
 import { expect, test as base, type Page, type Route } from "@playwright/test";
+import { enlargeText, findAccessibilityProblems } from "./accessibility";
 import { screenshotDirectory } from "./paths";
 import { findText, openApp, openPath, signIn } from "./phone";
+import { captureAttachmentName, type CaptureRecord } from "./screenshotReporter";
 import { startServer, type RunningServer } from "./startServer";
 
 /** The first names of the demo plant's people, by role. */
@@ -41,11 +43,16 @@ export const test = base.extend<Fixtures, { demoServer: RunningServer }>({
   },
 });
 
-/** Saves screenshots/<name>.png once nothing is loading and two frames in a row are equal. */
+/**
+ * Saves screenshots/<name>.png once nothing is loading and two frames in a row are equal, and
+ * passes the route and its accessibility problems to the report.
+ */
 export async function capture(page: Page, name: string) {
-  await expect(page.getByRole("heading").first()).toBeVisible();
-  await expect(findSkeleton(page)).toHaveCount(0);
+  await waitUntilLoaded(page);
   await saveStableFrame(page, name);
+  const { pathname } = new URL(page.url());
+  const record: CaptureRecord = { name, pathname, problems: await findAccessibilityProblems(page) };
+  await base.info().attach(captureAttachmentName, { body: JSON.stringify(record) });
 }
 
 /** Captures a screen that scrolls, in a viewport twice as high. */
@@ -58,7 +65,7 @@ export async function captureWholeScreen(page: Page, name: string) {
 
 /**
  * Captures the current screen as it is, 320 points wide, offline with and without stored data,
- * loading, failed and not found.
+ * at 200% text size, loading, failed and not found.
  */
 export async function captureStates(page: Page, name: string) {
   await capture(page, name);
@@ -70,6 +77,8 @@ export async function captureStates(page: Page, name: string) {
   await page.context().setOffline(true);
   await expect(findText(page, /^Offline/)).toBeVisible({ timeout: 45_000 });
   await capture(page, `${name}--offline`);
+  await enlargeText(page);
+  await capture(page, `${name}--large-text`);
   await page.context().setOffline(false);
 
   const failures = {
@@ -88,6 +97,11 @@ export async function captureStates(page: Page, name: string) {
   await saveStableFrame(page, `${name}--loading`);
   await page.unrouteAll({ behavior: "ignoreErrors" });
   await page.reload();
+}
+
+async function waitUntilLoaded(page: Page) {
+  await expect(page.getByRole("heading").first()).toBeVisible();
+  await expect(findSkeleton(page)).toHaveCount(0);
 }
 
 function findSkeleton(page: Page) {

@@ -66,7 +66,7 @@ func (p *plant) buildChangePlans() []changePlan {
 			Title: "Deburr shafts in the tumbler", Type: model.ChangeProcess, ProductRef: "Shaft", Element: "Deburring",
 		}},
 		{author: p.lead, ageDays: 1, transitions: submitted, Input: change.Input{
-			Title: "Approve new coolant supplier", Type: model.ChangeMaterial, ProductRef: "Valve housing V2", Element: "Coolant, Lines 1 and 2",
+			Title: "New coolant supplier", Type: model.ChangeMaterial, ProductRef: "Valve housing V2", Element: "Coolant, Lines 1 and 2",
 			Description:   "Our coolant is discontinued. In a two-week trial on Line 1 the replacement gave the same finish and tool life.",
 			EffectiveDate: new(p.getDate(10)), ProductStatus: "No effect on finished stock",
 			ChecklistTitles: []string{"Approved supplier list", "Safety data sheet", "Coolant check instruction"},

@@ -1,0 +1,100 @@
+import type { Page } from "@playwright/test";
+
+const minTargetSize = 44;
+const minContrastRatio = 4.5;
+
+/** Lists the visible screen's small targets, unnamed controls and low-contrast text. */
+export async function findAccessibilityProblems(page: Page): Promise<string[]> {
+  const problems = [...(await findControlProblems(page)), ...(await findContrastProblems(page))];
+  return [...new Set(problems)];
+}
+
+function findControlProblems(page: Page): Promise<string[]> {
+  const roles = ["button", "link", "tab", "radio", "checkbox", "switch"];
+  const selector = [...roles.map((role) => `[role=${role}]`), "input", "textarea"].join();
+  return page
+    .locator(selector)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls: HTMLElement[], minSize) =>
+        controls.flatMap((control) => {
+          if (control.closest("[aria-hidden=true]")) return [];
+          const name = (control.ariaLabel || control.innerText).replace(/\s+/g, " ").slice(0, 40);
+          const role = control.role ?? control.localName;
+          const { offsetWidth: width, offsetHeight: height } = control;
+          return [
+            ...(name ? [] : [`no accessible name: ${role}`]),
+            ...(Math.min(width, height) < minSize
+              ? [`target ${width}x${height}: ${role} "${name}"`]
+              : []),
+          ];
+        }),
+      minTargetSize,
+    );
+}
+
+async function findContrastProblems(page: Page): Promise<string[]> {
+  const texts = await page
+    .locator("[dir=auto]")
+    .filter({ visible: true, hasText: /\S/ })
+    .evaluateAll((elements: HTMLElement[]) =>
+      // WCAG exempts the text of disabled controls.
+      elements
+        .filter((element) => !element.closest("[aria-disabled=true]"))
+        .map((element) => {
+          const backgrounds = [];
+          for (let layer: Element | null = element; layer; layer = layer.parentElement) {
+            backgrounds.unshift(getComputedStyle(layer).backgroundColor);
+          }
+          const { color } = getComputedStyle(element);
+          return { text: element.innerText.slice(0, 40), color, backgrounds };
+        }),
+    );
+  return texts.flatMap(({ text, color, backgrounds }) => {
+    const luminances = [backgrounds, [...backgrounds, color]].map(blendColors).map(getLuminance);
+    const ratio = (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+    return ratio < minContrastRatio ? [`contrast ${ratio.toFixed(2)}: "${text}"`] : [];
+  });
+}
+
+/** Composites CSS rgb() or rgba() colours over white, first to last, into RGB channels. */
+function blendColors(cssColors: string[]): number[] {
+  return cssColors.reduce(
+    (channels, cssColor) => {
+      const components = cssColor.match(/[\d.]+/g)?.map(Number) ?? [];
+      const alpha = components[3] ?? 1;
+      return channels.map((value, index) => alpha * (components[index] ?? 0) + (1 - alpha) * value);
+    },
+    [255, 255, 255],
+  );
+}
+
+/** Returns the relative luminance that WCAG 2 defines. */
+function getLuminance(channels: number[]): number {
+  const [red = 0, green = 0, blue = 0] = channels
+    .map((value) => value / 255)
+    .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+/**
+ * Doubles the text size until the next reload. react-native-web drops maxFontSizeMultiplier, so
+ * the caps of the header, the tab bar and avatars are repeated here.
+ */
+export async function enlargeText(page: Page) {
+  await page.locator("[dir=auto], input, textarea").evaluateAll((elements: HTMLElement[]) => {
+    const sizes = elements.map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      const { top, width, height } = (element.parentElement ?? element).getBoundingClientRect();
+      const isAvatar = width === height && /^\p{Lu}{1,2}$/u.test(element.innerText);
+      const isInHeader = top < 56 || !!element.closest("[role=group][aria-label^='Current step']");
+      const isInTabBar = !!element.closest("a[role=tab]");
+      const scale = isAvatar || isInTabBar ? 1.2 : isInHeader ? 1.4 : 2;
+      return { element, fontSize, lineHeight, scale };
+    });
+    for (const { element, fontSize, lineHeight, scale } of sizes) {
+      element.style.fontSize = `calc(${fontSize} * ${scale})`;
+      element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+    }
+  });
+}
