@@ -13,8 +13,7 @@ import {
 } from "./apiError";
 import { parseResponse } from "./responseSchemas";
 
-export type RequestOutcome =
-  { data: unknown; error?: undefined } | { data?: undefined; error: ApiError };
+type RequestOutcome = { data: unknown; error?: undefined } | { data?: undefined; error: ApiError };
 
 /**
  * Sends one request as the account, or anonymously, and never throws. Its outcome also updates the

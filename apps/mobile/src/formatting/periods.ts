@@ -8,7 +8,7 @@ import i18next from "i18next";
 import { parseCalendarDate, toCalendarDate } from "./dates";
 
 /** Keys are `2027-03`, `2027-Q1` and, for ISO weeks, `2027-W09`. Keys of one kind sort by time. */
-export type PeriodKind = "month" | "quarter" | "week";
+type PeriodKind = "month" | "quarter" | "week";
 
 const kinds = {
   month: { keyPattern: "yyyy-MM", add: addMonths },

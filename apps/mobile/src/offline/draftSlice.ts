@@ -2,7 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 import { sessionEnded, sessionStarted } from "@/session/sessionSlice";
 
 /** The values of unsaved forms, by draft key. */
-export type Drafts = Record<string, Record<string, unknown>>;
+type Drafts = Record<string, Record<string, unknown>>;
 
 const initialState: Drafts = {};
 

@@ -7,8 +7,4 @@ export { useIsOnline } from "./useIsOnline";
 export { useBoardCatalogue, useIndicatorCatalogue, useTemplateCatalogue } from "./useCatalogueSync";
 export * from "./materials/materialHooks";
 export { findMaterialByScan, type CatalogueMaterial } from "./materials/materialIndex";
-export {
-  selectMaterial,
-  selectWaitingQuantities,
-  zQueuedMove,
-} from "./materials/materialSelectors";
+export { selectWaitingQuantities, zQueuedMove } from "./materials/materialSelectors";

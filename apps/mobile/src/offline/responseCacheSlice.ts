@@ -17,7 +17,7 @@ export type CachedResponse = {
  * The last answer to each read, by cache key. It is apart from RTK Query's cache, which drops an
  * entry when it is invalidated while no screen shows it.
  */
-export type ResponseCache = Record<string, CachedResponse>;
+type ResponseCache = Record<string, CachedResponse>;
 
 const initialState: ResponseCache = {};
 const { read, readPages, readAllPages } = readApi.endpoints;

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useApiQuery, type Department } from "@/api";
 import { Pills, QueryContent, ScrollScreen } from "@/components";
-import { DepartmentFilter } from "./DepartmentFilter";
+import { ScopeButton } from "./ScopeButton";
 import { ModuleSection } from "./ModuleSection";
 import { ParetoSection } from "./ParetoSection";
 import { ReviewSection } from "./ReviewSection";
@@ -26,7 +26,7 @@ export function CheckActScreen() {
       query={query}
       title={t("title")}
       subtitle={department?.name ?? t("allDepartments")}
-      actions={<DepartmentFilter value={department} onChange={setDepartment} />}
+      actions={<ScopeButton value={department} onChange={setDepartment} />}
       toolbar={
         <Pills
           options={weekCounts.map((count) => ({ value: count, label: t("weekCount", { count }) }))}

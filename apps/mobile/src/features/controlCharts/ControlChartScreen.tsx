@@ -12,6 +12,7 @@ import {
   Section,
   ValueRow,
 } from "@/components";
+import { SourceTopics } from "@/features/topics";
 import { joinDetails } from "@/formatting";
 import { useIsAllowed } from "@/session";
 import { describeSpecification, listStatistics } from "./capability";
@@ -19,7 +20,6 @@ import { CapabilityCard } from "./CapabilityCard";
 import { analyseChart } from "./chartAnalysis";
 import { HistogramCard, SeriesCard } from "./ChartCards";
 import { ChartSettings, defaultPointLimit } from "./ChartSettings";
-import { ChartTopics, getTopicSource } from "./ChartTopics";
 import { FieldSwitch } from "./FieldSwitch";
 import { chartViews, type ChartView } from "./plots";
 import { ShareReportButton } from "./report/ShareReportButton";
@@ -56,6 +56,11 @@ function ChartDetail({ chart, query, view, onViewChange, ...pointLimitProps }: C
   const [selectedRecordId, setSelectedRecordId] = useState<string>();
   const foundIndex = chart.points.findIndex((point) => point.recordId === selectedRecordId);
   const selectedIndex = foundIndex < 0 ? undefined : foundIndex;
+  const topicSource = {
+    sourceType: "control_chart",
+    sourceId: chart.outputId,
+    sourceKey: chart.field.key,
+  } as const;
   const header = {
     query,
     title: chart.field.label,
@@ -102,8 +107,7 @@ function ChartDetail({ chart, query, view, onViewChange, ...pointLimitProps }: C
           <ActionBar
             primary={{
               label: t("startTopic"),
-              onPress: () =>
-                router.push({ pathname: "/topics/new", params: getTopicSource(chart) }),
+              onPress: () => router.push({ pathname: "/topics/new", params: topicSource }),
             }}
           />
         )
@@ -121,7 +125,7 @@ function ChartDetail({ chart, query, view, onViewChange, ...pointLimitProps }: C
       )}
       <CapabilityCard chart={chart} />
       <SignalSection analysis={analysis} />
-      <ChartTopics chart={chart} />
+      <SourceTopics source={topicSource} />
       <ChartSettings analysis={analysis} selectedIndex={selectedIndex} {...pointLimitProps} />
       <Section title={t("statistics.title")}>
         <ValueRow label={t("specification.label")} value={describeSpecification(chart)} />

@@ -1,9 +1,9 @@
 import { useMemo, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
-import { Band, Bars, Chart, LineSeries, VerticalLine } from "@/components/charts";
+import { Band, Bars, Chart, getBarWidthRatio, LineSeries, VerticalLine } from "@/components/charts";
 import { formatNumber, useDates } from "@/formatting";
 import type { ChartAnalysis } from "./chartAnalysis";
-import { buildPlot, getBarWidthRatio, type ChartView } from "./plots";
+import { buildPlot, type ChartView } from "./plots";
 
 type PlotViewProps = Pick<ComponentProps<typeof Chart>, "selectedIndex" | "onSelect"> & {
   view: ChartView;

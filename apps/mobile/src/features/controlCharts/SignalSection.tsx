@@ -1,25 +1,14 @@
 import { router } from "expo-router";
-import Activity from "lucide-react-native/icons/activity";
-import TrendingDown from "lucide-react-native/icons/trending-down";
-import TrendingUp from "lucide-react-native/icons/trending-up";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IconTile, Row, Section } from "@/components";
 import { joinDetails, useDates } from "@/formatting";
 import { formatSignalValue, type ChartAnalysis } from "./chartAnalysis";
-import { getRuleName, type RuleName } from "./nelsonRules";
 import { describeCause, describeSignal, type Signal } from "./signals";
+import { ViolationIcon } from "./ViolationIcon";
 
 const previewCount = 4;
-const nonDirectionalRules: RuleName[] = ["alternation", "stratification", "mixture"];
-
-export function ViolationIcon({ violation }: Pick<Signal, "violation">) {
-  if (!violation || nonDirectionalRules.includes(getRuleName(violation.rule))) {
-    return <IconTile icon={Activity} tone="warning" />;
-  }
-  return <IconTile icon={violation.isUpward ? TrendingUp : TrendingDown} tone="warning" />;
-}
 
 function SignalRow({ signal, analysis }: { signal: Signal; analysis: ChartAnalysis }) {
   const { t } = useTranslation("controlCharts");

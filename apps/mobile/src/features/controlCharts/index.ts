@@ -1,3 +1,4 @@
 export { ControlChartScreen } from "./ControlChartScreen";
-export { ViolationIcon } from "./SignalSection";
+
 export { describeViolation } from "./signals";
+export { ViolationIcon } from "./ViolationIcon";

@@ -1,7 +1,6 @@
 import i18next from "i18next";
 import type { ControlChart, ControlChartPoint, ControlChartRangeLimits } from "@/api";
-import type { ReferenceLine } from "@/components/charts";
-import type { ColorName } from "@/theme/tokens";
+import type { Plot, ReferenceLine } from "@/components/charts";
 import type { ChartAnalysis } from "./chartAnalysis";
 
 export const chartViews = ["values", "ranges", "histogram"] as const;
@@ -12,20 +11,8 @@ export const markColors = { signal: "board-amber", outOfSpec: "danger-strong" } 
 /** A specification limit further from the data than this many data spans would flatten the plot. */
 const maxLimitDistanceInSpans = 3;
 
-/** What one view draws. The screen and the report both lay it out with the chart kit's scales. */
-export type Plot = {
-  mark: "line" | "bars";
-  values: (number | undefined)[];
-  colors: (ColorName | undefined)[];
-  referenceLines: ReferenceLine[];
-  verticalLines: { index: number; label: string; color?: ColorName; isDashed?: boolean }[];
-  band?: { from: number; to: number };
-  /** The labels of the first and last slot, or one label when they are equal. */
-  axisLabels: string[];
-};
-
 /** Returns the labels of the first and last point. */
-export type PeriodFormatter = (from: string, to: string) => string[];
+type PeriodFormatter = (from: string, to: string) => string[];
 
 function getLineLabel(name: "max" | "upper" | "center" | "lower" | "min"): string {
   return i18next.t(`controlCharts:lines.${name}`);
@@ -151,9 +138,4 @@ export function buildPlot(
 ): Plot {
   if (view === "histogram") return buildHistogramPlot(analysis);
   return (view === "values" ? buildValuePlot : buildRangePlot)(analysis.chart, formatPeriod);
-}
-
-/** Bars touch, as in any histogram, except the single bar of constant readings. */
-export function getBarWidthRatio(plot: Plot): number {
-  return plot.values.length === 1 ? 0.2 : 0.92;
 }

@@ -4,7 +4,6 @@ export const controlChartsStrings = {
   shareReport: "Share the capability report",
   switchField: "Switch field",
   chooseField: "Field to chart",
-  topics: "Improvement topics",
   emptyTitle: "No readings yet",
   emptyMessage: "The chart starts with the first record that has a value for this field.",
   enterRecord: "Enter a record",

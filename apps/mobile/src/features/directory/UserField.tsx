@@ -10,7 +10,7 @@ import {
 } from "@/components";
 import { joinDetails } from "@/formatting";
 
-type UserFilter = Pick<ListUsersApiArg, "departmentId" | "role" | "excludedRole">;
+export type UserFilter = Pick<ListUsersApiArg, "departmentId" | "role" | "excludedRole">;
 
 export function toPickedUser(user: Pick<UserSummary, "id" | "displayName">): PickedItem {
   return { id: user.id, label: user.displayName };

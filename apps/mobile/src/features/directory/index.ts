@@ -2,3 +2,4 @@ export { DepartmentField, toPickedDepartment, useDepartmentSource } from "./Depa
 export { DepartmentFilter } from "./DepartmentFilter";
 export { toPickedUser, UserField, useUserSource } from "./UserField";
 export { useDepartmentGroups } from "./useDepartmentGroups";
+export { useReassignment } from "./useReassignment";

@@ -12,7 +12,7 @@ import { useFileTransfer } from "./useFileTransfer";
 
 export type FileParent = { parentType: FileParentType; parentId: string };
 
-export type Upload = {
+type Upload = {
   /** Becomes the file's ID, so that a retry makes no duplicate. */
   id: string;
   file: LocalFile;

@@ -2,7 +2,8 @@ import Target from "lucide-react-native/icons/target";
 import { useTranslation } from "react-i18next";
 import { usePagedList, type Indicator } from "@/api";
 import { ListScreen, QueryGate } from "@/components";
-import { ActualRow, openActualForm } from "./ActualRow";
+import { ActualRow } from "./ActualRow";
+import { openActualForm } from "./openActualForm";
 import { useIndicator } from "./useIndicator";
 
 export function ActualListScreen() {

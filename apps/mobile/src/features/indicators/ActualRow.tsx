@@ -1,14 +1,10 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Indicator, IndicatorActual } from "@/api";
 import { Chip, Row, Text } from "@/components";
 import { formatPeriod, formatQuantity, joinDetails, useDates } from "@/formatting";
+import { openActualForm } from "./openActualForm";
 import { getVerdict, verdictStyles } from "./verdict";
-
-export function openActualForm(indicatorId: string, periodKey?: string) {
-  router.push({ pathname: `/indicators/${indicatorId}/actual`, params: { periodKey } });
-}
 
 type ActualRowProps = { actual: IndicatorActual; indicator: Indicator };
 

@@ -8,8 +8,8 @@ import { ActionBar, QueryGate, ScrollScreen, useDeleteAction } from "@/component
 import { History } from "@/features/history";
 import { useExportAction } from "@/features/spreadsheets";
 import { joinDetails } from "@/formatting";
-import { openActualForm } from "./ActualRow";
 import { IndicatorTrend } from "./IndicatorTrend";
+import { openActualForm } from "./openActualForm";
 import { RecentActuals } from "./RecentActuals";
 import { useIndicator } from "./useIndicator";
 

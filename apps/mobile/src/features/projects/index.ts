@@ -11,7 +11,7 @@ export { NodeScreen } from "./node/NodeScreen";
 export { EditProjectScreen } from "./project/EditProjectScreen";
 export { NewProjectScreen } from "./project/NewProjectScreen";
 export { ProjectCard } from "./project/ProjectCard";
-export { isProjectFinished } from "./project/ProjectDueText";
+export { isProjectFinished } from "./project/isProjectFinished";
 export { ProjectListScreen } from "./project/ProjectListScreen";
 export { ProjectScreen } from "./project/ProjectScreen";
 export { ChangeDepartmentButton } from "./team/ChangeDepartmentButton";

@@ -51,11 +51,6 @@ export const projectsStrings = {
       fileCount: "Files",
     },
   },
-  reassignment: {
-    action: "Reassign",
-    title: "Choose a new owner",
-    success: "Reassigned to {{name}}",
-  },
   milestones: {
     title: "Milestones",
     new: "New milestone",

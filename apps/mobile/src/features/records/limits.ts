@@ -3,7 +3,7 @@ import type { QualityRecordValue, TemplateField } from "@/api";
 
 export type Limits = Pick<TemplateField, "min" | "max" | "expectedAnswer">;
 
-export type Deviation = { side: "above" | "below"; distance: number };
+type Deviation = { side: "above" | "below"; distance: number };
 
 /** Returns how far `reading` lies outside the inclusive limits, or undefined within them. */
 export function findDeviation({ min, max }: Limits, reading: number): Deviation | undefined {

@@ -91,7 +91,6 @@ export const recordsStrings = {
     openMaterial: "Open the material",
     showLot: "Show this lot's records",
     reenter: "Enter again",
-    topics: "Improvement topics",
     startTopic: "Start an improvement topic",
   },
   review: {

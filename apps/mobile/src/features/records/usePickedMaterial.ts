@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { PickedItem } from "@/components";
-import { toPickedMaterial, useMaterial } from "@/features/stock";
+import { toPickedMaterial } from "@/features/stock";
+import { useMaterial } from "@/offline";
 
 /** Returns the picker value of a material. It keeps an ID that the catalogue does not hold yet. */
 export function usePickedMaterial(id: string | undefined): PickedItem | undefined {

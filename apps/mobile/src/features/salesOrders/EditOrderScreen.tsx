@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useUpdateSalesOrderMutation, type SalesOrder } from "@/api";
 import { FormScreen, goBack, ResourceGate, useAppForm } from "@/components";
-import { toPickedMaterial } from "@/features/stock";
+import { toPickedMaterial, useItemCodeLookup } from "@/features/stock";
 import { toNumberText } from "@/formatting";
 import { OrderFields, orderSchema } from "./OrderFields";
-import { useOrderBody } from "./useOrderBody";
 
 export function EditOrderScreen() {
   const { t } = useTranslation("salesOrders");
@@ -19,7 +18,7 @@ function EditOrderForm({ order }: { order: SalesOrder }) {
   const { t } = useTranslation(["salesOrders", "common"]);
   const { id, number, customer, itemCode, dueDate } = order;
   const [updateOrder] = useUpdateSalesOrderMutation();
-  const buildBody = useOrderBody();
+  const getItemCode = useItemCodeLookup();
   const form = useAppForm({
     schema: orderSchema,
     defaultValues: {
@@ -30,8 +29,11 @@ function EditOrderForm({ order }: { order: SalesOrder }) {
       dueDate,
     },
     version: order.version,
-    save: (values, { version }) =>
-      updateOrder({ id, salesOrderPatch: { ...buildBody(values, itemCode), version } }).unwrap(),
+    save: async (values, { version }) =>
+      updateOrder({
+        id,
+        salesOrderPatch: { ...values, itemCode: await getItemCode(values.itemCode), version },
+      }).unwrap(),
     onSaved: goBack,
   });
   return (

@@ -2,16 +2,16 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useCreateSalesOrderMutation } from "@/api";
 import { FormScreen, useAppForm } from "@/components";
-import { toPickedMaterial, useMaterial } from "@/features/stock";
+import { toPickedMaterial, useItemCodeLookup } from "@/features/stock";
+import { useMaterial } from "@/offline";
 import { OrderFields, orderSchema } from "./OrderFields";
-import { useOrderBody } from "./useOrderBody";
 
 export function NewOrderScreen() {
   const { t } = useTranslation("salesOrders");
   const { materialId } = useLocalSearchParams<{ materialId?: string }>();
   const material = useMaterial(materialId);
   const [createOrder] = useCreateSalesOrderMutation();
-  const buildBody = useOrderBody();
+  const getItemCode = useItemCodeLookup();
   const form = useAppForm({
     schema: orderSchema,
     defaultValues: {
@@ -22,8 +22,10 @@ export function NewOrderScreen() {
       dueDate: null,
     },
     draftKey: `newOrder/${materialId ?? ""}`,
-    save: (values, { id }) =>
-      createOrder({ salesOrderInput: { ...buildBody(values), id } }).unwrap(),
+    save: async (values, { id }) =>
+      createOrder({
+        salesOrderInput: { ...values, itemCode: await getItemCode(values.itemCode), id },
+      }).unwrap(),
     onSaved: ({ id }) => router.replace(`/orders/${id}`),
   });
   return (

@@ -11,7 +11,8 @@ import {
   zRequiredDate,
   zRequiredPick,
 } from "@/components";
-import { MaterialField, useMaterial } from "@/features/stock";
+import { MaterialField } from "@/features/stock";
+import { useMaterial } from "@/offline";
 
 /** itemCode holds the picked material, so that the server's refusal of the item finds its field. */
 export const orderSchema = zSalesOrderInput.pick({ number: true, customer: true }).extend({

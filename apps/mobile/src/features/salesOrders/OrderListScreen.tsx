@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { usePagedList, zSalesOrderStatus, type SalesOrderStatus } from "@/api";
 import { ListScreen, Pills, useSearch } from "@/components";
 import { useExportAction, useImportAction } from "@/features/spreadsheets";
-import { useMaterial } from "@/features/stock";
+import { useMaterial } from "@/offline";
 import { useIsAllowed } from "@/session";
 import { OrderRow } from "./OrderRow";
 

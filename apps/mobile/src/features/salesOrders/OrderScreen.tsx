@@ -1,18 +1,10 @@
 import Big from "big.js";
 import { router, useLocalSearchParams } from "expo-router";
-import Check from "lucide-react-native/icons/check";
 import Package from "lucide-react-native/icons/package";
 import Pencil from "lucide-react-native/icons/pencil";
-import Truck from "lucide-react-native/icons/truck";
 import { useTranslation } from "react-i18next";
+import { useApiQuery, zSalesOrderStatus, type SalesOrder } from "@/api";
 import {
-  useApiQuery,
-  useTransitionSalesOrderMutation,
-  zSalesOrderStatus,
-  type SalesOrder,
-} from "@/api";
-import {
-  ActionBar,
   Chip,
   FigureCard,
   IconTile,
@@ -20,18 +12,13 @@ import {
   Row,
   ScrollScreen,
   Section,
-  useAction,
   ValueRow,
   WorkflowSteps,
 } from "@/components";
 import { History } from "@/features/history";
-import { useMaterial } from "@/features/stock";
 import { formatQuantity, joinDetails, useDates } from "@/formatting";
-
-const transitions = {
-  ship: { state: "shipped", icon: Truck },
-  close: { state: "closed", icon: Check },
-} as const;
+import { useMaterial } from "@/offline";
+import { TransitionBar } from "./TransitionBar";
 
 export function OrderScreen() {
   const { t } = useTranslation("salesOrders");
@@ -112,34 +99,5 @@ function ItemRow({ order }: { order: SalesOrder }) {
       hasChevron
       onPress={() => router.push(`/materials/${materialId}`)}
     />
-  );
-}
-
-function TransitionBar({
-  order,
-  actionName,
-}: {
-  order: SalesOrder;
-  actionName: keyof typeof transitions;
-}) {
-  const { t } = useTranslation("salesOrders");
-  const [transitionOrder] = useTransitionSalesOrderMutation();
-  const action = useAction();
-  const { id, number, version } = order;
-  const { state, icon } = transitions[actionName];
-  const label = t(`${actionName}.label`);
-
-  const confirmTransition = () =>
-    action.run(() => transitionOrder({ id, salesOrderTransition: { state, version } }).unwrap(), {
-      confirmation: {
-        title: t(`${actionName}.question`, { number }),
-        message: t(`${actionName}.message`),
-        confirmLabel: label,
-      },
-      successMessage: t(`${actionName}.done`),
-    });
-
-  return (
-    <ActionBar primary={{ label, icon, isLoading: action.isRunning, onPress: confirmTransition }} />
   );
 }

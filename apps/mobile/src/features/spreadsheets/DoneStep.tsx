@@ -1,7 +1,8 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useTranslation } from "react-i18next";
 import { ActionBar, EmptyState, goBack } from "@/components";
-import { RowCounts, StepScreen, type StepProps } from "./StepScreen";
+import { RowCounts } from "./RowCounts";
+import { StepScreen, type StepProps } from "./StepScreen";
 
 export function DoneStep({ flow, result }: StepProps) {
   const { t } = useTranslation(["spreadsheets", "common"]);

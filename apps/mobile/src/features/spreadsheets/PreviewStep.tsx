@@ -3,7 +3,8 @@ import { View } from "react-native";
 import { ActionBar, Text } from "@/components";
 import { AmbiguityCard } from "./AmbiguityCard";
 import { ExcludedRows, Issues } from "./previewSections";
-import { RowCounts, StepScreen, type StepProps } from "./StepScreen";
+import { RowCounts } from "./RowCounts";
+import { StepScreen, type StepProps } from "./StepScreen";
 
 export function PreviewStep({ flow, result }: StepProps) {
   const { t } = useTranslation("spreadsheets");

@@ -3,9 +3,9 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import type { ImportResult } from "@/api";
-import { ContentEnd, FigureCard, IconTile, Row, Screen, WorkflowSteps } from "@/components";
+import { ContentEnd, IconTile, Row, Screen, WorkflowSteps } from "@/components";
 import { formatFileSize, getFileTile, TransferRow } from "@/features/files";
-import { formatNumber, joinDetails } from "@/formatting";
+import { joinDetails } from "@/formatting";
 import type { ImportFlow } from "./useImport";
 
 const steps = ["file", "columns", "preview", "done"] as const;
@@ -61,19 +61,6 @@ function ChosenFile({ flow: { request, result, uploadPercent } }: { flow: Import
         formatFileSize(sizeBytes),
         !!result?.rowCount && t("rowCount", { count: result.rowCount }),
       )}
-    />
-  );
-}
-
-export function RowCounts({ result }: { result: ImportResult }) {
-  const { t } = useTranslation("spreadsheets");
-  return (
-    <FigureCard
-      className="mt-3"
-      figures={(["new", "changed", "unchanged", "excluded"] as const).map((kind) => ({
-        label: t(`counts.${kind}`),
-        value: formatNumber(result[`${kind}Count`]),
-      }))}
     />
   );
 }

@@ -1,2 +1,2 @@
 export { ImportScreen } from "./ImportScreen";
-export { useExportAction, useImportAction, type ExportFilters } from "./menuActions";
+export { useExportAction, useImportAction } from "./menuActions";

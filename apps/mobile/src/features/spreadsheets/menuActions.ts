@@ -8,7 +8,7 @@ import { useDates } from "@/formatting";
 import { useIsAllowed } from "@/session";
 import { useWorkbookDownload } from "./useWorkbookDownload";
 
-export type ExportFilters = Omit<ExportSpreadsheetApiArg, "resourceType">;
+type ExportFilters = Omit<ExportSpreadsheetApiArg, "resourceType">;
 
 export function useExportAction(resourceType: ExportType, filters?: ExportFilters): MenuAction {
   const { t } = useTranslation("spreadsheets");

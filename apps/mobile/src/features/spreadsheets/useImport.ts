@@ -16,7 +16,7 @@ import { useAppDispatch } from "@/store/hooks";
 import { toFormParts, type ImportOptions } from "./importOptions";
 import { responseTimeoutMs } from "./useWorkbookDownload";
 
-export type ImportStep = "file" | "columns" | "preview" | "done";
+type ImportStep = "file" | "columns" | "preview" | "done";
 
 type ImportRequest = { file: LocalFile; options: ImportOptions; nextStep: ImportStep };
 

@@ -1,4 +1,3 @@
-export { useMaterial, type CatalogueMaterial } from "@/offline";
 export { MaterialField, toPickedMaterial, useMaterialSource } from "./MaterialField";
 export { BookScreen } from "./booking/BookScreen";
 export { ScanScreen } from "./booking/ScanScreen";
@@ -8,3 +7,4 @@ export { NewMaterialScreen } from "./materials/NewMaterialScreen";
 export { CountScreen } from "./moves/CountScreen";
 export { MaterialMovesScreen } from "./moves/MaterialMovesScreen";
 export { StockScreen } from "./StockScreen";
+export { useItemCodeLookup } from "./useItemCodeLookup";

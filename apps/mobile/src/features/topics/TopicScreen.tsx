@@ -11,9 +11,11 @@ import {
 import { Attachments } from "@/features/files";
 import { History } from "@/features/history";
 import { joinDetails, useDates } from "@/formatting";
-import { ProblemSection, ReviewVerdict, RootCauseSection } from "./analysisSections";
 import { EffectSection } from "./EffectSection";
+import { ProblemSection } from "./ProblemSection";
 import { ReassignmentBanner } from "./ReassignmentBanner";
+import { ReviewVerdict } from "./ReviewVerdict";
+import { RootCauseSection } from "./RootCauseSection";
 import { SourceRow } from "./SourceRow";
 import { TaskSection } from "./TaskSection";
 import { TeamSection } from "./TeamSection";

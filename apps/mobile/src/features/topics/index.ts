@@ -1,7 +1,8 @@
+export { EditTaskScreen } from "./EditTaskScreen";
 export { EditTopicScreen } from "./EditTopicScreen";
+export { NewTaskScreen } from "./NewTaskScreen";
 export { NewTopicScreen } from "./NewTopicScreen";
 export { RootCauseScreen } from "./RootCauseScreen";
+export { SourceTopics } from "./SourceTopics";
 export { TopicListScreen } from "./TopicListScreen";
-export { TopicRow } from "./TopicRow";
 export { TopicScreen } from "./TopicScreen";
-export { EditTaskScreen, NewTaskScreen } from "./taskScreens";

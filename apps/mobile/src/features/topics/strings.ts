@@ -1,5 +1,6 @@
 export const topicsStrings = {
   title: "Improvement",
+  sourceTopics: "Improvement topics",
   topic: "Improvement topic",
   number: "IT-{{number}}",
   new: "New topic",
@@ -108,8 +109,6 @@ export const topicsStrings = {
     title: "Team",
     edit: "Edit team",
     deactivated: "{{role}} · {{name}} was deactivated",
-    reassign: "Reassign",
-    reassigned: "Reassigned to {{name}}",
     vacancies: {
       owner: "This topic needs a new owner",
       reviewer: "This topic needs a new reviewer",

@@ -1,4 +1,5 @@
 import i18next from "i18next";
+import { renderPlotSvg } from "@/components/charts";
 import {
   formatReportDate,
   html,
@@ -23,7 +24,6 @@ import { formatInterval } from "../chartNumbers";
 import { buildPlot, markColors, type ChartView } from "../plots";
 import { describeLimitSource } from "../processStatus";
 import { describeRules, describeSignal } from "../signals";
-import { renderPlotSvg } from "./plotSvg";
 
 const maxSignalCount = 20;
 const pageWidth = 720;

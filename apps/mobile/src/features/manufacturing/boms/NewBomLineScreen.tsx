@@ -13,8 +13,8 @@ import {
   zNumberText,
   zRequiredPick,
 } from "@/components";
-import { MaterialField, toPickedMaterial, useMaterial } from "@/features/stock";
-import { useItemCodeLookup } from "../itemCodes";
+import { MaterialField, toPickedMaterial, useItemCodeLookup } from "@/features/stock";
+import { useMaterial } from "@/offline";
 
 const schema = z.object({
   parentItemCode: zRequiredPick,

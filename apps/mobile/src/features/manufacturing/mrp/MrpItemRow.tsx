@@ -5,7 +5,7 @@ import type { MrpItem, MrpRun } from "@/api";
 import { IconTile, Row } from "@/components";
 import { formatNumber, formatPeriod, formatQuantity, joinDetails, useDates } from "@/formatting";
 import { QuantityColumn } from "../QuantityColumn";
-import { openMrpItem } from "./mrpLinks";
+import { openMrpItem } from "./openMrpItem";
 
 export function MrpItemRow({ run, item }: { run: MrpRun; item: MrpItem }) {
   const { t } = useTranslation("manufacturing");

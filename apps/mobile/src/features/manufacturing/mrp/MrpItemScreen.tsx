@@ -16,7 +16,7 @@ import {
 import { useExportAction } from "@/features/spreadsheets";
 import { formatNumber, formatPeriod, joinDetails, useDates } from "@/formatting";
 import { useIsAllowed } from "@/session";
-import { findFirstPlannedOrder } from "./mrpLinks";
+import { findFirstPlannedOrder } from "./findFirstPlannedOrder";
 import { Components, Demands } from "./relatedItems";
 import { useRunCreation, useSelectedRun } from "./runHooks";
 import { StaleBanner } from "./StaleBanner";

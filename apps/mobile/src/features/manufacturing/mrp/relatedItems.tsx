@@ -7,7 +7,7 @@ import { Chip, IconTile, Row, Section } from "@/components";
 import { formatNumber, formatPeriodName, joinDetails } from "@/formatting";
 import { QuantityColumn } from "../QuantityColumn";
 import { ShowMoreRow } from "../ShowMoreRow";
-import { openMrpItem } from "./mrpLinks";
+import { openMrpItem } from "./openMrpItem";
 
 /** The parents whose orders cause the item's gross requirement. */
 export function Demands({ detail: { run, item, demands } }: { detail: MrpItemDetail }) {

@@ -3,9 +3,9 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCreatePlanLineMutation } from "@/api";
 import { FieldGroup, FormScreen, goBack, useAppForm, useFeedback } from "@/components";
-import { MaterialField, toPickedMaterial, useMaterial } from "@/features/stock";
+import { MaterialField, toPickedMaterial, useItemCodeLookup } from "@/features/stock";
 import { getPeriodKey, useDates } from "@/formatting";
-import { useItemCodeLookup } from "../itemCodes";
+import { useMaterial } from "@/offline";
 import { PlanLineFields, planLineSchema } from "./PlanLineFields";
 import { planTypes, usePlanTypeParam } from "./planTypes";
 

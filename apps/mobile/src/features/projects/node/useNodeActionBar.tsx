@@ -11,7 +11,7 @@ import {
   type Query,
 } from "@/api";
 import { ActionBar, CommentSheet, useAction } from "@/components";
-import { useReassignment } from "../useReassignment";
+import { useReassignment } from "@/features/directory";
 
 const mainTransitions = [
   { action: "start", state: "in_progress", icon: Play },

@@ -2,10 +2,7 @@ import { useTranslation } from "react-i18next";
 import type { Project } from "@/api";
 import { Text } from "@/components";
 import { DueText } from "../DueText";
-
-export function isProjectFinished({ nodeCount, doneNodeCount }: Project): boolean {
-  return nodeCount > 0 && doneNodeCount === nodeCount;
-}
+import { isProjectFinished } from "./isProjectFinished";
 
 export function ProjectDueText({ project }: { project: Project }) {
   const { t } = useTranslation("projects");

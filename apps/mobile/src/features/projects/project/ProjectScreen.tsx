@@ -15,11 +15,11 @@ import {
   Text,
   type ScreenProps,
 } from "@/components";
+import { useReassignment } from "@/features/directory";
 import { History } from "@/features/history";
 import { ProjectOutputs } from "@/features/outputs";
 import { joinDetails, useDates } from "@/formatting";
 import { useProgressText } from "../useProgressText";
-import { useReassignment } from "../useReassignment";
 import { DeleteProjectSheet } from "./DeleteProjectSheet";
 import { projectOwnerFilter } from "./ProjectFields";
 import { ProjectNodesTab } from "./ProjectNodesTab";
@@ -45,7 +45,7 @@ function ProjectDetail({ project, query }: { project: Project; query: Query<Proj
   const [updateProject] = useUpdateProjectMutation();
   const reassignment = useReassignment(
     (ownerId) => updateProject({ id, projectPatch: { ownerId, version } }).unwrap(),
-    projectOwnerFilter,
+    { filter: projectOwnerFilter },
   );
 
   const tabOptions = tabs.map((value) => ({

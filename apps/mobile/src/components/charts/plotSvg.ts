@@ -1,13 +1,8 @@
-import {
-  createLayout,
-  labelGap,
-  spreadLabels,
-  type ChartLayout,
-  type ReferenceLine,
-} from "@/components/charts";
 import { formatNumber, html, type Html } from "@/formatting";
 import { colors, type ColorName } from "@/theme/tokens";
-import { getBarWidthRatio, type Plot } from "../plots";
+import { createLayout, labelGap, spreadLabels, type ChartLayout } from "./layout";
+import { getBarWidthRatio, type Plot } from "./plot";
+import type { ReferenceLine } from "./references";
 
 type Position = [x: number, y: number];
 type LineStyle = Pick<ReferenceLine, "color" | "isDashed">;
@@ -125,7 +120,7 @@ function renderMarks(plot: Plot, { slotWidth, getX, getY }: ChartLayout) {
   ];
 }
 
-/** Prints a plot. Unlike the screen it has a value axis, since paper cannot be touched. */
+/** Returns a plot as SVG for a printed page. It has a value axis, since paper cannot be touched. */
 export function renderPlotSvg(plot: Plot, width: number, height: number): Html {
   const { values, referenceLines, band } = plot;
   const layout = createLayout({
@@ -134,7 +129,7 @@ export function renderPlotSvg(plot: Plot, width: number, height: number): Html {
     pointCount: values.length,
     values: [...values, ...referenceLines.map((line) => line.value)],
     includesZero: plot.mark === "bars",
-    formatTick: formatNumber,
+    formatTick: plot.hidesValueAxis ? undefined : formatNumber,
     rightLabels: referenceLines.map((line) => line.label),
     hasAxisLabels: true,
   });

@@ -2,14 +2,14 @@ import UserRoundPen from "lucide-react-native/icons/user-round-pen";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PickerSheet, useAction } from "@/components";
-import { useUserSource } from "@/features/directory";
+import { useUserSource, type UserFilter } from "./UserField";
 
-/** Returns the action that asks for a new owner, and the sheet that the screen must render. */
+/** Returns the action that asks for a new owner or reviewer, and the sheet that the screen must render. */
 export function useReassignment(
-  saveOwner: (ownerId: string) => Promise<unknown>,
-  filter?: Parameters<typeof useUserSource>[0],
+  saveAssignee: (userId: string) => Promise<unknown>,
+  { filter, title }: { filter?: UserFilter; title?: string } = {},
 ) {
-  const { t } = useTranslation("projects");
+  const { t } = useTranslation("directory");
   const source = useUserSource(filter);
   const { run, isRunning } = useAction();
   const [isOpen, setIsOpen] = useState(false);
@@ -24,12 +24,14 @@ export function useReassignment(
     sheet: isOpen && (
       <PickerSheet
         {...source}
-        title={t("reassignment.title")}
+        title={title ?? t("reassignment.title")}
         selectedIds={[]}
         onClose={() => setIsOpen(false)}
         onPick={({ id, label }) => {
           setIsOpen(false);
-          run(() => saveOwner(id), { successMessage: t("reassignment.success", { name: label }) });
+          run(() => saveAssignee(id), {
+            successMessage: t("reassignment.success", { name: label }),
+          });
         }}
       />
     ),

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { useCompleteList, type Department } from "@/api";
 import { HeaderButton, OptionRow, QueryContent, Sheet } from "@/components";
 
-type DepartmentFilterProps = {
+type ScopeButtonProps = {
   /** Undefined selects every department. */
   value: Department | undefined;
   onChange: (department: Department | undefined) => void;
 };
 
-function DepartmentOptions({ value, onChange }: DepartmentFilterProps) {
+function DepartmentOptions({ value, onChange }: ScopeButtonProps) {
   const { t } = useTranslation("checkAct");
   const query = useCompleteList("listDepartments", {});
   return (
@@ -36,7 +36,7 @@ function DepartmentOptions({ value, onChange }: DepartmentFilterProps) {
   );
 }
 
-export function DepartmentFilter({ value, onChange }: DepartmentFilterProps) {
+export function ScopeButton({ value, onChange }: ScopeButtonProps) {
   const { t } = useTranslation("checkAct");
   const [isOpen, setIsOpen] = useState(false);
   return (

@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { useCreateTopicTaskMutation, type Topic } from "@/api";
+import { FormScreen, goBack, ResourceGate, useAppForm } from "@/components";
+import { toPickedUser } from "@/features/directory";
+import { useCurrentUser } from "@/session";
+import { TaskFields, taskSchema } from "./TaskFields";
+
+export function NewTaskScreen() {
+  const { t } = useTranslation("topics");
+  return (
+    <ResourceGate operationId="getTopic" title={t("tasks.new")}>
+      {(topic) => <NewTaskForm topic={topic} />}
+    </ResourceGate>
+  );
+}
+
+function NewTaskForm({ topic }: { topic: Topic }) {
+  const { t } = useTranslation("topics");
+  const user = useCurrentUser();
+  const [createTask] = useCreateTopicTaskMutation();
+  const form = useAppForm({
+    schema: taskSchema,
+    defaultValues: {
+      title: "",
+      type: "corrective",
+      ownerId: toPickedUser(user),
+      dueDate: topic.dueDate,
+    },
+    draftKey: `newTopicTask/${topic.id}`,
+    save: (values, { id }) =>
+      createTask({ id: topic.id, topicTaskInput: { ...values, id } }).unwrap(),
+    onSaved: goBack,
+  });
+
+  return (
+    <FormScreen
+      title={t("tasks.new")}
+      subtitle={topic.title}
+      form={form}
+      submitLabel={t("tasks.add")}
+    >
+      <TaskFields control={form.control} canChooseOwner />
+    </FormScreen>
+  );
+}
