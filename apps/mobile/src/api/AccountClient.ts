@@ -4,8 +4,7 @@ import { z } from "zod";
 import type { TokenStorage } from "@/services/types";
 import { toApiError, toThrowable } from "./apiError";
 import { zSession } from "./generated/zod.gen";
-
-export const requestTimeoutMs = 15_000;
+import { requestTimeoutMs } from "./timeouts";
 
 /** One user on one server. Tokens, cached data and queued entries each belong to an account. */
 export const zAccount = z.object({ serverUrl: z.string(), userId: z.string() });

@@ -2,6 +2,7 @@ import { isAxiosError } from "axios";
 import i18next from "i18next";
 import { z } from "zod";
 import { zError } from "./generated/zod.gen";
+import { requestTimeoutMs } from "./timeouts";
 
 /** The codes of failures that have no error body from the server. */
 const zClientErrorCode = z.enum(["offline", "timeout", "invalid_response", "unexpected"]);
@@ -11,7 +12,9 @@ export const zApiError = zError.extend({ code: z.union([zError.shape.code, zClie
 /** A failed request. `message` is shown to the user as it is. */
 export type ApiError = z.infer<typeof zApiError>;
 
-export function createClientError(code: z.infer<typeof zClientErrorCode>): ApiError {
+export function createClientError(
+  code: Exclude<z.infer<typeof zClientErrorCode>, "timeout">,
+): ApiError {
   return { code, message: i18next.t(`errors.${code}`) };
 }
 
@@ -29,7 +32,9 @@ export function toApiError(error: unknown): ApiError {
     return zError.safeParse(error.response.data).data ?? createClientError("invalid_response");
   }
   const hasTimedOut = error.code === "ECONNABORTED" || error.code === "ETIMEDOUT";
-  return createClientError(hasTimedOut ? "timeout" : "offline");
+  if (!hasTimedOut) return createClientError("offline");
+  const seconds = (error.config?.timeout ?? requestTimeoutMs) / 1000;
+  return { code: "timeout", message: i18next.t("errors.timeout", { seconds }) };
 }
 
 export function isConnectionError({ code }: ApiError): boolean {

@@ -3,6 +3,7 @@ import { selectAccount, type SessionState } from "@/session/sessionSlice";
 import type { AppDispatch } from "@/store/types";
 import type { ApiError } from "./apiError";
 import { sendRequest } from "./sendRequest";
+import { operationTimeoutsMs } from "./timeouts";
 
 type BaseQueryArgs = {
   url: string;
@@ -13,14 +14,11 @@ type BaseQueryArgs = {
   operationId?: string;
 };
 
-/** The operations that may outlast the default timeout on a large plant. */
-const timeoutsMs: Record<string, number | undefined> = { createMrpRun: 120_000 };
-
 const baseQuery: BaseQueryFn<BaseQueryArgs, unknown, ApiError> = (args, queryApi) => {
   const { url, method, params, body, operationId = queryApi.endpoint } = args;
   const account = selectAccount(queryApi.getState() as { session: SessionState });
   const dispatch = queryApi.dispatch as AppDispatch;
-  const config = { url, method, params, data: body, timeout: timeoutsMs[operationId] };
+  const config = { url, method, params, data: body, timeout: operationTimeoutsMs[operationId] };
   return dispatch(sendRequest(operationId, config, account));
 };
 

@@ -104,6 +104,12 @@ function useStoredFallback(
     error,
     fetchedAt: stored?.fetchedAt ?? result.fulfilledTimeStamp,
     isFetching: result.isFetching,
-    refetch: () => (request === skipToken ? Promise.resolve() : result.refetch()),
+    async refetch() {
+      try {
+        await result.refetch();
+      } catch {
+        // RTK Query throws only for a skipped or unmounted query, which has nothing to refresh.
+      }
+    },
   };
 }

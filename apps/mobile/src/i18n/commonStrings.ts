@@ -42,7 +42,7 @@ export const commonStrings = {
   periods: { quarter: "Q{{number}}", week: "Week {{number}}" },
   errors: {
     offline: "Needs a connection",
-    timeout: "The server did not answer within 15 seconds. Try again.",
+    timeout: "The server did not answer within {{seconds}} seconds. Try again.",
     invalid_response:
       "The server's answer could not be read. Try again, or check the server address.",
     unexpected: "Something went wrong. Try again.",

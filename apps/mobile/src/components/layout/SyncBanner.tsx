@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { Query } from "@/api";
 import { joinDetails, useDates } from "@/formatting";
 import { useIsOnline, useQueueEntries } from "@/offline";
+import { useAppSelector } from "@/store/hooks";
 import { Banner } from "../Banner";
 
 const queuePath = "/queue";
@@ -17,6 +18,8 @@ export function SyncBanner({ query }: { query?: Query<unknown> }) {
   const isOnline = useIsOnline();
   const entries = useQueueEntries();
   const isOnQueueScreen = usePathname() === queuePath;
+  // The queue screen is guarded, like every screen inside the organisation.
+  const canOpenQueue = useAppSelector((state) => state.session.user?.orgId !== undefined);
 
   const waitingCount = entries.filter((entry) => entry.status === "waiting").length;
   const refusedCount = entries.length - waitingCount;
@@ -26,6 +29,7 @@ export function SyncBanner({ query }: { query?: Query<unknown> }) {
     query.fetchedAt !== undefined &&
     t("sync.updated", { age: dates.formatAge(query.fetchedAt) });
   const viewAction = entries.length > 0 &&
+    canOpenQueue &&
     !isOnQueueScreen && { label: t("sync.view"), onPress: () => router.push(queuePath) };
 
   if (!isOnline) {

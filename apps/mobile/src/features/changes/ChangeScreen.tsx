@@ -32,7 +32,7 @@ export function ChangeScreen() {
 function ChangeDetail({ change, query }: { change: Change; query: Query<Change> }) {
   const { t } = useTranslation("changes");
   const { id, number, type, state, isYourTurn, blockedReason } = change;
-  const { footer, sheet } = useChangeActions(change);
+  const { footer, sheet } = useChangeActions(change, query);
   const waitingNames = change.waitingFor.map((user) => user.displayName).join(t("nameSeparator"));
 
   return (

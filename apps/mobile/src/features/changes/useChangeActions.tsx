@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useTransitionChangeMutation, type Change } from "@/api";
+import { useTransitionChangeMutation, type Change, type Query } from "@/api";
 import { ActionBar, CommentSheet, useAction, useFeedback } from "@/components";
 import { listTransitions, type Transition } from "./workflow";
 
@@ -9,7 +9,7 @@ import { listTransitions, type Transition } from "./workflow";
 type PendingDecision = Extract<Transition, { from: "under_review" }> & { version: number };
 
 /** Returns the footer with the legal transitions, and the sheet that outlasts it after a conflict. */
-export function useChangeActions(change: Change) {
+export function useChangeActions(change: Change, query: Query<Change>) {
   const { t } = useTranslation("changes");
   const { showToast } = useFeedback();
   const [transitionChange] = useTransitionChangeMutation();
@@ -20,6 +20,8 @@ export function useChangeActions(change: Change) {
   async function sendTransition({ action, to }: Transition, version: number, comment?: string) {
     const changeTransition = { state: to, version, comment };
     await transitionChange({ id: change.id, changeTransition }).unwrap();
+    // Until the refetch, the footer would repeat this transition with a stale version.
+    await query.refetch();
     showToast(t(`results.${action}`));
   }
 

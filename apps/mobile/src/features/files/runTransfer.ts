@@ -1,6 +1,7 @@
 import i18next from "i18next";
 import { toThrowable } from "@/api";
-import { requestTimeoutMs, type AccountClient } from "@/api/AccountClient";
+import type { AccountClient } from "@/api/AccountClient";
+import { requestTimeoutMs } from "@/api/timeouts";
 import type { TransferRequest } from "@/services/types";
 
 export type TransferOptions = {

@@ -52,12 +52,8 @@ export function useUploads(parent: FileParent, refetchFiles: () => Promise<unkno
       return showErrorToast(t("uploadFailed", { name: file.name }));
     }
     dispatch(api.util.invalidateTags([...operations.uploadFile.tags]));
-    try {
-      // The row stays until the stored file takes its position.
-      await refetchFiles();
-    } catch {
-      // RTK Query throws when the list has been unmounted, and then there is no row to keep.
-    }
+    // The row stays until the stored file takes its position.
+    await refetchFiles();
     removeUpload(id);
   }
 

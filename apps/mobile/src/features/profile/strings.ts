@@ -13,7 +13,7 @@ export const profileStrings = {
   account: "Account",
   admin: "Admin",
   adminDescription: "Users, departments and organisation",
-  queue: "Entries on this phone",
+  queue: "Unsent entries",
   queueEmpty: "Everything has been sent",
   queueCount: "{{count}} not sent yet",
   signOut: "Sign out",

@@ -14,8 +14,8 @@ export function OrderListScreen() {
   const { materialId } = useLocalSearchParams<{ materialId?: string }>();
   const search = useSearch();
   const [status, setStatus] = useState<SalesOrderStatus | undefined>("open");
-  const filters = { materialId, query: search.query };
-  const orders = usePagedList("listSalesOrders", { ...filters, status });
+  const filters = { materialId, status, query: search.query };
+  const orders = usePagedList("listSalesOrders", filters);
   const material = useMaterial(materialId);
   const canCreate = useIsAllowed("createSalesOrder");
   const menu = [useImportAction("sales-orders"), useExportAction("sales-orders", filters)];

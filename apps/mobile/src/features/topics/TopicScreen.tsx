@@ -36,7 +36,7 @@ function TopicDetail({ topic, query }: { topic: Topic; query: Query<Topic> }) {
   const dates = useDates();
   const { id, number, kind, state, isYourTurn } = topic;
   const effectQuery = useApiQuery("getTopicEffect", { id });
-  const { footer, sheet } = useTopicActions(topic, effectQuery.data);
+  const { footer, sheet } = useTopicActions(topic, query, effectQuery.data);
   const sharing = useReportSharing(topic, effectQuery.data);
 
   return (

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   useTransitionTopicMutation,
+  type Query,
   type Topic,
   type TopicEffect,
   type TopicTransition,
@@ -15,7 +16,11 @@ import { ClosingSheet } from "./ClosingSheet";
 type PendingReview = { action: "close" | "return"; version: number };
 
 /** Returns the footer with the legal transitions, and the sheet that outlasts it after a conflict. */
-export function useTopicActions(topic: Topic, effect: TopicEffect | undefined) {
+export function useTopicActions(
+  topic: Topic,
+  query: Query<Topic>,
+  effect: TopicEffect | undefined,
+) {
   const { t } = useTranslation("topics");
   const { showToast } = useFeedback();
   const [transitionTopic] = useTransitionTopicMutation();
@@ -23,8 +28,11 @@ export function useTopicActions(topic: Topic, effect: TopicEffect | undefined) {
   const [review, setReview] = useState<PendingReview>();
   const { id, version, reviewer, allowedActions } = topic;
 
-  const sendTransition = (topicTransition: TopicTransition) =>
-    transitionTopic({ id, topicTransition }).unwrap();
+  async function sendTransition(topicTransition: TopicTransition) {
+    await transitionTopic({ id, topicTransition }).unwrap();
+    // Until the refetch, the footer would repeat this transition with a stale version.
+    await query.refetch();
+  }
 
   const mainActions = ["start", "submit", "close"] as const;
   const buttons: Record<(typeof mainActions)[number], ButtonProps> = {
