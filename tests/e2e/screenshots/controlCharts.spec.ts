@@ -5,7 +5,8 @@ import { openCapabilityReport, tapChart } from "../support/controlChart";
 import { test as plantTest } from "../support/fixtures";
 import { screenshotDirectory } from "../support/paths";
 import { findText, openPath, pressButton, pressTab } from "../support/phone";
-import { boreField, createTemplate, enterReadings, stableReadings } from "../support/readings";
+import { boreField, enterReadings, stableReadings } from "../support/readings";
+import { createTemplate } from "../support/records";
 import { capture, captureStates, test } from "../support/screenshots";
 
 async function saveReport(page: Page, name: string) {
@@ -91,12 +92,15 @@ const edgeCases: Record<string, { readings: number[]; field?: Partial<TemplateFi
 };
 
 plantTest("edge cases", async ({ plant, openPhone }) => {
-  const emptyOutput = await createTemplate(plant, [boreField]);
+  const emptyOutput = await createTemplate(plant, { templateFields: [boreField] });
   const page = await openPhone(plant.lead, `/outputs/${emptyOutput.id}/chart`);
   await capture(page, "control-charts/edge--no-readings");
 
   for (const [name, { readings, field }] of Object.entries(edgeCases)) {
-    const output = await createTemplate(plant, [{ ...boreField, ...field }], field?.label);
+    const output = await createTemplate(plant, {
+      title: field?.label ?? "Final inspection",
+      templateFields: [{ ...boreField, ...field }],
+    });
     await enterReadings(plant, output, readings);
     await openPath(page, `/outputs/${output.id}/chart`);
     await tapChart(page, 0.5);
@@ -108,7 +112,7 @@ plantTest("edge cases", async ({ plant, openPhone }) => {
 });
 
 plantTest("voided record and changed template", async ({ plant, openPhone }) => {
-  const output = await createTemplate(plant, [boreField]);
+  const output = await createTemplate(plant, { templateFields: [boreField] });
   const records = await enterReadings(plant, output, [...stableReadings.slice(0, 10), 120.1]);
   await plant.head.post(`/quality-records/${records.at(-1)?.id}/void`, { reason: "Typing error" });
   const page = await openPhone(plant.lead, `/outputs/${output.id}/chart`);

@@ -1,5 +1,5 @@
-import type { Page } from "@playwright/test";
 import type { IssuedInvitation, Me, Project } from "@/api/generated/endpoints";
+import { codePattern, register, submitInvitationCode, waitForCode } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
 import {
   findButton,
@@ -10,30 +10,8 @@ import {
   pressMenuAction,
   signIn,
 } from "../support/phone";
-import { getDate, password } from "../support/plant";
-import type { Mailbox } from "../support/startMailbox";
-
-const codePattern = /\w{4}-\w{4}-\w{4}/;
-
-async function register(page: Page, displayName: string, email: string) {
-  await pressButton(page, "Create an account");
-  await findField(page, "Your name").fill(displayName);
-  await findField(page, "E-mail").fill(email);
-  await findField(page, "Password").fill(password);
-  await pressButton(page, "Create account");
-}
-
-async function submitInvitationCode(page: Page, code: string, displayName: string) {
-  await findField(page, "Invitation code").fill(code);
-  await findField(page, "Your name").fill(displayName);
-  await findField(page, "New password").fill(password);
-  await pressButton(page, "Join organisation");
-}
-
-async function waitForCode(mailbox: Mailbox, address: string, emailCount = 1): Promise<string> {
-  await expect.poll(() => mailbox.listTexts(address)).toHaveLength(emailCount);
-  return mailbox.listTexts(address).at(-1)?.match(codePattern)?.[0] ?? "";
-}
+import { createProject } from "../support/planning";
+import { password } from "../support/plant";
 
 test("acceptance 1: the first user creates the organisation and becomes Administrator", async ({
   openPhone,
@@ -215,8 +193,7 @@ test("deactivation signs the user out and lists their unassigned work", async ({
   plant,
   openPhone,
 }) => {
-  const dates = { startDate: getDate(0), dueDate: getDate(30) };
-  await plant.lead.post<Project>("/projects", { title: "Valve housing", ...dates });
+  await createProject(plant.lead, "Valve housing");
   const leadPage = await openPhone(plant.lead);
   const adminPage = await openPhone(plant.admin, "/admin/users");
 

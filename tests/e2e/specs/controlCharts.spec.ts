@@ -11,7 +11,8 @@ import {
   pressButton,
   pressTab,
 } from "../support/phone";
-import { boreField, createTemplate, enterReadings, stableReadings } from "../support/readings";
+import { boreField, enterReadings, stableReadings } from "../support/readings";
+import { createTemplate } from "../support/records";
 
 const driftingReadings = [12.004, 12.015, 12.026, 12.037, 12.044, 12.049];
 
@@ -19,7 +20,7 @@ test("a drifting series goes from its message to a topic that closes on evidence
   plant,
   openPhone,
 }) => {
-  const output = await createTemplate(plant, [boreField]);
+  const output = await createTemplate(plant, { templateFields: [boreField] });
   await enterReadings(plant, output, stableReadings);
   const lead = await openPhone(plant.lead, `/outputs/${output.id}/chart`);
   await expect(findText(lead, "Process is stable")).toBeVisible();
@@ -65,7 +66,7 @@ test("a drifting series goes from its message to a topic that closes on evidence
 });
 
 test("tapping a point shows its value and opens its record", async ({ plant, openPhone }) => {
-  const output = await createTemplate(plant, [boreField]);
+  const output = await createTemplate(plant, { templateFields: [boreField] });
   const records = await enterReadings(plant, output, [12.002, 11.991, 12.007]);
   const page = await openPhone(plant.member, `/outputs/${output.id}/chart`);
 
@@ -78,10 +79,9 @@ test("tapping a point shows its value and opens its record", async ({ plant, ope
 });
 
 test("an older message opens the field that it names", async ({ plant, openPhone }) => {
-  const output = await createTemplate(plant, [
-    boreField,
-    { key: "length", label: "Length", type: "number" },
-  ]);
+  const output = await createTemplate(plant, {
+    templateFields: [boreField, { key: "length", label: "Length", type: "number" }],
+  });
   const enterValues = (values: object) =>
     plant.member.post("/quality-records", { clientId: randomUUID(), outputId: output.id, values });
   await enterValues({ bore: 12, length: 40 });
@@ -98,41 +98,63 @@ test("an older message opens the field that it names", async ({ plant, openPhone
   await expect(page.getByRole("img", { name: /^Individuals chart of Length/ })).toBeVisible();
 });
 
-test("the field and the point count can be switched", async ({ plant, openPhone }) => {
-  const output = await createTemplate(plant, [
-    { key: "length", label: "Length", type: "number" },
-    boreField,
-  ]);
-  await enterReadings(plant, output, stableReadings);
+test("the chart switches to another field", async ({ plant, openPhone }) => {
+  const output = await createTemplate(plant, {
+    templateFields: [{ key: "length", label: "Length", type: "number" }, boreField],
+  });
+  await enterReadings(plant, output, [12.002, 11.991]);
   const page = await openPhone(plant.member, `/outputs/${output.id}/chart`);
   await expect(findText(page, "No readings yet")).toBeVisible();
 
   await pressButton(page, "Switch field");
   await page.getByRole("radio", { name: "Bore diameter" }).click();
+
+  await expect(findText(page, "Limits follow the 2 readings shown")).toBeVisible();
+});
+
+test("the chart shows the chosen number of points", async ({ plant, openPhone }) => {
+  const output = await createTemplate(plant, { templateFields: [boreField] });
+  await enterReadings(plant, output, stableReadings);
+  const page = await openPhone(plant.member, `/outputs/${output.id}/chart`);
+
   await pressButton(page, /^Points shown/);
   await page.getByRole("radio", { name: "Latest 25", exact: true }).click();
 
   await expect(findText(page, "Limits follow the 25 readings shown")).toBeVisible();
 });
 
-test("a lead fixes limits without an outlier, changes the rules and releases the limits", async ({
-  plant,
-  openPhone,
-}) => {
-  const output = await createTemplate(plant, [boreField]);
+test("a lead fixes limits without an outlier", async ({ plant, openPhone }) => {
+  const output = await createTemplate(plant, { templateFields: [boreField] });
   await enterReadings(plant, output, [12.002, 11.991, 12.08, 12.007, 11.996]);
   const page = await openPhone(plant.lead, `/outputs/${output.id}/chart`);
 
   await pressButton(page, /^Control limits/);
   await page.getByRole("switch", { name: "Leave out 1 unusual point" }).click();
   await pressButton(page, "Fix limits");
+
   await expect(findText(page, /^Limits fixed from 4 readings/)).toBeVisible();
+});
+
+test("a lead changes the signal rules", async ({ plant, openPhone }) => {
+  const output = await createTemplate(plant, { templateFields: [boreField] });
+  await enterReadings(plant, output, [12.002, 11.991]);
+  const page = await openPhone(plant.lead, `/outputs/${output.id}/chart`);
 
   await pressButton(page, /^Signal rules/);
   await page.getByRole("checkbox", { name: /^9 points/ }).click();
   await page.getByRole("checkbox", { name: /^2 of 3 points/ }).click();
   await pressButton(page, "Save rules");
+
   await expect(findText(page, "Nelson rules 1, 3, 5")).toBeVisible();
+});
+
+test("a lead releases fixed limits", async ({ plant, openPhone }) => {
+  const output = await createTemplate(plant, { templateFields: [boreField] });
+  await enterReadings(plant, output, [12.002, 11.991, 12.003, 12.007, 11.996]);
+  const page = await openPhone(plant.lead, `/outputs/${output.id}/chart`);
+  await pressButton(page, /^Control limits/);
+  await pressButton(page, "Fix limits");
+  await expect(findText(page, /^Limits fixed from 5 readings/)).toBeVisible();
 
   await pressButton(page, /^Control limits/);
   await pressButton(page, "Release limits");
@@ -140,6 +162,7 @@ test("a lead fixes limits without an outlier, changes the rules and releases the
     .getByRole("dialog", { name: "Release the limits?" })
     .getByRole("button", { name: "Release limits" })
     .click();
+
   await expect(findText(page, "Limits follow the 5 readings shown")).toBeVisible();
 });
 
@@ -148,7 +171,7 @@ test("the capability report holds the chart's figures and shows markup as text",
   openPhone,
 }) => {
   const label = "Bore <b>A</b> & B";
-  const output = await createTemplate(plant, [{ ...boreField, label }]);
+  const output = await createTemplate(plant, { templateFields: [{ ...boreField, label }] });
   await enterReadings(plant, output, stableReadings);
   const { capability } = await plant.lead.get<ControlChart>(`/outputs/${output.id}/control-chart`);
 
@@ -165,7 +188,7 @@ test("Check/Act shows the yield and leads from a failing field to its chart", as
   plant,
   openPhone,
 }) => {
-  const output = await createTemplate(plant, [boreField]);
+  const output = await createTemplate(plant, { templateFields: [boreField] });
   await enterReadings(plant, output, [12, 12.01, 11.99, 12.08]);
   const page = await openPhone(plant.member);
 

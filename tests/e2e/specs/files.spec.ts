@@ -3,15 +3,12 @@ import type { FileRecordPage } from "@/api/generated/endpoints";
 import { chooseFile, receiveSharedFile } from "../support/files";
 import { expect, test } from "../support/fixtures";
 import { findButton, findText, pressButton } from "../support/phone";
-import { getDate, type Plant } from "../support/plant";
+import { createNode, createProject } from "../support/planning";
+import type { Plant } from "../support/plant";
 
-async function createNode({ lead, member }: Plant): Promise<string> {
-  const project = await lead.post<{ id: string }>("/projects", {
-    title: "Valve housing",
-    dueDate: getDate(30),
-  });
+async function createMemberNode({ lead, member }: Plant): Promise<string> {
   const input = { title: "Gauge study", ownerId: member.id };
-  return (await lead.post<{ id: string }>(`/projects/${project.id}/nodes`, input)).id;
+  return (await createNode(lead, await createProject(lead), input)).id;
 }
 
 test("a file with a non-Latin name is attached, downloaded unchanged and deleted", async ({
@@ -20,7 +17,7 @@ test("a file with a non-Latin name is attached, downloaded unchanged and deleted
 }) => {
   const name = "検査報告 отчёт.pdf";
   const content = randomBytes(300_000);
-  const page = await openPhone(plant.member, `/nodes/${await createNode(plant)}`);
+  const page = await openPhone(plant.member, `/nodes/${await createMemberNode(plant)}`);
 
   await pressButton(page, "Add a file");
   await chooseFile(page, name, content);
@@ -39,7 +36,7 @@ test("an upload needs a connection, and its retry stores one file", async ({
   plant,
   openPhone,
 }) => {
-  const nodeId = await createNode(plant);
+  const nodeId = await createMemberNode(plant);
   const page = await openPhone(plant.member, `/nodes/${nodeId}`);
   await pressButton(page, "Add a file");
   await page.context().setOffline(true);

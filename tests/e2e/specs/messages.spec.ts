@@ -1,16 +1,12 @@
-import type { Node, Project } from "@/api/generated/endpoints";
+import type { Node } from "@/api/generated/endpoints";
 import { expect, test } from "../support/fixtures";
 import { findButton, findText, pressButton, pressTab } from "../support/phone";
+import { createNode, createProject } from "../support/planning";
 import { getDate, type Plant } from "../support/plant";
 
 /** Creates a node that is due tomorrow, which sends its owner, the member, an assignment. */
 async function assignNode({ lead, member }: Plant): Promise<Node> {
-  const project = await lead.post<Project>("/projects", {
-    title: "Valve housing",
-    startDate: getDate(0),
-    dueDate: getDate(30),
-  });
-  return lead.post<Node>(`/projects/${project.id}/nodes`, {
+  return createNode(lead, await createProject(lead, "Valve housing"), {
     title: "Gauge study",
     ownerId: member.id,
     dueDate: getDate(1),

@@ -9,13 +9,14 @@ import {
   pressButton,
   pressMenuAction,
 } from "../support/phone";
-import { createProject, createRecord, createTemplate } from "../support/records";
+import { createProject } from "../support/planning";
+import { createRecord, createTemplate } from "../support/records";
 
 test("a lead creates a template with a number field and a question", async ({
   plant,
   openPhone,
 }) => {
-  await createProject(plant);
+  await createProject(plant.lead);
   const page = await openPhone(plant.lead, "/outputs");
   await pressButton(page, "New output");
   await pickOption(page, "Project", "Valve housing V2");

@@ -1,6 +1,6 @@
-import { randomUUID } from "node:crypto";
-import type { Output, Project, QualityRecord, TemplateFieldInput } from "@/api/generated/endpoints";
-import { getDate, type Plant } from "./plant";
+import type { Output, QualityRecord, TemplateFieldInput } from "@/api/generated/endpoints";
+import type { Plant } from "./plant";
+import { createRecord } from "./records";
 
 export const boreField: TemplateFieldInput = {
   key: "bore",
@@ -18,23 +18,6 @@ export const stableReadings = [
   12.004, 11.985, 11.998, 12.011, 12.006, 11.993,
 ];
 
-/** Creates a template in a new project of the plant's lead. */
-export async function createTemplate(
-  plant: Plant,
-  templateFields: TemplateFieldInput[],
-  title = "Final inspection",
-): Promise<Output> {
-  const project = await plant.lead.post<Project>("/projects", {
-    title: "Valve housing",
-    dueDate: getDate(30),
-  });
-  return plant.lead.post(`/projects/${project.id}/outputs`, {
-    kind: "standard",
-    title,
-    templateFields,
-  });
-}
-
 /** Enters one record per reading of the field "bore", in order, as the plant's member. */
 export async function enterReadings(
   plant: Plant,
@@ -44,8 +27,7 @@ export async function enterReadings(
 ): Promise<QualityRecord[]> {
   const records: QualityRecord[] = [];
   for (const bore of readings) {
-    const body = { clientId: randomUUID(), outputId: output.id, lot, values: { bore } };
-    records.push(await plant.member.post("/quality-records", body));
+    records.push(await createRecord(plant, { outputId: output.id, lot, values: { bore } }));
   }
   return records;
 }

@@ -2,24 +2,15 @@ import { randomUUID } from "node:crypto";
 import type {
   Output,
   OutputInput,
-  Project,
   QualityRecord,
   QualityRecordInput,
 } from "@/api/generated/endpoints";
-import { getDate, type Plant } from "./plant";
-
-export function createProject(plant: Plant): Promise<Project> {
-  return plant.lead.post("/projects", {
-    title: "Valve housing V2",
-    departmentId: plant.department.id,
-    startDate: getDate(0),
-    dueDate: getDate(30),
-  });
-}
+import { createProject } from "./planning";
+import type { Plant } from "./plant";
 
 /** By default "Final inspection", with the required number field `gap` of at most 10 mm. */
 export async function createTemplate(plant: Plant, input: Partial<OutputInput> = {}) {
-  const project = await createProject(plant);
+  const project = await createProject(plant.lead);
   return plant.lead.post<Output>(`/projects/${project.id}/outputs`, {
     kind: "dataflow",
     title: "Final inspection",
