@@ -41,6 +41,9 @@ test("account outside the organisation", async ({ page, demoServer }) => {
   await openApp(page, demoServer.url);
   await register(page);
   await capture(page, "auth/welcome--ask-administrator");
+
+  await pressButton(page, "Enter invitation code");
+  await capture(page, "auth/join");
 });
 
 emptyPlantTest("first account", async ({ openPhone }) => {
