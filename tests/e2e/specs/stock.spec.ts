@@ -12,6 +12,7 @@ import {
   pressTab,
 } from "../support/phone";
 import { getDate } from "../support/plant";
+import { createRecord, createTemplate } from "../support/records";
 import { createMaterial, getOnHand, importMaterials, listLaterMoves } from "../support/stock";
 
 test("acceptance 11: without camera permission, Scan shows the explanation and manual entry", async ({
@@ -208,4 +209,16 @@ test("20,000 materials can be searched and scanned after a restart without the s
   await findField(page, "Material code").fill("P-19999");
   await pressButton(page, "Use this code");
   await expect(findText(page, "Part 19999")).toBeVisible();
+});
+
+test("a scanned lot leads to its quality records", async ({ plant, openPhone }) => {
+  const template = await createTemplate(plant);
+  await createRecord(plant, { outputId: template.id, lot: "L-77", values: { gap: 12 } });
+  const page = await openPhone(plant.member, "/scan");
+
+  await findField(page, "Material code").fill("L-77");
+  await pressButton(page, "Use this code");
+  await pressButton(page, "Show this lot's records");
+
+  await expect(findButton(page, /^Gap 12 mm/)).toBeVisible();
 });

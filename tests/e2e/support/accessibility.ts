@@ -2,6 +2,8 @@ import type { Page } from "@playwright/test";
 
 const minTargetSize = 44;
 const minContrastRatio = 4.5;
+/** Matches Text elements, which react-native-web renders as spans when they are nested. */
+const textSelector = "[dir=auto], [dir=auto] span";
 
 /** Lists the visible screen's small targets, unnamed controls and low-contrast text. */
 export async function findAccessibilityProblems(page: Page): Promise<string[]> {
@@ -35,7 +37,7 @@ function findControlProblems(page: Page): Promise<string[]> {
 
 async function findContrastProblems(page: Page): Promise<string[]> {
   const texts = await page
-    .locator("[dir=auto]")
+    .locator(textSelector)
     .filter({ visible: true, hasText: /\S/ })
     .evaluateAll((elements: HTMLElement[]) =>
       // WCAG exempts the text of disabled controls.
@@ -82,7 +84,7 @@ function getLuminance(channels: number[]): number {
  * the caps of the header, the tab bar and avatars are repeated here.
  */
 export async function enlargeText(page: Page) {
-  await page.locator("[dir=auto], input, textarea").evaluateAll((elements: HTMLElement[]) => {
+  await page.locator(`${textSelector}, input, textarea`).evaluateAll((elements: HTMLElement[]) => {
     const sizes = elements.map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       const { top, width, height } = (element.parentElement ?? element).getBoundingClientRect();

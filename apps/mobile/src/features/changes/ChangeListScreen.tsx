@@ -13,7 +13,7 @@ type Filters = Pick<ListChangesApiArg, "state" | "type" | "mine" | "departmentId
 
 /** With `productRef` in the route it lists all changes of that product. */
 export function ChangeListScreen() {
-  const { t } = useTranslation("changes");
+  const { t } = useTranslation(["changes", "common"]);
   const params = useLocalSearchParams<{ productRef?: string; state?: string }>();
   const { productRef } = params;
   const search = useSearch();
@@ -34,7 +34,7 @@ export function ChangeListScreen() {
   return (
     <ListScreen
       title={productRef ?? t("title")}
-      subtitle={productRef && t("ofProduct")}
+      subtitle={t(productRef ? "ofProduct" : "common:tabs.do")}
       query={changes}
       search={search}
       menu={[exportAction]}

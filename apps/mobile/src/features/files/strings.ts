@@ -2,7 +2,7 @@ export const filesStrings = {
   title: "Files",
   add: "Add a file",
   none: "No files are attached.",
-  noneYet: "No files yet. Add a document or a photo of up to 20 MB.",
+  noneYet: "No files yet. Add a photo or a document of up to 20\u00a0MB.",
   sources: {
     document: "Choose a file",
     camera: "Take a photo",

@@ -42,7 +42,8 @@ export const projectsStrings = {
     withoutMilestone: "No milestone",
     delete: "Delete project",
     deleteQuestion: "Delete {{title}}?",
-    deleteMessage: "These are deleted with it, for good. Its quality records are kept.",
+    deleteMessage:
+      "These are deleted with it. This cannot be undone. Its quality records are kept.",
     deleted: "Project deleted",
     deletionCounts: {
       milestoneCount: "Milestones",
@@ -87,7 +88,7 @@ export const projectsStrings = {
     startTopic: "Start an improvement topic",
     delete: "Delete node",
     deleteQuestion: "Delete {{title}}?",
-    deleteMessage: "Its data and files are deleted with it, for good.",
+    deleteMessage: "Its data and files are deleted with it. This cannot be undone.",
     deleted: "Node deleted",
   },
   transitions: {

@@ -27,7 +27,7 @@ export function OrderListScreen() {
   return (
     <ListScreen
       title={t("title")}
-      subtitle={material?.name}
+      subtitle={material?.name ?? t("common:tabs.do")}
       query={orders}
       search={search}
       menu={menu}

@@ -9,11 +9,12 @@ import { MoveList } from "./moves/MoveList";
 const views = ["materials", "moves", "archived"] as const;
 
 export function StockScreen() {
-  const { t } = useTranslation("stock");
+  const { t } = useTranslation(["stock", "common"]);
   const [view, setView] = useState<(typeof views)[number]>("materials");
   const options = views.map((value) => ({ value, label: t(`views.${value}`) }));
   const screen = {
     title: t("title"),
+    subtitle: t("common:tabs.do"),
     actions: (
       <HeaderButton icon={ScanLine} label={t("scan.open")} onPress={() => router.push("/scan")} />
     ),

@@ -87,6 +87,7 @@ export const stockStrings = {
     code: "Material code",
     search: "Search materials",
     again: "Scan again",
+    showLot: "Show this lot's records",
     notFound: "Material not found",
     notFoundMessage: "No material has the code {{code}}.",
     notFoundOffline:

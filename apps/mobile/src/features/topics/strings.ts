@@ -46,7 +46,7 @@ export const topicsStrings = {
     record: "Raised from a quality record",
     control_chart: "Raised from a control chart",
     indicator: "Raised from an indicator",
-    node: "Raised from a task node",
+    node: "Raised from a project node",
     board: "Raised from a production board",
   },
   noProblem: "The problem has not been described.",

@@ -1,15 +1,21 @@
+import { router } from "expo-router";
+import Layers from "lucide-react-native/icons/layers";
 import SearchIcon from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useApiQuery } from "@/api";
 import { Button, IconTile, Text } from "@/components";
 import { useIsOnline } from "@/offline";
 
 type NotFoundPanelProps = { code: string; onSearch: () => void; onScanAgain: () => void };
 
+/** Answers a code that belongs to no material. It may be the lot of quality records. */
 export function NotFoundPanel({ code, onSearch, onScanAgain }: NotFoundPanelProps) {
   const { t } = useTranslation("stock");
   const isOnline = useIsOnline();
+  const lotRecords = useApiQuery("listQualityRecords", { lot: code, limit: 1 });
+  const isLot = !!lotRecords.data?.items.length;
   return (
     <>
       <View role="alert" className="flex-row items-center gap-3">
@@ -21,7 +27,19 @@ export function NotFoundPanel({ code, onSearch, onScanAgain }: NotFoundPanelProp
           </Text>
         </View>
       </View>
-      <Button icon={SearchIcon} label={t("scan.search")} onPress={onSearch} />
+      {isLot && (
+        <Button
+          icon={Layers}
+          label={t("scan.showLot")}
+          onPress={() => router.push({ pathname: "/records", params: { lot: code } })}
+        />
+      )}
+      <Button
+        variant={isLot ? "secondary" : "primary"}
+        icon={SearchIcon}
+        label={t("scan.search")}
+        onPress={onSearch}
+      />
       <Button variant="secondary" label={t("scan.again")} onPress={onScanAgain} />
     </>
   );

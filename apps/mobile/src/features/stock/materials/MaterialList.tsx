@@ -29,7 +29,9 @@ export function MaterialList({ isArchived, ...screen }: ScreenProps & { isArchiv
   return (
     <ListScreen
       {...screen}
-      subtitle={count > 0 ? t("materialCount", { count, total: formatNumber(count) }) : undefined}
+      subtitle={
+        count > 0 ? t("materialCount", { count, total: formatNumber(count) }) : screen.subtitle
+      }
       query={materials}
       search={{ ...search, query: searchText }}
       isSearchOpen={parameters.search !== undefined}
