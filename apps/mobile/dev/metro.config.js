@@ -1,6 +1,6 @@
 const config = require("../createMetroConfig")(__dirname);
 
-// For barcodeReader.web.ts.
+// For browserBarcodeReader.ts.
 config.resolver.assetExts.push("wasm");
 
 module.exports = config;
