@@ -1,5 +1,5 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
-import { useState } from "react";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { Button, Sheet } from "@/components";
@@ -7,26 +7,37 @@ import { parseCalendarDate, toCalendarDate } from "@/formatting";
 import { colors } from "@/theme/tokens";
 import type { DatePickerProps } from "../types";
 
-/** Android shows its own dialog; iOS shows its inline calendar in a sheet. */
-export function DeviceDatePicker({ title, value, onPick, onCancel }: DatePickerProps) {
+export function DeviceDatePicker(props: DatePickerProps) {
+  return Platform.OS === "android" ? <DateDialog {...props} /> : <CalendarSheet {...props} />;
+}
+
+/** Opens the dialog once. <DateTimePicker> would reopen it, and reset its selection, on each render. */
+function DateDialog({ value, onPick, onCancel }: DatePickerProps) {
+  const [initialDate] = useState(() => parseCalendarDate(value));
+  const pickDate = useEffectEvent((date: Date) => onPick(toCalendarDate(date)));
+  const cancelDialog = useEffectEvent(onCancel);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      value: initialDate,
+      onValueChange: (_event, date) => pickDate(date),
+      onDismiss: () => cancelDialog(),
+    });
+    return () => void DateTimePickerAndroid.dismiss("date");
+  }, [initialDate]);
+  return null;
+}
+
+function CalendarSheet({ title, value, onPick, onCancel }: DatePickerProps) {
   const { t } = useTranslation();
   const [selection, setSelection] = useState(() => parseCalendarDate(value));
-
-  if (Platform.OS === "android") {
-    return (
-      <DateTimePicker
-        value={selection}
-        onValueChange={(_event, date) => onPick(toCalendarDate(date))}
-        onDismiss={onCancel}
-      />
-    );
-  }
   return (
     <Sheet title={title} onClose={onCancel}>
       <View className="gap-3 px-4">
         <DateTimePicker
           value={selection}
           display="inline"
+          style={{ alignSelf: "center" }}
           themeVariant="light"
           accentColor={colors.primary}
           onValueChange={(_event, date) => setSelection(date)}

@@ -6,10 +6,22 @@ import type { Printer } from "../types";
 /** A4 in points. expo-print defaults to US Letter. */
 const pageSize = { width: 595, height: 842 };
 
+const pointsPerMillimetre = 72 / 25.4;
+const pageMarginPattern = /@page\s*\{[^}]*margin:\s*([\d.]+)mm(?:\s+([\d.]+)mm)?/;
+
+/** iOS ignores the document's `@page` margin (one or two values in mm) and reads `margins` instead. */
+function createPrintOptions(html: string) {
+  const [, verticalMm = "0", horizontalMm = verticalMm] = pageMarginPattern.exec(html) ?? [];
+  const vertical = Math.round(Number(verticalMm) * pointsPerMillimetre);
+  const horizontal = Math.round(Number(horizontalMm) * pointsPerMillimetre);
+  const margins = { top: vertical, bottom: vertical, left: horizontal, right: horizontal };
+  return { html, ...pageSize, margins };
+}
+
 export const devicePrinter: Printer = {
   async print(html) {
     try {
-      await Print.printAsync({ html, ...pageSize });
+      await Print.printAsync(createPrintOptions(html));
     } catch (error) {
       // iOS rejects with this code when the user closes the print dialog.
       const isCancelled =
@@ -19,7 +31,7 @@ export const devicePrinter: Printer = {
   },
 
   async sharePdf(html, fileName) {
-    const { uri } = await Print.printToFileAsync({ html, ...pageSize });
+    const { uri } = await Print.printToFileAsync(createPrintOptions(html));
     const namedFile = new File(Paths.cache, fileName.replace(/[^\p{L}\p{N} ._-]/gu, "_"));
     await new File(uri).move(namedFile, { overwrite: true });
     await Sharing.shareAsync(namedFile.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
