@@ -20,8 +20,22 @@ export function addCalendarDays(date: string, dayCount: number): string {
 /** An RFC 3339 time or epoch milliseconds. */
 type Instant = string | number;
 
+/**
+ * Returns undefined, which selects the phone's own zone, for a name that the phone's time zone
+ * database lacks, such as Europe/Kyiv before 2022. Intl would throw a RangeError for it.
+ */
+function resolveTimeZone(timeZone: string): string | undefined {
+  try {
+    new Intl.DateTimeFormat("en-GB", { timeZone });
+    return timeZone;
+  } catch {
+    return undefined;
+  }
+}
+
 /** Formats dates and times as they read in the organisation's time zone at the instant `now`. */
-export function createDateFormatter(timeZone: string, now: number) {
+export function createDateFormatter(timeZoneName: string, now: number) {
+  const timeZone = resolveTimeZone(timeZoneName);
   const dateFormat = new Intl.DateTimeFormat("en-GB", {
     timeZone,
     year: "numeric",

@@ -13,6 +13,12 @@ describe("dates", () => {
     expect(dates.formatLongDate("2027-03-10")).toBe("10 March");
   });
 
+  it("uses the phone's time zone for a name that the phone does not know", () => {
+    const now = new Date(2027, 0, 12, 8, 30).getTime();
+
+    expect(createDateFormatter("Europe/Unknown", now).formatDateTime(now)).toBe("Today 08:30");
+  });
+
   it.each([
     ["2027-01-10", "2 days overdue"],
     ["2027-01-13", "Due tomorrow"],

@@ -1,6 +1,8 @@
 import Big from "big.js";
 
 const numberFormat = new Intl.NumberFormat("en-GB", { maximumFractionDigits: 10 });
+/** By decimal count. Hermes creates each formatter through the platform, which is slow. */
+const fixedFormats: Record<number, Intl.NumberFormat> = {};
 
 /** "1,250.5" */
 export function formatNumber(value: number): string {
@@ -10,7 +12,8 @@ export function formatNumber(value: number): string {
 /** "12.080" */
 export function formatFixedNumber(value: number, decimalCount: number): string {
   const digits = { minimumFractionDigits: decimalCount, maximumFractionDigits: decimalCount };
-  return new Intl.NumberFormat("en-GB", digits).format(value);
+  fixedFormats[decimalCount] ??= new Intl.NumberFormat("en-GB", digits);
+  return fixedFormats[decimalCount].format(value);
 }
 
 export function appendUnit(numberText: string, unit: string | undefined): string {
