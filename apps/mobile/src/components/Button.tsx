@@ -34,7 +34,7 @@ export function Button(props: ButtonProps) {
       disabled={isDisabled || isLoading}
       onPress={onPress}
       className={clsx(
-        "min-h-12 flex-row items-center justify-center gap-2 rounded-control px-5 py-2",
+        "min-h-12 flex-row items-center justify-center gap-2 rounded-control px-4 py-2",
         className,
         isDisabled && "opacity-50",
         props.className,

@@ -11,6 +11,8 @@ import { useUnreadBadge } from "@/features/messages";
 import { colors, fontFamilies } from "@/theme/tokens";
 
 const tabBarHeight = 58;
+/** A fifth of 320 points, so that the longest label may extend into its tab's padding. */
+const tabLabelWidth = 64;
 
 const tabs = [
   { name: "index", labelKey: "tabs.home", icon: House },
@@ -31,7 +33,14 @@ export function TabNavigator() {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: { fontFamily: fontFamilies.medium, fontSize: 11, lineHeight: 16 },
+        tabBarLabelStyle: {
+          fontFamily: fontFamilies.medium,
+          fontSize: 11,
+          lineHeight: 16,
+          minWidth: tabLabelWidth,
+        },
+        // Five labels have no room to grow. iOS shows its large content viewer on a long press.
+        tabBarAllowFontScaling: false,
         tabBarStyle: { height: tabBarHeight + bottomInset, borderTopColor: colors.border },
         tabBarBadgeStyle: {
           backgroundColor: colors["danger-strong"],

@@ -18,9 +18,10 @@ export function ActionBar({ primary, secondary, disabledReason, errorMessage }: 
     <SafeArea edge="bottom" className="border-t border-border bg-surface">
       <View className="gap-2 px-4 py-3">
         {errorMessage ? <InlineMessage text={errorMessage} /> : null}
-        <View className="flex-row gap-3">
-          {secondary && <Button variant="secondary" {...secondary} />}
-          <Button className="flex-1" isDisabled={!!disabledReason} {...primary} />
+        {/* Buttons that do not fit side by side stack, with the main action on top. */}
+        <View className="flex-row flex-wrap-reverse gap-x-3 gap-y-2">
+          {secondary && <Button variant="secondary" className="shrink grow" {...secondary} />}
+          <Button className="shrink grow-[100]" isDisabled={!!disabledReason} {...primary} />
         </View>
         {disabledReason ? (
           <Text variant="caption" className="text-center">

@@ -27,9 +27,16 @@ export function HeaderButton(props: Omit<ComponentProps<typeof IconButton>, "col
   return <IconButton color="surface" {...props} />;
 }
 
+/** A press on a truncated title or subtitle shows both in full. */
 export function Header({ title, subtitle, isTab, actions, menu = [], headerContent }: HeaderProps) {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const expandableProps = {
+    onPress: () => setIsExpanded(!isExpanded),
+    suppressHighlighting: true,
+    maxFontSizeMultiplier: 1.4,
+  };
   const menuActions = menu.filter((action) => !!action);
   return (
     <SafeArea edge="top" className="bg-primary">
@@ -42,8 +49,8 @@ export function Header({ title, subtitle, isTab, actions, menu = [], headerConte
             role="heading"
             variant="title"
             color="surface"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            numberOfLines={isExpanded ? undefined : 2}
+            {...expandableProps}
           >
             {title}
           </Text>
@@ -51,8 +58,8 @@ export function Header({ title, subtitle, isTab, actions, menu = [], headerConte
             <Text
               variant="caption"
               color="tint-border"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              numberOfLines={isExpanded ? undefined : 1}
+              {...expandableProps}
             >
               {subtitle}
             </Text>
