@@ -1,6 +1,7 @@
 import { act, render } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
+import type { ReactElement } from "react";
 import type { Me } from "@/api";
 import { deviceServices } from "@/services/device";
 import type { Services } from "@/services/types";
@@ -16,6 +17,8 @@ type RenderOptions = {
   /** Pass an earlier render's phone to restart the app on it. */
   phone?: TestPhone;
   services?: Partial<Services>;
+  /** Further screens by route file, such as "(app)/example", for tests of shared components. */
+  routes?: Record<string, () => ReactElement>;
 };
 
 /** Renders the whole app, with its real routes and device services, against the in-memory server. */
@@ -25,6 +28,7 @@ export async function renderApp({
   server,
   phone = new TestPhone(server),
   services,
+  routes = {},
 }: RenderOptions) {
   if (user) await phone.startSignedInStore(user);
   const testServices = {
@@ -35,7 +39,7 @@ export async function renderApp({
   };
   render(
     <AppProviders services={testServices}>
-      <ExpoRoot context={getMockContext("./app")} location={path} />
+      <ExpoRoot context={getMockContext({ appDir: "./app", overrides: routes })} location={path} />
     </AppProviders>,
   );
   await passTime(0);

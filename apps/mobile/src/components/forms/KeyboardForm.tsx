@@ -35,7 +35,13 @@ export function KeyboardForm({ footer, children }: PropsWithChildren<{ footer?: 
       <KeyboardStickyView offset={{ opened: bottomInset - toolbarHeight }}>
         <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
       </KeyboardStickyView>
-      {isKeyboardVisible && <KeyboardToolbar />}
+      {/* The toolbar stays mounted, because it must receive the focus event that precedes the keyboard. */}
+      <View
+        className="absolute inset-0"
+        style={{ display: isKeyboardVisible ? "flex" : "none", pointerEvents: "box-none" }}
+      >
+        <KeyboardToolbar />
+      </View>
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { usePathname } from "expo-router";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "../Button";
@@ -23,6 +25,14 @@ export function ConfirmSheet({
   onAnswer,
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
+  const pathname = usePathname();
+  const [initialPathname] = useState(pathname);
+
+  // The question concerns the screen that asked it, which a deep link or a sign-out may replace.
+  useEffect(() => {
+    if (pathname !== initialPathname) onAnswer(false);
+  }, [pathname, initialPathname, onAnswer]);
+
   return (
     <Sheet title={title} onClose={() => onAnswer(false)}>
       <View className="gap-3 px-4">

@@ -3,19 +3,21 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { Portal } from "@gorhom/portal";
 import X from "lucide-react-native/icons/x";
-import { useEffect, useEffectEvent, type PropsWithChildren } from "react";
+import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "@/theme/tokens";
 import { IconButton } from "../IconButton";
 import { SafeArea } from "../layout/SafeArea";
 import { Text } from "../Text";
+import { Overlay } from "./Overlay";
 
 const topMargin = 48;
+/** BottomSheet ignores a move to position 0 when the keyboard resizes its container. */
+const minSheetPosition = 8;
 const tallSnapPoints = ["100%"];
 
 type SheetProps = PropsWithChildren<{
@@ -46,18 +48,6 @@ export function Sheet({ title, onClose, isTall, children }: SheetProps) {
   const { height: windowHeight } = useWindowDimensions();
   const topInset = useSafeAreaInsets().top + topMargin;
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const closeOnBackButton = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () =>
-      closeOnBackButton(),
-    );
-    return () => subscription.remove();
-  }, []);
 
   const heading = (
     <View className="flex-row items-center pb-1 pl-4 pr-2">
@@ -69,40 +59,38 @@ export function Sheet({ title, onClose, isTall, children }: SheetProps) {
   );
 
   return (
-    <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
-        <BottomSheet
-          accessible={false}
-          enablePanDownToClose
-          enableDynamicSizing={!isTall}
-          snapPoints={isTall ? tallSnapPoints : undefined}
-          maxDynamicContentSize={windowHeight - topInset - keyboardHeight}
-          topInset={topInset}
-          bottomInset={keyboardHeight}
-          backdropComponent={Backdrop}
-          backgroundStyle={{
-            borderRadius: 16,
-            borderBottomLeftRadius: 0,
-            borderBottomRightRadius: 0,
-          }}
-          handleIndicatorStyle={{ width: 36, backgroundColor: colors["control-border"] }}
-          onClose={onClose}
-        >
-          {isTall ? (
-            <SafeArea edge="bottom" className="flex-1">
+    <Overlay label={title} onClose={onClose}>
+      <BottomSheet
+        accessible={false}
+        enablePanDownToClose
+        enableDynamicSizing={!isTall}
+        snapPoints={isTall ? tallSnapPoints : undefined}
+        maxDynamicContentSize={windowHeight - topInset - keyboardHeight - minSheetPosition}
+        topInset={topInset}
+        bottomInset={keyboardHeight}
+        backdropComponent={Backdrop}
+        backgroundStyle={{
+          borderRadius: 16,
+          borderBottomLeftRadius: 0,
+          borderBottomRightRadius: 0,
+        }}
+        handleIndicatorStyle={{ width: 36, backgroundColor: colors["control-border"] }}
+        onClose={onClose}
+      >
+        {isTall ? (
+          <SafeArea edge="bottom" className="flex-1">
+            {heading}
+            {children}
+          </SafeArea>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <SafeArea edge="bottom">
               {heading}
-              {children}
+              <View className="pb-4">{children}</View>
             </SafeArea>
-          ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <SafeArea edge="bottom">
-                {heading}
-                <View className="pb-4">{children}</View>
-              </SafeArea>
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
-      </View>
-    </Portal>
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </Overlay>
   );
 }

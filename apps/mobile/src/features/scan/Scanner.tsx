@@ -87,7 +87,11 @@ export function Scanner(props: ScannerProps) {
           {renderCameraArea()}
         </View>
         <SafeArea edge="bottom" className="shrink rounded-t-sheet bg-surface">
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-4">
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerClassName="gap-3 p-4"
+          >
             {children}
           </ScrollView>
         </SafeArea>

@@ -1,4 +1,3 @@
 export { CodeEntry } from "./CodeEntry";
 export { ScanButton } from "./ScanButton";
 export { Scanner } from "./Scanner";
-export { useBackButton } from "./useBackButton";
