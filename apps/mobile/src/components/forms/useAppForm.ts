@@ -45,7 +45,7 @@ export function useAppForm<Input extends FieldValues, Output, Result>(
     values: defaultValues,
     resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
   });
-  const { removeDraft } = useFormDraft(form, draftKey);
+  const { removeDraft } = useFormDraft(form, draftKey, defaultValues);
   const [id, setId] = useState(randomUUID);
   const [openedVersion] = useState(version);
   const [hasSeenConflict, setHasSeenConflict] = useState(false);

@@ -8,25 +8,31 @@ import type { RootState } from "@/store/types";
 export function useFormDraft<Input extends FieldValues, Output>(
   { reset, getValues, subscribe }: UseFormReturn<Input, unknown, Output>,
   draftKey: string | undefined,
+  defaultValues: Input,
 ) {
   const store = useStore<RootState>();
 
   useEffect(() => {
-    if (!draftKey) return;
-    const draft = store.getState().drafts[draftKey];
+    const draft = draftKey && store.getState().drafts[draftKey];
     if (draft) {
       reset(
         { ...getValues(), ...copyValues(draft) },
         { keepDefaultValues: true, keepDirtyValues: false },
       );
     }
+  }, [draftKey, getValues, reset, store]);
+
+  // useForm reports new defaults as changes. Resubscribing around them keeps them out of the draft.
+  const defaultValuesJson = JSON.stringify(defaultValues);
+  useEffect(() => {
+    if (!draftKey) return;
     return subscribe({
       formState: { values: true },
       callback: ({ values, name }) => {
         if (name) store.dispatch(draftSaved({ draftKey, values: copyValues(values) }));
       },
     });
-  }, [draftKey, getValues, reset, store, subscribe]);
+  }, [draftKey, defaultValuesJson, store, subscribe]);
 
   return {
     removeDraft: () => {
