@@ -30,7 +30,9 @@ export async function checkServerHealth(serverUrl: string): Promise<void> {
     if (parseResponse("getHealth", response.data).success) return;
   } catch (thrown) {
     const failure = toApiError(thrown);
-    if (isConnectionError(failure)) message = i18next.t("auth:server.unreachable");
+    // A release build reports a refused cleartext request as an ordinary network failure.
+    const messageKey = serverUrl.startsWith("http:") ? "unreachableWithoutHttps" : "unreachable";
+    if (isConnectionError(failure)) message = i18next.t(`auth:server.${messageKey}`);
     else if (failure.code === "unavailable") message = failure.message;
   }
   throw toThrowable({ code: "validation_failed", message, fields: { serverUrl: message } });

@@ -46,6 +46,8 @@ export const authStrings = {
     connect: "Connect",
     invalidAddress: "Enter an address such as quality.example.com.",
     unreachable: "This server did not answer. Check the address and your connection.",
+    unreachableWithoutHttps:
+      "This server did not answer. Phones may refuse an http:// address, so try https://.",
     notRondel: "This address answered, but not as a Rondel server.",
   },
   welcome: {
