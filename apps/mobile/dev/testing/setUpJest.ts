@@ -28,6 +28,12 @@ jest.mock("@gorhom/bottom-sheet", () => ({
 jest.mock("@shopify/flash-list", () => ({
   FlashList: jest.requireActual<typeof import("react-native")>("react-native").FlatList,
 }));
+// On Android the package requires its native module as soon as it is imported.
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 jest.mock("expo-crypto", () => jest.requireActual<object>("node:crypto"));
 
 Object.assign(globalThis, { WebSocket: FakeWebSocket });

@@ -3,10 +3,6 @@ import { render } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { DeviceDatePicker } from "./DeviceDatePicker";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
-
 const openDialog = jest.mocked(DateTimePickerAndroid.open);
 
 function createPicker(onPick = jest.fn()) {
