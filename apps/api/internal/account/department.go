@@ -15,6 +15,7 @@ import (
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
+	"rondel/internal/reference"
 )
 
 // DepartmentView is a department with its derived values.
@@ -121,7 +122,7 @@ func lockDepartment(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (model.Depart
 	if _, err := lockOrganisationAsAdministrator(tx, actor); err != nil {
 		return model.Department{}, err
 	}
-	return database.FindByID[model.Department](tx.Scopes(database.InOrganisation(actor.OrgID), database.LockForUpdate), id)
+	return database.LockByID[model.Department](tx, actor.OrgID, id)
 }
 
 func validateHead(tx *gorm.DB, department model.Department) error {
@@ -137,8 +138,7 @@ func validateDepartmentID(tx *gorm.DB, orgID uuid.UUID, departmentID *uuid.UUID)
 	if departmentID == nil {
 		return nil
 	}
-	_, err := database.FindReference[model.Department](tx.Scopes(database.InOrganisation(orgID)), *departmentID, "departmentId", "Choose a department.")
-	return err
+	return reference.ValidateDepartment(tx, orgID, *departmentID, "departmentId")
 }
 
 func translateDuplicateName(err error) error {

@@ -25,7 +25,7 @@ type IssuedPasswordReset struct {
 }
 
 // RequestPasswordReset sends a code to the address if it has an active account. Earlier codes stay
-// valid, so that a stranger's request cannot cancel them.
+// valid, so that an unauthenticated request cannot cancel them.
 func (s *Service) RequestPasswordReset(ctx context.Context, email, clientIP string) error {
 	db := s.DB.WithContext(ctx)
 	if err := countAttempt(db, rateLimitKey{action: resetRequest, subject: normalizeEmail(email), clientIP: clientIP}); err != nil {

@@ -50,7 +50,7 @@ func createDatabase(t testing.TB) string {
 	return pgtestdb.Custom(t, config, goosemigrator.New(".", goosemigrator.WithFS(migrations.Files))).URL()
 }
 
-// CountQueries returns the number of SELECT statements that run during action.
+// CountQueries returns the number of SELECT and INSERT statements that run during action.
 func (s *Server) CountQueries(action func()) int {
 	s.t.Helper()
 	const callbackName = "apitest:count_queries"
@@ -61,8 +61,9 @@ func (s *Server) CountQueries(action func()) int {
 		}
 	}
 	callbacks := s.DB.Callback()
-	require.NoError(s.t, errors.Join(callbacks.Query().Register(callbackName, count), callbacks.Row().Register(callbackName, count)))
+	require.NoError(s.t, errors.Join(callbacks.Query().Register(callbackName, count), callbacks.Row().Register(callbackName, count),
+		callbacks.Create().Register(callbackName, count)))
 	action()
-	require.NoError(s.t, errors.Join(callbacks.Query().Remove(callbackName), callbacks.Row().Remove(callbackName)))
+	require.NoError(s.t, errors.Join(callbacks.Query().Remove(callbackName), callbacks.Row().Remove(callbackName), callbacks.Create().Remove(callbackName)))
 	return int(queryCount.Load())
 }

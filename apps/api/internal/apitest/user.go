@@ -40,6 +40,15 @@ func (s *Server) ListMessages(client *Client) []model.Message {
 	return messages
 }
 
+// ListMessageKinds returns the kind of each message that ListMessages returns.
+func (s *Server) ListMessageKinds(client *Client) []model.MessageKind {
+	var kinds []model.MessageKind
+	for _, message := range s.ListMessages(client) {
+		kinds = append(kinds, message.Kind)
+	}
+	return kinds
+}
+
 // Statuses holds the expected HTTP status for each role.
 type Statuses struct {
 	Member, Lead, Head, Manager, Admin int

@@ -42,7 +42,7 @@ var errCannotAttach = apperror.New(apperror.Forbidden, "You cannot add files her
 func (s *Service) UploadFile(ctx context.Context, actor policy.Actor, upload Upload) (view FileView, isCreated bool, err error) {
 	file := model.File{
 		ID: model.NewID(), OrgID: actor.OrgID, ParentType: upload.Parent.Type, ParentID: upload.Parent.ID,
-		Name: strings.TrimSpace(upload.Name), Mime: normaliseMediaType(upload.MediaType), UploadedBy: actor.UserID, UploadedAt: s.Now(),
+		Name: strings.TrimSpace(upload.Name), Mime: normalizeMediaType(upload.MediaType), UploadedBy: actor.UserID, UploadedAt: s.Now(),
 	}
 	patch.Apply(&file.ID, upload.ID)
 	if err := validateName(file.Name); err != nil {
@@ -97,8 +97,8 @@ func validateName(name string) error {
 	return nil
 }
 
-// normaliseMediaType drops parameters, and replaces a missing or malformed type with defaultMediaType.
-func normaliseMediaType(contentType string) string {
+// normalizeMediaType drops parameters, and replaces a missing or malformed type with defaultMediaType.
+func normalizeMediaType(contentType string) string {
 	mediaType, _, err := mime.ParseMediaType(contentType)
 	if err != nil || !strings.Contains(mediaType, "/") || len(mediaType) > maxNameLength {
 		return defaultMediaType

@@ -16,6 +16,7 @@ import (
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
+	"rondel/internal/reference"
 )
 
 // View is a board with the value that was captured last. Its pointers are nil before the first value.
@@ -135,7 +136,7 @@ func (s *Service) selectBoards(ctx context.Context, actor policy.Actor) *gorm.DB
 }
 
 func lockBoard(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (model.Board, error) {
-	return database.FindByID[model.Board](tx.Scopes(database.InOrganisation(actor.OrgID), database.LockForUpdate), id)
+	return database.LockByID[model.Board](tx, actor.OrgID, id)
 }
 
 func lockManagedBoard(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (model.Board, error) {
@@ -147,8 +148,7 @@ func lockManagedBoard(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (model.Boar
 }
 
 func validateBoard(tx *gorm.DB, actor policy.Actor, board model.Board) error {
-	departments := tx.Scopes(database.InOrganisation(actor.OrgID))
-	if _, err := database.FindReference[model.Department](departments, board.DepartmentID, "departmentId", "Choose a department."); err != nil {
+	if err := reference.ValidateDepartment(tx, actor.OrgID, board.DepartmentID, "departmentId"); err != nil {
 		return err
 	}
 	if !policy.CanManageBoard(actor, board) {

@@ -16,6 +16,7 @@ import (
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
+	"rondel/internal/reference"
 )
 
 // Input describes a new change. DepartmentID defaults to the actor's.
@@ -71,7 +72,7 @@ func (s *Service) CreateChange(ctx context.Context, actor policy.Actor, input In
 	}
 	patch.Apply(&change.DepartmentID, input.DepartmentID)
 	err = s.Transact(ctx, func(tx *gorm.DB) error {
-		if err := validateDepartment(tx, change); err != nil {
+		if err := reference.ValidateDepartment(tx, actor.OrgID, change.DepartmentID, "departmentId"); err != nil {
 			return err
 		}
 		if err := database.InsertNumbered(tx, actor.OrgID, "change", &change, &change.Number); err != nil {
@@ -101,7 +102,7 @@ func (s *Service) UpdateChange(ctx context.Context, actor policy.Actor, id uuid.
 			return apperror.New(apperror.InvalidTransition, "This change has been submitted, so it can no longer be edited.")
 		}
 		updated := applyPatch(change, input)
-		if err := validateDepartment(tx, updated); err != nil {
+		if err := reference.ValidateDepartment(tx, actor.OrgID, updated.DepartmentID, "departmentId"); err != nil {
 			return err
 		}
 		err := audit.Update(tx, actor, change, updated, audit.Revision{Ref: toRef(change), ExpectedVersion: input.Version})
@@ -115,7 +116,7 @@ func (s *Service) UpdateChange(ctx context.Context, actor policy.Actor, id uuid.
 // modifyChange runs modify while the change is locked, and returns the committed result.
 func (s *Service) modifyChange(ctx context.Context, actor policy.Actor, id uuid.UUID, modify func(tx *gorm.DB, change model.Change) error) (Detail, error) {
 	err := s.Transact(ctx, func(tx *gorm.DB) error {
-		change, err := database.FindByID[model.Change](tx.Scopes(database.InOrganisation(actor.OrgID), database.LockForUpdate), id)
+		change, err := database.LockByID[model.Change](tx, actor.OrgID, id)
 		if err != nil {
 			return err
 		}
@@ -139,12 +140,6 @@ func applyPatch(change model.Change, input Patch) model.Change {
 	patch.ApplyText(&change.Element, content.Element)
 	patch.ApplyText(&change.Description, content.Description)
 	return change
-}
-
-func validateDepartment(tx *gorm.DB, change model.Change) error {
-	departments := tx.Scopes(database.InOrganisation(change.OrgID))
-	_, err := database.FindReference[model.Department](departments, change.DepartmentID, "departmentId", "Choose a department.")
-	return err
 }
 
 func toRef(change model.Change) model.Ref {

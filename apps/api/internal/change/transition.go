@@ -3,7 +3,6 @@ package change
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,6 +11,7 @@ import (
 	"rondel/internal/audit"
 	"rondel/internal/message"
 	"rondel/internal/model"
+	"rondel/internal/patch"
 	"rondel/internal/policy"
 )
 
@@ -33,10 +33,7 @@ var messagePhraseByState = map[model.ChangeState]string{
 
 // TransitionChange submits, approves, rejects, implements, closes or revises a change.
 func (s *Service) TransitionChange(ctx context.Context, actor policy.Actor, id uuid.UUID, input Transition) (Detail, error) {
-	var comment *string
-	if trimmed := strings.TrimSpace(input.Comment); trimmed != "" {
-		comment = &trimmed
-	}
+	comment := patch.TrimOptional(&input.Comment)
 	return s.modifyChange(ctx, actor, id, func(tx *gorm.DB, change model.Change) error {
 		candidates, err := findApproverCandidates(tx, actor.OrgID)
 		if err != nil {

@@ -51,7 +51,7 @@ func (s *Service) GetChart(ctx context.Context, actor policy.Actor, outputID uui
 		Histogram:  spc.BuildHistogram(slices.Concat(subgroups...)),
 		Capability: spc.ComputeCapability(subgroups, found.Field.GetSpecification()),
 	}
-	chart.Process, chart.Violations = analyse(found.Field, found.Settings, chart.Series)
+	chart.Process, chart.Violations = analyzeSeries(found.Field, found.Settings, chart.Series)
 	hasVariation := len(chart.Series) >= minBaselinePointCount && slices.Max(chart.Ranges) > 0
 	chart.AllowedActions = policy.ListControlChartActions(actor, found.Output, found.Project, found.Settings, hasVariation)
 	if baseline := found.Settings.Baseline; baseline != nil {

@@ -65,7 +65,7 @@ func ListViolatingFields(db *gorm.DB, orgID uuid.UUID, departmentID *uuid.UUID, 
 	var violatingFields []ViolatingField
 	for index, field := range fields {
 		settings, series := selectSettings(allSettings, orgID, field), allSeries[index]
-		_, violations := analyse(field, settings, series)
+		_, violations := analyzeSeries(field, settings, series)
 		violations = slices.DeleteFunc(violations, func(violation spc.Violation) bool { return series[violation.Index].EnteredAt.Before(since) })
 		violations = slices.CompactFunc(violations, func(first, second spc.Violation) bool { return first.Index == second.Index })
 		if len(violations) == 0 {

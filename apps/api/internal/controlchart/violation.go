@@ -38,7 +38,7 @@ func NotifyViolations(tx *gorm.DB, events *realtime.Hub, actor policy.Actor, rec
 		return err
 	}
 	for index, series := range allSeries {
-		_, violations := analyse(enteredFields[index], enteredSettings[index], series)
+		_, violations := analyzeSeries(enteredFields[index], enteredSettings[index], series)
 		violationIndex := slices.IndexFunc(violations, func(violation spc.Violation) bool { return series[violation.Index].RecordID == record.ID })
 		if violationIndex < 0 {
 			continue
@@ -76,8 +76,8 @@ func sendViolation(tx *gorm.DB, events *realtime.Hub, actor policy.Actor, record
 	}, recipientIDs...)
 }
 
-// analyse returns the process of the baseline, or else that of series, and the violations against it.
-func analyse(field Field, settings model.ControlChart, series Series) (*spc.Process, []spc.Violation) {
+// analyzeSeries returns the process of the baseline, or else that of series, and the violations against it.
+func analyzeSeries(field Field, settings model.ControlChart, series Series) (*spc.Process, []spc.Violation) {
 	var process *spc.Process
 	if baseline := settings.Baseline; baseline != nil {
 		process = &spc.Process{Mean: baseline.Mean, MeanRange: baseline.MeanRange, SubgroupSize: field.GetSubgroupSize()}

@@ -26,6 +26,11 @@ func FindByID[Row any](query *gorm.DB, id uuid.UUID) (Row, error) {
 	return row, nil
 }
 
+// LockByID is FindByID for a row of the organisation that the transaction will change.
+func LockByID[Row any](tx *gorm.DB, orgID, id uuid.UUID) (Row, error) {
+	return FindByID[Row](tx.Scopes(InOrganisation(orgID), LockForUpdate), id)
+}
+
 // FindReference is FindByID for an ID in a request body: a missing row is an error of that field.
 func FindReference[Row any](query *gorm.DB, id uuid.UUID, field, message string) (Row, error) {
 	row, err := FindByID[Row](query, id)

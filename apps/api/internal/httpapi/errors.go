@@ -44,7 +44,7 @@ var (
 	errMalformedRequest   = apperror.New(apperror.ValidationFailed, "The request contains a value that is not valid.")
 )
 
-// writeError is the only place that turns an error into a response.
+// writeError is the only function that turns an error into a response.
 func writeError(c *echo.Context, err error) {
 	if response, _ := echo.UnwrapResponse(c.Response()); response != nil && response.Committed {
 		return

@@ -69,11 +69,3 @@ func patchTask(caller *apitest.Client, task openapi.TopicTask, body apitest.JSON
 func listHistory(caller *apitest.Client, topic openapi.Topic) []openapi.AuditEntry {
 	return apitest.Decode[openapi.AuditEntryPage](caller.Get("/audit-entries?refType=topic&refId=" + topic.ID.String())).Items
 }
-
-func listMessageKinds(plant *apitest.Plant, recipient *apitest.Client) []model.MessageKind {
-	var kinds []model.MessageKind
-	for _, message := range plant.ListMessages(recipient) {
-		kinds = append(kinds, message.Kind)
-	}
-	return kinds
-}

@@ -11,8 +11,8 @@ import (
 	"rondel/internal/policy"
 )
 
-// notify sends "<actor> <phrase> IT-21 <title>".
-func (s *Service) notify(tx *gorm.DB, actor policy.Actor, topic model.Topic, kind model.MessageKind, phrase string, recipientIDs ...uuid.UUID) error {
+// sendMessage sends "<actor> <phrase> IT-21 <title>".
+func (s *Service) sendMessage(tx *gorm.DB, actor policy.Actor, topic model.Topic, kind model.MessageKind, phrase string, recipientIDs ...uuid.UUID) error {
 	draft := message.Draft{
 		Kind:   kind,
 		Module: topic.Kind.Module(),
@@ -25,7 +25,7 @@ func (s *Service) notify(tx *gorm.DB, actor policy.Actor, topic model.Topic, kin
 // notifyAssignees tells the owner and the reviewer of after, where they differ from before.
 func (s *Service) notifyAssignees(tx *gorm.DB, actor policy.Actor, before, after model.Topic) error {
 	if after.OwnerID != before.OwnerID {
-		if err := s.notify(tx, actor, after, model.MessageAssignment, "made you the owner of", after.OwnerID); err != nil {
+		if err := s.sendMessage(tx, actor, after, model.MessageAssignment, "made you the owner of", after.OwnerID); err != nil {
 			return err
 		}
 	}
@@ -35,7 +35,7 @@ func (s *Service) notifyAssignees(tx *gorm.DB, actor policy.Actor, before, after
 	case after.State == model.TopicInReview:
 		return s.requestReview(tx, actor, after)
 	default:
-		return s.notify(tx, actor, after, model.MessageAssignment, "made you the reviewer of", after.ReviewerID)
+		return s.sendMessage(tx, actor, after, model.MessageAssignment, "made you the reviewer of", after.ReviewerID)
 	}
 }
 
@@ -55,22 +55,22 @@ func (s *Service) notifyTransition(tx *gorm.DB, actor policy.Actor, before, afte
 	if after.State == model.TopicClosed {
 		phrase = "closed"
 	}
-	return s.notify(tx, actor, after, model.MessageStatusChange, phrase, teamIDs...)
+	return s.sendMessage(tx, actor, after, model.MessageStatusChange, phrase, teamIDs...)
 }
 
 // notifyTaskChange tells a task's new owner, and the topic's owner of a completion.
 func (s *Service) notifyTaskChange(tx *gorm.DB, actor policy.Actor, topic model.Topic, before, after model.TopicTask) error {
 	if after.OwnerID != before.OwnerID {
-		if err := s.notify(tx, actor, topic, model.MessageAssignment, "assigned you “"+after.Title+"” in", after.OwnerID); err != nil {
+		if err := s.sendMessage(tx, actor, topic, model.MessageAssignment, "assigned you “"+after.Title+"” in", after.OwnerID); err != nil {
 			return err
 		}
 	}
 	if after.Done && !before.Done {
-		return s.notify(tx, actor, topic, model.MessageStatusChange, "completed “"+after.Title+"” in", topic.OwnerID)
+		return s.sendMessage(tx, actor, topic, model.MessageStatusChange, "completed “"+after.Title+"” in", topic.OwnerID)
 	}
 	return nil
 }
 
 func (s *Service) requestReview(tx *gorm.DB, actor policy.Actor, topic model.Topic) error {
-	return s.notify(tx, actor, topic, model.MessageReviewRequest, "asks you to review", topic.ReviewerID)
+	return s.sendMessage(tx, actor, topic, model.MessageReviewRequest, "asks you to review", topic.ReviewerID)
 }

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"strings"
-	"time"
 
 	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
@@ -16,19 +15,11 @@ import (
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
-	"rondel/internal/visibility"
+	"rondel/internal/reference"
 )
 
 // maxTaskCount bounds a topic's response, which holds all of its tasks.
 const maxTaskCount = 100
-
-// TaskView is a task with the values derived for one actor.
-type TaskView struct {
-	model.TopicTask
-	IsOverdue      bool
-	IsUnassigned   bool
-	AllowedActions []policy.TopicTaskAction
-}
 
 // TaskInput describes a new task. By default it is corrective, the actor's, and due with its topic.
 type TaskInput struct {
@@ -47,22 +38,6 @@ type TaskPatch struct {
 	OwnerID *uuid.UUID
 	DueDate *civil.Date
 	Done    *bool
-}
-
-var taskKeyset = database.Keyset[model.TopicTask, time.Time]{
-	Column:      "topic_tasks.created_at",
-	GetPosition: func(task model.TopicTask) (time.Time, uuid.UUID) { return task.CreatedAt, task.ID },
-}
-
-// ListTasks returns the tasks of a topic that the actor may view, oldest first.
-func (s *Service) ListTasks(ctx context.Context, actor policy.Actor, topicID uuid.UUID, request database.PageRequest) (database.Page[TaskView], error) {
-	db := s.DB.WithContext(ctx)
-	topic, err := database.FindByID[model.Topic](db.Scopes(visibility.FilterTopics(actor)), topicID)
-	if err != nil {
-		return database.Page[TaskView]{}, err
-	}
-	page, err := taskKeyset.FindPage(selectTasks(db, topicID), request)
-	return database.Page[TaskView]{Items: s.buildTaskViews(actor, topic, page.Items), NextCursor: page.NextCursor}, err
 }
 
 // CreateTask adds a task to a topic. isCreated is false when input.ID was stored before.
@@ -149,7 +124,7 @@ func buildTask(actor policy.Actor, topic model.Topic, input TaskInput) model.Top
 }
 
 func (s *Service) insertTask(tx *gorm.DB, actor policy.Actor, topic model.Topic, task model.TopicTask) (isInserted bool, err error) {
-	if err := validateUser(tx, actor.OrgID, task.OwnerID, "ownerId"); err != nil {
+	if err := reference.ValidateActiveUser(tx, actor.OrgID, task.OwnerID, "ownerId"); err != nil {
 		return false, err
 	}
 	if isInserted, err = database.InsertOnce(tx, &task, "id"); err != nil || !isInserted {
@@ -192,7 +167,7 @@ func checkTaskUpdate(tx *gorm.DB, actor policy.Actor, topic model.Topic, before,
 	if err := checkTaskAccess(topic, policy.CanManageTopic(actor, topic)); err != nil {
 		return err
 	}
-	return validateUser(tx, actor.OrgID, after.OwnerID, "ownerId")
+	return reference.ValidateActiveUser(tx, actor.OrgID, after.OwnerID, "ownerId")
 }
 
 func checkTaskAccess(topic model.Topic, isPermitted bool) error {
@@ -217,30 +192,4 @@ func lockTask(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (model.Topic, model
 	}
 	task, err = database.FindByID[model.TopicTask](tx, id)
 	return topic, task, err
-}
-
-func (s *Service) findTaskView(db *gorm.DB, actor policy.Actor, topic model.Topic, id uuid.UUID) (TaskView, error) {
-	task, err := database.FindByID[model.TopicTask](selectTasks(db, topic.ID), id)
-	if err != nil {
-		return TaskView{}, err
-	}
-	return s.buildTaskViews(actor, topic, []model.TopicTask{task})[0], nil
-}
-
-func (s *Service) buildTaskViews(actor policy.Actor, topic model.Topic, tasks []model.TopicTask) []TaskView {
-	today := actor.ToLocalDate(s.Now())
-	views := make([]TaskView, len(tasks))
-	for index, task := range tasks {
-		views[index] = TaskView{
-			TopicTask:      task,
-			IsOverdue:      !task.Done && task.DueDate.Before(today),
-			IsUnassigned:   !task.Done && !task.Owner.Active,
-			AllowedActions: policy.ListTopicTaskActions(actor, topic, task),
-		}
-	}
-	return views
-}
-
-func selectTasks(db *gorm.DB, topicID uuid.UUID) *gorm.DB {
-	return db.Joins("Owner").Where("topic_tasks.topic_id = ?", topicID)
 }

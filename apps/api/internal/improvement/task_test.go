@@ -86,7 +86,7 @@ func TestCreateTopicTask_RepeatedIDNotifiesOwnerOnce(t *testing.T) {
 	repeated := postTask(plant.Member, topic, body)
 
 	assert.Equal(t, http.StatusOK, repeated.Status)
-	assert.Equal(t, []model.MessageKind{model.MessageAssignment}, listMessageKinds(plant, plant.Lead))
+	assert.Equal(t, []model.MessageKind{model.MessageAssignment}, plant.ListMessageKinds(plant.Lead))
 }
 
 func TestTopicTask_RejectsDeactivatedOwner(t *testing.T) {
@@ -118,7 +118,7 @@ func TestUpdateTopicTask_TaskOwnerCompletesButCannotReassignOrDelete(t *testing.
 	completed := apitest.Decode[openapi.TopicTask](patchTask(taskOwner, task, apitest.JSON{"done": true}))
 
 	assert.Equal(t, []openapi.TopicTaskAction{"edit", "reopen"}, completed.AllowedActions)
-	assert.Equal(t, []model.MessageKind{model.MessageStatusChange}, listMessageKinds(plant, plant.Member))
+	assert.Equal(t, []model.MessageKind{model.MessageStatusChange}, plant.ListMessageKinds(plant.Member))
 	assert.Equal(t, http.StatusForbidden, patchTask(taskOwner, completed, apitest.JSON{"ownerId": plant.Lead.User.ID}).Status)
 	assert.Equal(t, http.StatusForbidden, taskOwner.Delete(buildTaskPath(task)).Status)
 }

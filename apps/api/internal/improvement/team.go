@@ -11,9 +11,9 @@ import (
 
 	"rondel/internal/apperror"
 	"rondel/internal/audit"
-	"rondel/internal/database"
 	"rondel/internal/model"
 	"rondel/internal/policy"
+	"rondel/internal/reference"
 )
 
 // findDefaultReviewer returns the first active user other than the owner among the department's
@@ -21,7 +21,7 @@ import (
 func findDefaultReviewer(db *gorm.DB, topic model.Topic) (uuid.UUID, error) {
 	isHead := gorm.Expr("id IN (SELECT head_user_id FROM departments WHERE id = ? AND head_user_id IS NOT NULL)", topic.DepartmentID)
 	var userIDs []uuid.UUID
-	err := selectActiveUsers(db, topic.OrgID).
+	err := reference.SelectActiveUsers(db, topic.OrgID).
 		Where("id <> ? AND (? OR role IN ?)", topic.OwnerID, isHead, []model.Role{model.RoleManager, model.RoleAdmin}).
 		Order(clause.OrderBy{Expression: gorm.Expr("? DESC, role = ? DESC, created_at, id", isHead, model.RoleManager)}).
 		Limit(1).Pluck("id", &userIDs).Error
@@ -39,7 +39,7 @@ func findDefaultReviewer(db *gorm.DB, topic model.Topic) (uuid.UUID, error) {
 func validateAssignees(db *gorm.DB, before, after model.Topic) error {
 	isNew := before.Version == 0
 	if isNew || after.OwnerID != before.OwnerID {
-		if err := validateUser(db, after.OrgID, after.OwnerID, "ownerId"); err != nil {
+		if err := reference.ValidateActiveUser(db, after.OrgID, after.OwnerID, "ownerId"); err != nil {
 			return err
 		}
 	}
@@ -47,14 +47,9 @@ func validateAssignees(db *gorm.DB, before, after model.Topic) error {
 		return apperror.NewInvalidField("reviewerId", "Choose a reviewer who is not the owner.")
 	}
 	if isNew || after.ReviewerID != before.ReviewerID {
-		return validateUser(db, after.OrgID, after.ReviewerID, "reviewerId")
+		return reference.ValidateActiveUser(db, after.OrgID, after.ReviewerID, "reviewerId")
 	}
 	return nil
-}
-
-func validateUser(db *gorm.DB, orgID, userID uuid.UUID, field string) error {
-	_, err := database.FindReference[model.UserSummary](selectActiveUsers(db, orgID), userID, field, "Choose an active user.")
-	return err
 }
 
 // keepsActiveUsers reports whether after replaces only deactivated users of before.
@@ -91,7 +86,7 @@ func (s *Service) addParticipants(tx *gorm.DB, actor policy.Actor, topic model.T
 		return nil
 	}
 	var users []model.UserSummary
-	if err := selectActiveUsers(tx, topic.OrgID).Where("id IN ?", userIDs).Order("display_name").Find(&users).Error; err != nil {
+	if err := reference.SelectActiveUsers(tx, topic.OrgID).Where("id IN ?", userIDs).Order("display_name").Find(&users).Error; err != nil {
 		return fmt.Errorf("find new participants of topic %s: %w", topic.ID, err)
 	}
 	if len(users) < len(userIDs) {
@@ -109,7 +104,7 @@ func (s *Service) addParticipants(tx *gorm.DB, actor policy.Actor, topic model.T
 	if err := audit.Record(tx, actor, toRef(topic), entries...); err != nil {
 		return err
 	}
-	return s.notify(tx, actor, topic, model.MessageAssignment, "added you to", userIDs...)
+	return s.sendMessage(tx, actor, topic, model.MessageAssignment, "added you to", userIDs...)
 }
 
 func removeParticipants(tx *gorm.DB, actor policy.Actor, topic model.Topic, users []model.UserSummary) error {
@@ -140,15 +135,11 @@ func findParticipants(db *gorm.DB, topicID uuid.UUID) ([]model.UserSummary, erro
 // findTeamIDs returns the active users among the owner, the participants and the task owners.
 func findTeamIDs(db *gorm.DB, topic model.Topic) ([]uuid.UUID, error) {
 	var userIDs []uuid.UUID
-	err := selectActiveUsers(db, topic.OrgID).Where(`id IN (SELECT owner_id FROM topics WHERE id = @topicID
+	err := reference.SelectActiveUsers(db, topic.OrgID).Where(`id IN (SELECT owner_id FROM topics WHERE id = @topicID
 		UNION SELECT user_id FROM topic_participants WHERE topic_id = @topicID
 		UNION SELECT owner_id FROM topic_tasks WHERE topic_id = @topicID)`, map[string]any{"topicID": topic.ID}).Pluck("id", &userIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("find team of topic %s: %w", topic.ID, err)
 	}
 	return userIDs, nil
-}
-
-func selectActiveUsers(db *gorm.DB, orgID uuid.UUID) *gorm.DB {
-	return db.Model(&model.UserSummary{}).Scopes(database.InOrganisation(orgID)).Where("active")
 }

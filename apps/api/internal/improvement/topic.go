@@ -15,6 +15,7 @@ import (
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
+	"rondel/internal/reference"
 	"rondel/internal/visibility"
 )
 
@@ -109,7 +110,7 @@ func (s *Service) UpdateTopic(ctx context.Context, actor policy.Actor, id uuid.U
 	if err != nil {
 		return TopicDetail{}, err
 	}
-	// An owner from another department loses sight of the topic by handing it over.
+	// Reassigning the topic may have ended the actor's right to view it.
 	return s.findDetail(ctx, actor, id, database.InOrganisation(actor.OrgID))
 }
 
@@ -129,8 +130,7 @@ func buildTopic(db *gorm.DB, actor policy.Actor, input TopicInput) (model.Topic,
 	patch.Apply(&topic.OwnerID, input.OwnerID)
 	patch.Apply(&topic.ReviewerID, input.ReviewerID)
 
-	departments := db.Scopes(database.InOrganisation(actor.OrgID))
-	_, err := database.FindReference[model.Department](departments, topic.DepartmentID, "departmentId", "Choose a department.")
+	err := reference.ValidateDepartment(db, actor.OrgID, topic.DepartmentID, "departmentId")
 	if err != nil {
 		return topic, err
 	}

@@ -182,7 +182,7 @@ func TestUpdateTopic_ReplacesOnlyDeactivatedReviewerDuringReview(t *testing.T) {
 	assert.Equal(t, http.StatusConflict, patchTopic(plant.Head, topic, apitest.JSON{"ownerId": plant.Admin.User.ID}).Status)
 	assert.Equal(t, http.StatusConflict, patchTopic(plant.Head, topic, apitest.JSON{"reviewerId": plant.Admin.User.ID, "title": "Edited"}).Status)
 	assert.Equal(t, http.StatusOK, patchTopic(plant.Head, topic, apitest.JSON{"reviewerId": plant.Admin.User.ID}).Status)
-	assert.Equal(t, []model.MessageKind{model.MessageReviewRequest}, listMessageKinds(plant, plant.Admin))
+	assert.Equal(t, []model.MessageKind{model.MessageReviewRequest}, plant.ListMessageKinds(plant.Admin))
 }
 
 func TestUpdateTopic_HeadReassignsDeactivatedOwner(t *testing.T) {
@@ -193,6 +193,6 @@ func TestUpdateTopic_HeadReassignsDeactivatedOwner(t *testing.T) {
 	updated := apitest.Decode[openapi.Topic](patchTopic(plant.Head, topic, apitest.JSON{"ownerId": plant.Lead.User.ID}))
 
 	assert.False(t, updated.IsUnassigned)
-	assert.Equal(t, []model.MessageKind{model.MessageAssignment}, listMessageKinds(plant, plant.Lead))
+	assert.Equal(t, []model.MessageKind{model.MessageAssignment}, plant.ListMessageKinds(plant.Lead))
 	assert.Equal(t, "Test member", *listHistory(plant.Head, topic)[0].Before)
 }

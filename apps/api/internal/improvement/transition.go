@@ -3,7 +3,6 @@ package improvement
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,6 +11,7 @@ import (
 	"rondel/internal/audit"
 	"rondel/internal/database"
 	"rondel/internal/model"
+	"rondel/internal/patch"
 	"rondel/internal/policy"
 )
 
@@ -25,10 +25,7 @@ type Transition struct {
 
 // TransitionTopic starts, submits, closes or returns a topic.
 func (s *Service) TransitionTopic(ctx context.Context, actor policy.Actor, id uuid.UUID, input Transition) (TopicDetail, error) {
-	var comment *string
-	if trimmed := strings.TrimSpace(input.Comment); trimmed != "" {
-		comment = &trimmed
-	}
+	comment := patch.TrimOptional(&input.Comment)
 	err := s.Transact(ctx, func(tx *gorm.DB) error {
 		topic, err := lockTopic(tx, actor, id)
 		if err != nil {

@@ -153,7 +153,7 @@ func TestTransitionTopic_ClosingNotifiesTeam(t *testing.T) {
 	postTransition(plant.Head, setState(t, plant, topic, model.TopicInReview), model.TopicClosed, nil)
 
 	for _, recipient := range []*apitest.Client{plant.Member, plant.Lead, plant.Admin} {
-		assert.Contains(t, listMessageKinds(plant, recipient), model.MessageStatusChange)
+		assert.Contains(t, plant.ListMessageKinds(recipient), model.MessageStatusChange)
 	}
 	assert.Empty(t, plant.ListMessages(plant.Manager))
 }

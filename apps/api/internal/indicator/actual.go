@@ -3,7 +3,6 @@ package indicator
 import (
 	"context"
 	"fmt"
-	"strings"
 	"time"
 
 	"cloud.google.com/go/civil"
@@ -13,6 +12,7 @@ import (
 
 	"rondel/internal/apperror"
 	"rondel/internal/database"
+	"rondel/internal/displaytext"
 	"rondel/internal/model"
 	"rondel/internal/period"
 	"rondel/internal/policy"
@@ -120,10 +120,7 @@ func replaceExistingActual(tx *gorm.DB, indicator model.Indicator, input ActualI
 		return nil
 	}
 	if !input.ReplaceExisting {
-		amount := strings.TrimSpace(existing.Value.String() + " " + indicator.Unit)
-		if indicator.Unit == "%" {
-			amount = existing.Value.String() + "%"
-		}
+		amount := displaytext.AppendUnit(existing.Value.String(), indicator.Unit)
 		return apperror.Newf(apperror.ActualExists, "This period already has an actual of %s.", amount)
 	}
 	if err := tx.Model(&existing).Update("replaced_at", replacedAt).Error; err != nil {

@@ -14,6 +14,7 @@ import (
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
+	"rondel/internal/reference"
 	"rondel/internal/visibility"
 )
 
@@ -161,8 +162,7 @@ func lockManagedIndicator(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (model.
 }
 
 func validateDepartment(tx *gorm.DB, actor policy.Actor, indicator model.Indicator) error {
-	departments := tx.Scopes(database.InOrganisation(actor.OrgID))
-	_, err := database.FindReference[model.Department](departments, indicator.DepartmentID, "departmentId", "Choose a department.")
+	err := reference.ValidateDepartment(tx, actor.OrgID, indicator.DepartmentID, "departmentId")
 	if err == nil && !policy.CanManageIndicator(actor, indicator) {
 		return apperror.ErrForbidden
 	}

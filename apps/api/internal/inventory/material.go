@@ -101,7 +101,7 @@ func (s *Service) CreateMaterial(ctx context.Context, actor policy.Actor, input 
 // UpdateMaterial edits, archives or restores a material.
 func (s *Service) UpdateMaterial(ctx context.Context, actor policy.Actor, id uuid.UUID, version int, fields MaterialFields) (MaterialView, error) {
 	err := s.Transact(ctx, func(tx *gorm.DB) error {
-		material, err := database.FindByID[model.Material](tx.Scopes(database.InOrganisation(actor.OrgID), database.LockForUpdate), id)
+		material, err := database.LockByID[model.Material](tx, actor.OrgID, id)
 		if err != nil {
 			return err
 		}

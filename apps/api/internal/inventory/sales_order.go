@@ -3,7 +3,6 @@ package inventory
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
@@ -16,6 +15,7 @@ import (
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
+	"rondel/internal/reference"
 )
 
 // OrderView is a sales order with its item.
@@ -130,7 +130,7 @@ func (s *Service) TransitionOrder(ctx context.Context, actor policy.Actor, id uu
 // reviseOrder locks an order and stores the copy that revise returns.
 func (s *Service) reviseOrder(ctx context.Context, actor policy.Actor, id uuid.UUID, version int, comment *string, revise func(*gorm.DB, model.SalesOrder) (model.SalesOrder, error)) (OrderView, error) {
 	err := s.Transact(ctx, func(tx *gorm.DB) error {
-		order, err := database.FindByID[model.SalesOrder](tx.Scopes(database.InOrganisation(actor.OrgID), database.LockForUpdate), id)
+		order, err := database.LockByID[model.SalesOrder](tx, actor.OrgID, id)
 		if err != nil {
 			return err
 		}
@@ -158,18 +158,9 @@ func (fields OrderFields) applyTo(tx *gorm.DB, order model.SalesOrder) (model.Sa
 	if fields.ItemCode == nil {
 		return order, nil
 	}
-	var item model.Material
-	result := tx.Scopes(database.InOrganisation(order.OrgID)).Where("lower(code) = lower(?)", strings.TrimSpace(*fields.ItemCode)).Find(&item)
-	switch {
-	case result.Error != nil:
-		return order, fmt.Errorf("find material with code %q: %w", *fields.ItemCode, result.Error)
-	case result.RowsAffected == 0:
-		return order, apperror.NewInvalidField("itemCode", "No material has this code.")
-	case item.Archived && item.ID != order.MaterialID:
-		return order, apperror.NewInvalidField("itemCode", "This material is archived. Restore it or choose another.")
-	}
-	order.MaterialID = item.ID
-	return order, nil
+	var err error
+	order.MaterialID, err = reference.FindMaterialID(tx, order.OrgID, *fields.ItemCode, "itemCode", order.MaterialID)
+	return order, err
 }
 
 func (s *Service) selectOrders(ctx context.Context, actor policy.Actor) *gorm.DB {

@@ -14,6 +14,7 @@ import (
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
+	"rondel/internal/reference"
 )
 
 // BomLineInput describes a new BOM line.
@@ -57,7 +58,7 @@ func (s *Service) CreateBomLine(ctx context.Context, actor policy.Actor, input B
 // UpdateBomLine changes a line's quantity.
 func (s *Service) UpdateBomLine(ctx context.Context, actor policy.Actor, id uuid.UUID, input BomLinePatch) (BomLineView, error) {
 	err := s.transactAsPlanner(ctx, actor, func(tx *gorm.DB) error {
-		line, err := lockRow[model.BomLine](tx, actor, id)
+		line, err := database.LockByID[model.BomLine](tx, actor.OrgID, id)
 		if err != nil {
 			return err
 		}
@@ -84,18 +85,18 @@ func (s *Service) DeleteBomLine(ctx context.Context, actor policy.Actor, id uuid
 // findValidEdge resolves the item codes of input. It locks the BOM, so the edge stays valid until
 // the transaction ends.
 func findValidEdge(tx *gorm.DB, actor policy.Actor, input BomLineInput) (bom.Edge, error) {
-	parent, err := findActiveMaterial(tx, actor, "parentItemCode", input.ParentItemCode)
+	parentID, err := reference.FindMaterialID(tx, actor.OrgID, input.ParentItemCode, "parentItemCode", uuid.Nil)
 	if err != nil {
 		return bom.Edge{}, err
 	}
-	child, err := findActiveMaterial(tx, actor, "childItemCode", input.ChildItemCode)
+	childID, err := reference.FindMaterialID(tx, actor.OrgID, input.ChildItemCode, "childItemCode", uuid.Nil)
 	if err != nil {
 		return bom.Edge{}, err
 	}
 	if err := bom.Lock(tx, actor.OrgID); err != nil {
 		return bom.Edge{}, err
 	}
-	edge := bom.Edge{ParentID: parent.ID, ChildID: child.ID}
+	edge := bom.Edge{ParentID: parentID, ChildID: childID}
 	violations, err := bom.FindViolations(tx, actor.OrgID, []bom.Edge{edge})
 	if len(violations) > 0 {
 		return bom.Edge{}, violations[0].Err

@@ -14,6 +14,7 @@ import (
 	"rondel/internal/patch"
 	"rondel/internal/period"
 	"rondel/internal/policy"
+	"rondel/internal/reference"
 )
 
 // PlanLineInput describes a new plan line.
@@ -44,11 +45,10 @@ func (s *Service) CreatePlanLine(ctx context.Context, actor policy.Actor, input 
 		if err := period.ValidatePlanLine(line, s.getCurrentWeek(actor)); err != nil {
 			return err
 		}
-		material, err := findActiveMaterial(tx, actor, "itemCode", input.ItemCode)
+		line.MaterialID, err = reference.FindMaterialID(tx, actor.OrgID, input.ItemCode, "itemCode", uuid.Nil)
 		if err != nil {
 			return err
 		}
-		line.MaterialID = material.ID
 		isCreated, err = database.InsertOnce(tx, &line, "id")
 		if err != nil || !isCreated {
 			return err
@@ -65,7 +65,7 @@ func (s *Service) CreatePlanLine(ctx context.Context, actor policy.Actor, input 
 // UpdatePlanLine changes a line's period or quantities.
 func (s *Service) UpdatePlanLine(ctx context.Context, actor policy.Actor, id uuid.UUID, input PlanLinePatch) (PlanLineView, error) {
 	err := s.transactAsPlanner(ctx, actor, func(tx *gorm.DB) error {
-		line, err := lockRow[model.PlanLine](tx, actor, id)
+		line, err := database.LockByID[model.PlanLine](tx, actor.OrgID, id)
 		if err != nil {
 			return err
 		}

@@ -23,7 +23,7 @@ func (f *factory) getStaleReason(run openapi.MrpRun) string {
 	return string(*current.StaleReason)
 }
 
-func TestCreateMrpRun_SerialisesConcurrentRunsAndKeepsFive(t *testing.T) {
+func TestCreateMrpRun_SerializesConcurrentRunsAndKeepsFive(t *testing.T) {
 	f := newFactory(t, "A")
 	f.addPlanLine("mps", "A", getWeekKey(0), 1)
 	var group sync.WaitGroup

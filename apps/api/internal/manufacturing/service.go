@@ -3,17 +3,13 @@ package manufacturing
 
 import (
 	"context"
-	"errors"
 	"fmt"
-	"strings"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"rondel/internal/apperror"
 	"rondel/internal/audit"
 	"rondel/internal/core"
-	"rondel/internal/database"
 	"rondel/internal/model"
 	"rondel/internal/period"
 	"rondel/internal/policy"
@@ -34,26 +30,6 @@ func (s *Service) transactAsPlanner(ctx context.Context, actor policy.Actor, wor
 
 func (s *Service) getCurrentWeek(actor policy.Actor) period.Period {
 	return period.FromDate(period.Week, actor.ToLocalDate(s.Now()))
-}
-
-// findActiveMaterial returns the material of an item code that a request gives in field.
-func findActiveMaterial(tx *gorm.DB, actor policy.Actor, field, itemCode string) (model.Material, error) {
-	itemCode = strings.TrimSpace(itemCode)
-	var material model.Material
-	err := tx.Scopes(database.InOrganisation(actor.OrgID)).Where("lower(code) = lower(?)", itemCode).Take(&material).Error
-	switch {
-	case errors.Is(err, gorm.ErrRecordNotFound):
-		return material, apperror.NewInvalidField(field, fmt.Sprintf("No material has the code %s.", itemCode))
-	case err != nil:
-		return material, fmt.Errorf("find material with code %q: %w", itemCode, err)
-	case material.Archived:
-		return material, apperror.NewInvalidField(field, fmt.Sprintf("%s is archived. Restore it or choose another material.", material.Code))
-	}
-	return material, nil
-}
-
-func lockRow[Row any](tx *gorm.DB, actor policy.Actor, id uuid.UUID) (Row, error) {
-	return database.FindByID[Row](tx.Scopes(database.InOrganisation(actor.OrgID), database.LockForUpdate), id)
 }
 
 // deleteRow deletes row, which the caller has read in the actor's organisation.

@@ -1,4 +1,4 @@
-// Package patch applies the optional fields of a PATCH request to a row.
+// Package patch applies the optional fields of a request to a row.
 package patch
 
 import (
@@ -29,4 +29,12 @@ func ApplyNullable[T any](target **T, value nullable.Nullable[T]) {
 	case value.IsSpecified():
 		*target = new(value.MustGet())
 	}
+}
+
+// TrimOptional returns the trimmed text, or nil when it is absent or blank.
+func TrimOptional(text *string) *string {
+	if text == nil || strings.TrimSpace(*text) == "" {
+		return nil
+	}
+	return new(strings.TrimSpace(*text))
 }

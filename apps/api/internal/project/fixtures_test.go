@@ -92,14 +92,6 @@ func (f fixture) requireDeleted(caller *apitest.Client, path string) {
 	require.Equal(f.t, http.StatusNoContent, response.Status, string(response.Body))
 }
 
-func (f fixture) listMessageKinds(recipient *apitest.Client) []model.MessageKind {
-	var kinds []model.MessageKind
-	for _, message := range f.ListMessages(recipient) {
-		kinds = append(kinds, message.Kind)
-	}
-	return kinds
-}
-
 func listProjectTitles(caller *apitest.Client, query string) []string {
 	var titles []string
 	for _, project := range apitest.Decode[openapi.ProjectPage](caller.Get("/projects?" + query)).Items {

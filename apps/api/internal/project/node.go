@@ -20,6 +20,7 @@ import (
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
+	"rondel/internal/reference"
 )
 
 // NodeInput describes a new node.
@@ -84,14 +85,14 @@ func (s *Service) UpdateNode(ctx context.Context, actor policy.Actor, id uuid.UU
 		if err != nil {
 			return err
 		}
-		if err := authoriseNodeUpdate(actor, view, updated, input.Version); err != nil {
+		if err := checkNodeUpdate(actor, view, updated, input.Version); err != nil {
 			return err
 		}
 		if _, err := findNodeMilestone(tx, updated); err != nil {
 			return err
 		}
 		if updated.OwnerID != view.OwnerID {
-			if err := validateNodeOwner(tx, updated); err != nil {
+			if err := reference.ValidateActiveUser(tx, actor.OrgID, updated.OwnerID, "ownerId"); err != nil {
 				return err
 			}
 			if err := s.sendNodeAssignment(tx, actor, updated, view.Project); err != nil {
@@ -147,7 +148,7 @@ func buildNode(tx *gorm.DB, actor policy.Actor, project model.Project, input Nod
 	if err := replaceData(&node, input.Data, nil); err != nil {
 		return node, err
 	}
-	return node, validateNodeOwner(tx, node)
+	return node, reference.ValidateActiveUser(tx, actor.OrgID, node.OwnerID, "ownerId")
 }
 
 func applyNodePatch(node model.Node, input NodePatch) (model.Node, error) {
@@ -162,9 +163,9 @@ func applyNodePatch(node model.Node, input NodePatch) (model.Node, error) {
 	return node, err
 }
 
-// authoriseNodeUpdate compares the version before the fields, because a stale form differs from the
+// checkNodeUpdate compares the version before the fields, because a stale form differs from the
 // stored node in fields that its user never touched.
-func authoriseNodeUpdate(actor policy.Actor, view NodeView, updated model.Node, expectedVersion int) error {
+func checkNodeUpdate(actor policy.Actor, view NodeView, updated model.Node, expectedVersion int) error {
 	canManage := policy.CanManageProject(actor, view.Project)
 	canEditData := policy.CanEditNodeData(actor, view.Node, view.Project)
 	canChangeOwner := canManage || policy.CanReassignInProject(actor, view.Project, view.IsUnassigned())
@@ -191,10 +192,4 @@ func findNodeMilestone(tx *gorm.DB, node model.Node) (*model.Milestone, error) {
 	milestones := tx.Where("project_id = ?", node.ProjectID)
 	milestone, err := database.FindReference[model.Milestone](milestones, *node.MilestoneID, "milestoneId", "Choose a milestone of this project.")
 	return &milestone, err
-}
-
-func validateNodeOwner(tx *gorm.DB, node model.Node) error {
-	candidates := tx.Scopes(database.InOrganisation(node.OrgID)).Where("active")
-	_, err := database.FindReference[model.User](candidates, node.OwnerID, "ownerId", "Choose an active user.")
-	return err
 }

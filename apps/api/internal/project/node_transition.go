@@ -2,7 +2,6 @@ package project
 
 import (
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,6 +9,7 @@ import (
 	"rondel/internal/apperror"
 	"rondel/internal/audit"
 	"rondel/internal/model"
+	"rondel/internal/patch"
 	"rondel/internal/policy"
 )
 
@@ -22,10 +22,7 @@ type NodeTransition struct {
 
 // TransitionNode moves a node along its workflow and tells whoever is affected.
 func (s *Service) TransitionNode(ctx context.Context, actor policy.Actor, id uuid.UUID, transition NodeTransition) (NodeView, error) {
-	var comment *string
-	if trimmed := strings.TrimSpace(transition.Comment); trimmed != "" {
-		comment = &trimmed
-	}
+	comment := patch.TrimOptional(&transition.Comment)
 	err := s.Transact(ctx, func(tx *gorm.DB) error {
 		view, err := s.lockNode(tx, actor, id)
 		switch {

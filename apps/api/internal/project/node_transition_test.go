@@ -74,9 +74,9 @@ func TestTransitionNode_NotifiesLeadsAndThenOwner(t *testing.T) {
 	node := f.createNodeInState(f.Member, model.NodeDone)
 
 	assert.Equal(t, &apitest.StartTime, node.CompletedAt)
-	assert.Equal(t, []model.MessageKind{model.MessageReviewRequest}, f.listMessageKinds(f.Lead))
-	assert.Equal(t, []model.MessageKind{model.MessageReviewRequest}, f.listMessageKinds(secondLead))
-	assert.Equal(t, []model.MessageKind{model.MessageAssignment, model.MessageStatusChange}, f.listMessageKinds(f.Member))
+	assert.Equal(t, []model.MessageKind{model.MessageReviewRequest}, f.ListMessageKinds(f.Lead))
+	assert.Equal(t, []model.MessageKind{model.MessageReviewRequest}, f.ListMessageKinds(secondLead))
+	assert.Equal(t, []model.MessageKind{model.MessageAssignment, model.MessageStatusChange}, f.ListMessageKinds(f.Member))
 	assert.Empty(t, f.ListMessages(f.Head))
 }
 
@@ -87,7 +87,7 @@ func TestTransitionNode_NotifiesHeadWhenProjectHasNoLead(t *testing.T) {
 
 	postTransition(f.Member, node, model.NodeSubmitted)
 
-	assert.Equal(t, []model.MessageKind{model.MessageReviewRequest}, f.listMessageKinds(f.Head))
+	assert.Equal(t, []model.MessageKind{model.MessageReviewRequest}, f.ListMessageKinds(f.Head))
 }
 
 func TestTransitionNode_OneOfConcurrentDecisionsWins(t *testing.T) {

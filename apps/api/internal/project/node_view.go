@@ -115,7 +115,7 @@ func (s *Service) GetNode(ctx context.Context, actor policy.Actor, id uuid.UUID)
 // lockNode takes the lock before it reads the view: a locking join would drop a node whose owner a
 // concurrent transaction changed.
 func (s *Service) lockNode(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (NodeView, error) {
-	if _, err := database.FindByID[model.Node](tx.Select("id").Scopes(database.InOrganisation(actor.OrgID), database.LockForUpdate), id); err != nil {
+	if _, err := database.LockByID[model.Node](tx.Select("id"), actor.OrgID, id); err != nil {
 		return NodeView{}, err
 	}
 	return s.findNodeView(tx, actor, id, filterViewableNodes(actor))

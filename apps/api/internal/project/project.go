@@ -15,6 +15,7 @@ import (
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
+	"rondel/internal/reference"
 	"rondel/internal/visibility"
 )
 
@@ -107,10 +108,8 @@ func (s *Service) insertProject(tx *gorm.DB, actor policy.Actor, project model.P
 
 // validateProject checks the references that differ from stored, which is nil for a new project.
 func validateProject(tx *gorm.DB, actor policy.Actor, stored *model.Project, project model.Project) error {
-	inOrganisation := database.InOrganisation(actor.OrgID)
 	if stored == nil || stored.DepartmentID != project.DepartmentID {
-		_, err := database.FindReference[model.Department](tx.Scopes(inOrganisation), project.DepartmentID, "departmentId", "Choose a department.")
-		if err != nil {
+		if err := reference.ValidateDepartment(tx, actor.OrgID, project.DepartmentID, "departmentId"); err != nil {
 			return err
 		}
 		if !policy.CanCreateProject(actor, project.DepartmentID) {
@@ -118,8 +117,8 @@ func validateProject(tx *gorm.DB, actor policy.Actor, stored *model.Project, pro
 		}
 	}
 	if stored == nil || stored.OwnerID != project.OwnerID {
-		candidates := tx.Scopes(inOrganisation).Where("active AND role <> ?", model.RoleMember)
-		_, err := database.FindReference[model.User](candidates, project.OwnerID, "ownerId", "Choose an active lead, head, manager or administrator.")
+		candidates := reference.SelectActiveUsers(tx, actor.OrgID).Where("role <> ?", model.RoleMember)
+		_, err := database.FindReference[model.UserSummary](candidates, project.OwnerID, "ownerId", "Choose an active lead, head, manager or administrator.")
 		if err != nil {
 			return err
 		}

@@ -6,10 +6,9 @@ import (
 
 	"github.com/shopspring/decimal"
 
+	"rondel/internal/displaytext"
 	"rondel/internal/model"
 )
-
-const maxHeadlineTextLength = 80
 
 // buildHeadline describes the value that matters most: the first out of spec, or else the first
 // number, or else the first of any type.
@@ -29,7 +28,7 @@ func describeValue(field model.TemplateField, value fieldValue) string {
 		return field.Label + ": " + formatAnswer(*value.answer)
 	}
 	if value.text != "" {
-		return field.Label + ": " + truncateText(value.text)
+		return field.Label + ": " + displaytext.Truncate(strings.Join(strings.Fields(value.text), " "))
 	}
 	if index := findFailedReadingIndex(field, value.readings); index >= 0 {
 		return field.Label + " " + appendUnit(value.readings[index].String(), field)
@@ -78,13 +77,5 @@ func appendUnit(text string, field model.TemplateField) string {
 	if field.Unit == nil {
 		return text
 	}
-	return text + " " + *field.Unit
-}
-
-func truncateText(text string) string {
-	characters := []rune(strings.Join(strings.Fields(text), " "))
-	if len(characters) <= maxHeadlineTextLength {
-		return string(characters)
-	}
-	return string(characters[:maxHeadlineTextLength]) + "…"
+	return displaytext.AppendUnit(text, *field.Unit)
 }

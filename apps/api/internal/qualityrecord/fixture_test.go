@@ -2,13 +2,11 @@ package qualityrecord_test
 
 import (
 	"maps"
-	"sync/atomic"
 	"testing"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"rondel/internal/apitest"
 	"rondel/internal/model"
@@ -84,22 +82,6 @@ func (f fixture) insertMaterial() model.Material {
 	material := model.Material{Entity: f.NewEntity(), Code: "MAT-0208", Name: "Housing", Unit: "pcs", LotMultiple: decimal.NewFromInt(1)}
 	f.Insert(&material)
 	return material
-}
-
-// countQueries returns the number of statements that send runs, authentication included.
-func (f fixture) countQueries(send func()) int {
-	var queryCount atomic.Int32
-	name, callbacks := uuid.NewString(), f.DB.Callback()
-	increment := func(db *gorm.DB) {
-		if !db.DryRun {
-			queryCount.Add(1)
-		}
-	}
-	require.NoError(f.t, callbacks.Query().Register(name, increment))
-	require.NoError(f.t, callbacks.Row().Register(name, increment))
-	require.NoError(f.t, callbacks.Create().Register(name, increment))
-	send()
-	return int(queryCount.Load())
 }
 
 func buildRecordBody(template openapi.Output, values apitest.JSON, overrides ...apitest.JSON) apitest.JSON {

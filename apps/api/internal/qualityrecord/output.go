@@ -14,6 +14,7 @@ import (
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
+	"rondel/internal/reference"
 	"rondel/internal/visibility"
 )
 
@@ -53,9 +54,12 @@ func (s *Service) CreateOutput(ctx context.Context, actor policy.Actor, projectI
 		output.ReviewDepartmentID = project.DepartmentID
 		patch.Apply(&output.ReviewDepartmentID, input.ReviewDepartmentID)
 		if !policy.CanManageOutput(actor, output, &project) {
+			if policy.CanCreateOutput(actor, project) {
+				return apperror.NewForField(apperror.Forbidden, "reviewDepartmentId", "Choose your own department, or ask the project's lead to add this.")
+			}
 			return apperror.ErrForbidden
 		}
-		if err := validateReviewDepartment(tx, output); err != nil {
+		if err := reference.ValidateDepartment(tx, actor.OrgID, output.ReviewDepartmentID, "reviewDepartmentId"); err != nil {
 			return err
 		}
 		fields, err := prepareFields(input.Fields, nil)
@@ -96,7 +100,7 @@ func (s *Service) UpdateOutput(ctx context.Context, actor policy.Actor, id uuid.
 		patch.ApplyText(&updated.Title, input.Title)
 		patch.Apply(&updated.ReviewDepartmentID, input.ReviewDepartmentID)
 		patch.Apply(&updated.Archived, input.Archived)
-		if err := validateReviewDepartment(tx, updated); err != nil {
+		if err := reference.ValidateDepartment(tx, actor.OrgID, updated.ReviewDepartmentID, "reviewDepartmentId"); err != nil {
 			return err
 		}
 		if input.Fields != nil {
@@ -125,12 +129,6 @@ func lockManagedOutput(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (model.Out
 		return output, apperror.ErrForbidden
 	}
 	return output, nil
-}
-
-func validateReviewDepartment(tx *gorm.DB, output model.Output) error {
-	departments := tx.Scopes(database.InOrganisation(output.OrgID))
-	_, err := database.FindReference[model.Department](departments, output.ReviewDepartmentID, "reviewDepartmentId", "Choose a department from the list.")
-	return err
 }
 
 func buildOutputRef(output model.Output) model.Ref {

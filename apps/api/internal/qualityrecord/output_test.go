@@ -213,14 +213,23 @@ func TestListOutputs_ContinuesAfterCursor(t *testing.T) {
 func TestListOutputs_UsesConstantNumberOfQueries(t *testing.T) {
 	f := newFixture(t)
 	f.createOutput(apitest.JSON{"reviewDepartmentId": f.OtherDepartment.ID})
-	expected := f.countQueries(func() { f.Member.Get("/outputs") })
+	expected := f.CountQueries(func() { f.Member.Get("/outputs") })
 	for _, name := range []string{"Paint", "Packing", "Foundry"} {
 		department := model.Department{Entity: f.NewEntity(), Name: name}
 		f.Insert(&department)
 		f.createOutput(apitest.JSON{"reviewDepartmentId": department.ID})
 	}
 
-	actual := f.countQueries(func() { f.Member.Get("/outputs") })
+	actual := f.CountQueries(func() { f.Member.Get("/outputs") })
 
 	assert.Equal(t, expected, actual)
+}
+
+func TestCreateOutput_TellsHeadToChooseOwnReviewDepartment(t *testing.T) {
+	f := newFixture(t)
+
+	response := f.Head.Post(f.buildProjectOutputsPath(), apitest.JSON{"kind": "standard", "title": "Control plan", "reviewDepartmentId": f.OtherDepartment.ID})
+
+	assert.Equal(t, http.StatusForbidden, response.Status)
+	assert.Contains(t, response.DecodeRefusal().Fields, "reviewDepartmentId")
 }

@@ -225,7 +225,7 @@ func TestCreateQualityRecord_InSpecEntryRunsFourStatements(t *testing.T) {
 	f := newFixture(t)
 	template := f.createTemplate(buildBoreField(10))
 
-	actual := f.countQueries(func() { enterBore(f.Member, template, 9) })
+	actual := f.CountQueries(func() { enterBore(f.Member, template, 9) })
 
 	assert.LessOrEqual(t, actual, 4, "session, template, insert and control chart baselines")
 }

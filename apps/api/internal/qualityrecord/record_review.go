@@ -13,6 +13,7 @@ import (
 	"rondel/internal/database"
 	"rondel/internal/message"
 	"rondel/internal/model"
+	"rondel/internal/patch"
 	"rondel/internal/policy"
 )
 
@@ -46,7 +47,7 @@ func (s *Service) ReviewRecord(ctx context.Context, actor policy.Actor, id uuid.
 			columns: map[string]any{
 				"disposition": disposition, "review_comment": strings.TrimSpace(comment), "reviewed_by": actor.UserID, "reviewed_at": s.Now(),
 			},
-			auditEntry:  model.AuditEntry{Field: new("disposition"), After: new(string(disposition)), Comment: trimOptional(&comment)},
+			auditEntry:  model.AuditEntry{Field: new("disposition"), After: new(string(disposition)), Comment: patch.TrimOptional(&comment)},
 			messageText: fmt.Sprintf("%s reviewed %s: %s", actor.DisplayName, describeRecord(view), dispositionLabels[disposition]),
 		})
 	})
@@ -64,7 +65,7 @@ func (s *Service) VoidRecord(ctx context.Context, actor policy.Actor, id uuid.UU
 		return s.storeDecision(tx, actor, view, decision{
 			columns: map[string]any{"void_reason": strings.TrimSpace(reason), "voided_by": actor.UserID, "voided_at": s.Now()},
 			auditEntry: model.AuditEntry{
-				Field: new("verdict"), Before: new(string(view.GetVerdict())), After: new(string(model.VerdictVoided)), Comment: trimOptional(&reason),
+				Field: new("verdict"), Before: new(string(view.GetVerdict())), After: new(string(model.VerdictVoided)), Comment: patch.TrimOptional(&reason),
 			},
 			messageText: fmt.Sprintf("%s voided %s", actor.DisplayName, describeRecord(view)),
 		})

@@ -119,12 +119,12 @@ func TestListQualityRecords_UpdatedSinceIncludesNewlyVoidedRecord(t *testing.T) 
 func TestListQualityRecords_UsesConstantNumberOfQueries(t *testing.T) {
 	f := newFixture(t)
 	enterBore(f.Member, f.createTemplate(buildBoreField(10)), 12)
-	expected := f.countQueries(func() { listHeadlines(f.Head, "") })
+	expected := f.CountQueries(func() { listHeadlines(f.Head, "") })
 	for range 3 {
 		enterBore(f.Lead, f.createTemplate(buildBoreField(10)), 12)
 	}
 
-	actual := f.countQueries(func() { listHeadlines(f.Head, "") })
+	actual := f.CountQueries(func() { listHeadlines(f.Head, "") })
 
 	assert.Equal(t, expected, actual)
 }

@@ -10,6 +10,7 @@ import (
 
 	"rondel/internal/apperror"
 	"rondel/internal/model"
+	"rondel/internal/patch"
 )
 
 // maxKeyStemLength leaves room for a numeric suffix within the contract's limit on a key.
@@ -31,7 +32,7 @@ func prepareFields(inputs []model.TemplateField, earlierFields map[string]model.
 	fieldErrors, isKeyUsed := apperror.Fields{}, map[string]bool{}
 	for index, field := range inputs {
 		field.Label = strings.TrimSpace(field.Label)
-		field.Unit = trimOptional(field.Unit)
+		field.Unit = patch.TrimOptional(field.Unit)
 		if field.Key == "" {
 			field.Key = deriveKey(field.Label, reservedFields)
 			reservedFields[field.Key] = field
@@ -93,12 +94,4 @@ func deriveKey(label string, reservedFields map[string]model.TemplateField) stri
 		}
 		key = fmt.Sprintf("%s_%d", stem, suffix)
 	}
-}
-
-// trimOptional returns the trimmed text, or nil when it is blank.
-func trimOptional(text *string) *string {
-	if text == nil || strings.TrimSpace(*text) == "" {
-		return nil
-	}
-	return new(strings.TrimSpace(*text))
 }

@@ -43,7 +43,7 @@ type digestLine struct {
 func (s *Service) sendDigests(tx *gorm.DB, orgID uuid.UUID, today civil.Date) (int, error) {
 	var lines []digestLine
 	if err := tx.Raw(openItemsSQL+digestsSQL, map[string]any{"orgID": orgID, "today": today}).Scan(&lines).Error; err != nil {
-		return 0, fmt.Errorf("summarise open items on %s: %w", today, err)
+		return 0, fmt.Errorf("summarize open items on %s: %w", today, err)
 	}
 	var digests []model.Message
 	for index, line := range lines {

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"slices"
-	"strings"
 
 	"gorm.io/gorm"
 
@@ -102,26 +101,6 @@ func (s *Service) Import(ctx context.Context, actor policy.Actor, listType ListT
 	return job.result, err
 }
 
-// BuildSample returns a file with the list's columns and example rows.
-func BuildSample(listType ListType) (File, error) {
-	listImporter, isKnown := importers[listType]
-	if !isKnown {
-		return File{}, apperror.ErrNotFound
-	}
-	sheet := tabular.Sheet{Name: listImporter.title, Rows: func(yield func([]any, error) bool) {
-		for _, row := range listImporter.sampleRows {
-			if !yield(row, nil) {
-				return
-			}
-		}
-	}}
-	for _, field := range listImporter.fields {
-		sheet.Headers = append(sheet.Headers, field.label)
-	}
-	content, err := tabular.WriteSheet(sheet)
-	return File{Name: string(listType) + "-sample.xlsx", Content: content}, err
-}
-
 func (job *importJob) readFile(content []byte) error {
 	for _, field := range job.fields {
 		job.result.Fields = append(job.result.Fields,
@@ -194,51 +173,6 @@ func (job *importJob) lockList() error {
 		return fmt.Errorf("lock %s for import: %w", job.table, err)
 	}
 	return nil
-}
-
-// removeDuplicates keeps the first of the rows that share a key and their values. When the values
-// differ, it reports every row of the key, since any of them may be the wrong one.
-func (job *importJob) removeDuplicates() error {
-	groups := make(map[string][]*record, len(job.records))
-	for _, record := range job.records {
-		var key strings.Builder
-		for index, field := range job.fields {
-			if field.isKey {
-				key.WriteString(strings.ToLower(record.values[index]) + "\x00")
-			}
-		}
-		groups[key.String()] = append(groups[key.String()], record)
-	}
-	for _, group := range groups {
-		first := group[0]
-		conflictIndex := slices.IndexFunc(group, func(other *record) bool { return job.findDifference(first, other) >= 0 })
-		if conflictIndex < 0 {
-			for _, duplicate := range group[1:] {
-				duplicate.isRejected = true
-				job.result.DuplicateCount++
-			}
-			continue
-		}
-		for _, record := range group {
-			other := first
-			if job.findDifference(record, first) < 0 {
-				other = group[conflictIndex]
-			}
-			job.rejectCell(record, job.findDifference(record, other),
-				fmt.Sprintf("Row %d is the same entry with a different value here. Correct or exclude one of them.", other.row.Number))
-		}
-	}
-	return nil
-}
-
-// findDifference returns the index of the first non-key field in which the records differ, or -1.
-func (job *importJob) findDifference(a, b *record) int {
-	for index, field := range job.fields {
-		if !field.isKey && a.values[index] != b.values[index] {
-			return index
-		}
-	}
-	return -1
 }
 
 func (job *importJob) filterRecords(isKept func(*record) bool) []*record {

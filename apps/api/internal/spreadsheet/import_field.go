@@ -50,7 +50,7 @@ type valueType struct {
 	isValid func(value string) bool
 	// hint is the message for a cell that parse or isValid refuses.
 	hint string
-	// isIdentifier marks codes, which are ruined when a spreadsheet program rounds them.
+	// isIdentifier marks codes, which lose digits when a spreadsheet program rounds them.
 	isIdentifier bool
 }
 

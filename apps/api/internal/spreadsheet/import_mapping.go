@@ -11,6 +11,7 @@ import (
 	"golang.org/x/text/unicode/norm"
 
 	"rondel/internal/apperror"
+	"rondel/internal/displaytext"
 	"rondel/internal/spreadsheet/tabular"
 )
 
@@ -24,7 +25,7 @@ type fieldName struct {
 	fieldIndex, rank int
 }
 
-// fieldNames is keyed by normalised header.
+// fieldNames is keyed by normalizeName of a header.
 type fieldNames map[string]fieldName
 
 func indexFieldNames(fields []field) fieldNames {
@@ -38,7 +39,7 @@ func indexFieldNames(fields []field) fieldNames {
 }
 
 func (names fieldNames) findName(header string) (fieldName, bool) {
-	header = truncateText(header)
+	header = displaytext.Truncate(header)
 	name, isFound := names[normalizeName(header)]
 	if !isFound {
 		name, isFound = names[normalizeName(headerRemark.ReplaceAllString(header, ""))]
@@ -87,7 +88,7 @@ func describeColumns(table tabular.Table) []Column {
 	var columns []Column
 	addColumns := func(columnCount int) {
 		for index := len(columns); index < columnCount; index++ {
-			header := truncateText(table.Header.GetCell(index).Text)
+			header := displaytext.Truncate(table.Header.GetCell(index).Text)
 			if header == "" {
 				// The only error is a number past 16,384, and tabular.MaxColumnCount is lower.
 				letters, _ := excelize.ColumnNumberToName(index + 1)
@@ -104,7 +105,7 @@ func describeColumns(table tabular.Table) []Column {
 			}
 			addColumns(index + 1)
 			if column := &columns[index]; len(column.Samples) < sampleCount {
-				column.Samples = append(column.Samples, truncateText(row.GetCell(index).GetText()))
+				column.Samples = append(column.Samples, displaytext.Truncate(row.GetCell(index).GetText()))
 			}
 		}
 	}
@@ -115,7 +116,7 @@ func describeColumns(table tabular.Table) []Column {
 func (job *importJob) mapColumns(names fieldNames) error {
 	for key := range job.options.Mapping {
 		if !slices.ContainsFunc(job.fields, func(field field) bool { return field.key == key }) {
-			return apperror.NewInvalidField("mapping", fmt.Sprintf("This list has no field “%s”.", truncateText(key)))
+			return apperror.NewInvalidField("mapping", fmt.Sprintf("This list has no field “%s”.", displaytext.Truncate(key)))
 		}
 	}
 	for fieldIndex := range job.result.Fields {
@@ -148,7 +149,7 @@ func findReferencedColumns(columns []Column, reference any) []int {
 	var columnIndexes []int
 	header, isHeader := reference.(string)
 	for _, column := range columns {
-		if reference == any(float64(column.Index)) || (isHeader && strings.EqualFold(truncateText(strings.TrimSpace(header)), column.Header)) {
+		if reference == any(float64(column.Index)) || (isHeader && strings.EqualFold(displaytext.Truncate(strings.TrimSpace(header)), column.Header)) {
 			columnIndexes = append(columnIndexes, column.Index)
 		}
 	}

@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"rondel/internal/model"
+	"rondel/internal/reference"
 )
 
 // resolveItemCodes replaces the value of each item code field with the material's ID.
@@ -47,7 +48,7 @@ func (job *importJob) rejectArchivedItems() error {
 	for fieldIndex, field := range job.fields {
 		for _, record := range job.records {
 			if field.isItemCode() && record.hasNewValue(fieldIndex) && job.isArchivedByID[record.values[fieldIndex]] {
-				job.rejectCell(record, fieldIndex, "This material is archived. Restore it or choose another.")
+				job.rejectCell(record, fieldIndex, reference.ArchivedMaterialMessage)
 			}
 		}
 	}

@@ -8,12 +8,10 @@ import (
 	"strings"
 
 	"rondel/internal/apperror"
+	"rondel/internal/displaytext"
 )
 
-const (
-	maxListedIssueCount = 200
-	maxExcerptLength    = 80
-)
+const maxListedIssueCount = 200
 
 // ImportResult describes a file and what it changes.
 type ImportResult struct {
@@ -137,7 +135,7 @@ func (job *importJob) rejectCellWithCode(record *record, fieldIndex int, code ap
 	issue := Issue{Row: record.row.Number, Field: job.fields[fieldIndex].key, Message: message, code: code}
 	if columnIndex := job.result.Fields[fieldIndex].ColumnIndex; columnIndex != nil {
 		issue.Column = job.result.Columns[*columnIndex].Header
-		issue.Value = truncateText(record.row.GetCell(*columnIndex).Text)
+		issue.Value = displaytext.Truncate(record.row.GetCell(*columnIndex).Text)
 	}
 	job.result.Issues = append(job.result.Issues, issue)
 }
@@ -154,14 +152,4 @@ func (job *importJob) rejectFields(record *record, err error) error {
 		}
 	}
 	return nil
-}
-
-func truncateText(text string) string {
-	characterCount := 0
-	for offset := range text {
-		if characterCount++; characterCount > maxExcerptLength {
-			return text[:offset] + "…"
-		}
-	}
-	return text
 }

@@ -217,7 +217,7 @@ func TestImportSpreadsheet_AsksAboutAmbiguityAndAppliesAnswer(t *testing.T) {
 	}
 }
 
-func TestImportSpreadsheet_PlacesDateInPeriodOfPlanType(t *testing.T) {
+func TestImportSpreadsheet_ConvertsDateToPeriodOfPlanType(t *testing.T) {
 	plant := newPlantWithItems(t)
 	for _, planType := range []string{"forecast", "mps"} {
 		sendFile(plant.Lead, "plan-lines", "item,date,qty\nA,2027-03-10,5", formFields{"planType": planType})
