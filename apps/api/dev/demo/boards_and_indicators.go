@@ -38,8 +38,8 @@ func seedBoards(ctx context.Context, p *plant) error {
 	}{
 		{p.head, p.member, "Line 1", "pcs", model.DirectionHigher, []int64{380, 320}, []int64{395, 402, 371, 388, 409, 415, 398, 420, 405, 412}, 4},
 		{p.head, p.inspector, "Line 2", "pcs", model.DirectionHigher, []int64{360, 300}, []int64{384, 391, 377, 369, 372, 351, 338, 322, 295, 268}, 12},
-		{p.head, p.lead, "Machine downtime", "min", model.DirectionLower, []int64{15, 45}, []int64{0, 8, 0, 52, 12, 5, 0, 24}, 35},
-		{p.head, p.lead, "Tool changes waiting", "", model.DirectionLower, nil, []int64{1, 0, 2, 1}, 95},
+		{p.head, p.head, "Machine downtime", "min", model.DirectionLower, []int64{15, 45}, []int64{0, 8, 0, 52, 12, 5, 0, 24}, 35},
+		{p.head, p.head, "Tool changes waiting", "", model.DirectionLower, nil, []int64{1, 0, 2, 1}, 95},
 		{p.assemblyHead, p.assembler, "Pressure test bench", "pcs", model.DirectionHigher, []int64{120, 90}, []int64{131, 126, 118, 135, 140, 133}, 22},
 		{p.assemblyHead, p.assembler, "Packing", "boxes", model.DirectionHigher, []int64{40, 25}, nil, 0},
 	}
