@@ -81,22 +81,24 @@ function getLuminance(channels: number[]): number {
 
 /**
  * Doubles the text size until the next reload. react-native-web drops maxFontSizeMultiplier, so
- * the caps of the header, the tab bar and avatars are repeated here.
+ * the caps of the header, the tab bar and avatars are repeated here. Layouts that read fontScale
+ * keep their normal form, since it is always 1 in a browser.
  */
 export async function enlargeText(page: Page) {
   await page.locator(`${textSelector}, input, textarea`).evaluateAll((elements: HTMLElement[]) => {
     const sizes = elements.map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
+      const { fontSize, lineHeight, webkitLineClamp } = getComputedStyle(element);
       const { top, width, height } = (element.parentElement ?? element).getBoundingClientRect();
       const isAvatar = width === height && /^\p{Lu}{1,2}$/u.test(element.innerText);
       const isInHeader = top < 56 || !!element.closest("[role=group][aria-label^='Current step']");
       const isInTabBar = !!element.closest("a[role=tab]");
       const scale = isAvatar || isInTabBar ? 1.2 : isInHeader ? 1.4 : 2;
-      return { element, fontSize, lineHeight, scale };
+      return { element, fontSize, lineHeight, lineLimit: Number(webkitLineClamp), scale };
     });
-    for (const { element, fontSize, lineHeight, scale } of sizes) {
+    for (const { element, fontSize, lineHeight, lineLimit, scale } of sizes) {
       element.style.fontSize = `calc(${fontSize} * ${scale})`;
       element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+      if (lineLimit) element.style.webkitLineClamp = String(Math.floor(lineLimit * scale));
     }
   });
 }

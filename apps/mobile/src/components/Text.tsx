@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { colors, fontFamilies, type ColorName } from "@/theme/tokens";
 
 const variants = {
@@ -17,15 +17,24 @@ export type TextProps = NativeTextProps & {
   color?: ColorName;
 };
 
+/** Raises a multi-line limit with the font scale, so that large text loses no words. */
+function scaleLineLimit(numberOfLines: number | undefined, maxScale: number) {
+  if (!numberOfLines || numberOfLines === 1) return numberOfLines;
+  const scale = Math.max(1, Math.min(PixelRatio.getFontScale(), maxScale));
+  return Math.floor(numberOfLines * scale);
+}
+
 export function Text({ variant = "body", weight, color, className, style, ...props }: TextProps) {
+  const maxScale = props.maxFontSizeMultiplier ?? 2;
   const defaults = variants[variant];
   const fontFamily = fontFamilies[weight ?? defaults.weight];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
       className={clsx(defaults.className, className)}
       style={[{ fontFamily, color: colors[color ?? defaults.color] }, style]}
       {...props}
+      maxFontSizeMultiplier={maxScale}
+      numberOfLines={scaleLineLimit(props.numberOfLines, maxScale)}
     />
   );
 }

@@ -105,7 +105,13 @@ function Tooltip({ index, text }: { index: number; text: string }) {
     <View className="absolute inset-x-0 -top-2 flex-row">
       <View style={{ flex: getX(index) }} />
       <View className="shrink rounded-control bg-text px-2 py-1">
-        <Text variant="caption" weight="medium" color="surface" numberOfLines={3}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color="surface"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.3}
+        >
           {text}
         </Text>
       </View>

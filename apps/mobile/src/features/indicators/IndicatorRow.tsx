@@ -7,12 +7,12 @@ import { formatNumber, formatQuantity, formatShortPeriod, joinDetails } from "@/
 import { getVerdict, verdictStyles } from "./verdict";
 
 const sparklineWidthRatio = 0.2;
-/** A longer value needs the sparkline's room. */
+/** A longer value, or a shorter one in large text, needs the sparkline's room. */
 const maxValueLengthWithSparkline = 9;
 
 export function IndicatorRow({ indicator }: { indicator: Indicator }) {
   const { t } = useTranslation("indicators");
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { id, name, unit, target, direction, latest, series } = indicator;
   const verdict = getVerdict(latest);
   const values = series.map((point) => point.value).filter((value) => value !== undefined);
@@ -29,7 +29,7 @@ export function IndicatorRow({ indicator }: { indicator: Indicator }) {
       onPress={() => router.push(`/indicators/${id}`)}
       trailing={
         <>
-          {values.length > 1 && valueText.length <= maxValueLengthWithSparkline && (
+          {values.length > 1 && valueText.length * fontScale <= maxValueLengthWithSparkline && (
             <Sparkline
               values={values}
               label={t("trend", { values: values.map(formatNumber).join("; ") })}
