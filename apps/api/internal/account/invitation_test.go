@@ -90,6 +90,7 @@ func TestCreateInvitation_SendsCodeToNormalizedAddress(t *testing.T) {
 }
 
 func TestCreateInvitation_ReturnsWorkingCodeWhenDeliveryFails(t *testing.T) {
+	apitest.CaptureLog(t)
 	plant := apitest.NewPlant(t)
 	plant.Outbox.Err = errors.New("connection refused")
 

@@ -6,7 +6,6 @@ import (
 	"errors"
 	"net/url"
 	"sync"
-	"sync/atomic"
 	"testing"
 
 	"github.com/peterldowns/pgtestdb"
@@ -52,18 +51,22 @@ func createDatabase(t testing.TB) string {
 
 // CountQueries returns the number of SELECT and INSERT statements that run during action.
 func (s *Server) CountQueries(action func()) int {
-	s.t.Helper()
+	initialCount := s.queryCount.Load()
+	action()
+	return int(s.queryCount.Load() - initialCount)
+}
+
+func (s *Server) registerQueryCounter() error {
 	const callbackName = "apitest:count_queries"
-	var queryCount atomic.Int64
-	count := func(db *gorm.DB) {
+	countQuery := func(db *gorm.DB) {
 		if !db.DryRun {
-			queryCount.Add(1)
+			s.queryCount.Add(1)
 		}
 	}
 	callbacks := s.DB.Callback()
-	require.NoError(s.t, errors.Join(callbacks.Query().Register(callbackName, count), callbacks.Row().Register(callbackName, count),
-		callbacks.Create().Register(callbackName, count)))
-	action()
-	require.NoError(s.t, errors.Join(callbacks.Query().Remove(callbackName), callbacks.Row().Remove(callbackName), callbacks.Create().Remove(callbackName)))
-	return int(queryCount.Load())
+	return errors.Join(
+		callbacks.Query().Register(callbackName, countQuery),
+		callbacks.Row().Register(callbackName, countQuery),
+		callbacks.Create().Register(callbackName, countQuery),
+	)
 }

@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"sync"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -43,7 +44,8 @@ type Server struct {
 	Handler     http.Handler
 	DatabaseURL string
 	// Anonymous sends no token.
-	Anonymous *Client
+	Anonymous  *Client
+	queryCount atomic.Int64
 
 	t testing.TB
 }
@@ -154,6 +156,7 @@ func openServer(t testing.TB, databaseURL string, clock *clockwork.FakeClock, fi
 		DatabaseURL:  databaseURL,
 		t:            t,
 	}
+	require.NoError(t, server.registerQueryCounter())
 	server.Handler, err = httpapi.NewHandler(server.Dependencies, server.Tokens, nil)
 	require.NoError(t, err)
 	server.Anonymous = &Client{server: server, t: t}

@@ -81,6 +81,7 @@ func TestUpdate_StoresDatesAndJSONColumns(t *testing.T) {
 }
 
 func TestAuditEntries_CannotBeDeleted(t *testing.T) {
+	apitest.CaptureLog(t)
 	plant := apitest.NewPlant(t)
 
 	err := plant.DB.Exec("DELETE FROM audit_entries").Error

@@ -4,7 +4,6 @@ package database
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -14,19 +13,13 @@ import (
 	"github.com/shopspring/decimal"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	"gorm.io/gorm/logger"
 )
 
-const (
-	poolSize           = 20
-	slowQueryThreshold = time.Second
-)
+const poolSize = 20
 
 func init() {
 	// Decimals are JSON numbers, in responses and in jsonb columns.
 	decimal.MarshalJSONWithoutQuotes = true
-	// Scan logs through a recorder that ignores ParameterizedQueries.
-	logger.RecorderParamsFilter = func(_ context.Context, sql string, _ ...any) (string, []any) { return sql, nil }
 }
 
 // Open connects to databaseURL. GORM takes its timestamps from clock.
@@ -44,12 +37,7 @@ func Open(databaseURL string, clock clockwork.Clock) (*gorm.DB, error) {
 	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		NowFunc:                func() time.Time { return clock.Now().UTC().Truncate(time.Microsecond) },
-		Logger: logger.NewSlogLogger(slog.Default(), logger.Config{
-			LogLevel:                  logger.Warn,
-			SlowThreshold:             slowQueryThreshold,
-			ParameterizedQueries:      true,
-			IgnoreRecordNotFoundError: true,
-		}),
+		Logger:                 newQueryLogger(),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)

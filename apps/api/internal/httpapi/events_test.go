@@ -95,6 +95,7 @@ func TestEvents_CloseForDeactivatedUser(t *testing.T) {
 }
 
 func TestEvents_CloseAfterTheListenerLostItsConnection(t *testing.T) {
+	apitest.CaptureLog(t)
 	plant := apitest.NewPlant(t)
 	connection := subscribeToEvents(t, plant.Listen(), plant.Member)
 

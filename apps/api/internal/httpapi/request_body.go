@@ -50,10 +50,10 @@ func limitBody(operation operation) echo.MiddlewareFunc {
 
 // checkText refuses query or form text that PostgreSQL cannot store.
 func checkText(fields url.Values) error {
-	for _, values := range fields {
+	for name, values := range fields {
 		for _, value := range values {
 			if !utf8.ValidString(value) || strings.ContainsRune(value, 0) {
-				return errInvalidText
+				return apperror.NewInvalidField(name, errInvalidText.Message)
 			}
 		}
 	}

@@ -10,7 +10,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
-	"gorm.io/gorm/logger"
 
 	"rondel/internal/apperror"
 	"rondel/internal/database"
@@ -80,8 +79,7 @@ func (s *Service) ListMoves(ctx context.Context, actor policy.Actor, filter Move
 
 // BookMove books stock in or out. isCreated is false when input.ClientID was booked before.
 func (s *Service) BookMove(ctx context.Context, actor policy.Actor, input MoveInput) (move MoveView, isCreated bool, err error) {
-	// GORM would log each refused Out as a failed query. Other errors are returned, and logged there.
-	db := s.DB.Session(&gorm.Session{Context: ctx, Logger: logger.Discard})
+	db := s.DB.WithContext(ctx)
 	for {
 		move, isCreated, err = s.applyMove(db, actor, input, model.MoveBooking)
 		if !isNegativeStockViolation(err) {

@@ -169,6 +169,7 @@ func TestExportSpreadsheet_WritesWeeklyTableOfLatestMrpRun(t *testing.T) {
 }
 
 func TestExportSpreadsheet_RefusesListAboveRowLimit(t *testing.T) {
+	apitest.CaptureLog(t)
 	plant := newPlantWithItems(t)
 	require.NoError(t, plant.DB.Exec(`
 		INSERT INTO plan_lines (id, org_id, type, material_id, period_key, quantity)

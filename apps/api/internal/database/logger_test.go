@@ -1,8 +1,7 @@
 package database_test
 
 import (
-	"bytes"
-	"log/slog"
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -11,16 +10,22 @@ import (
 	"rondel/internal/apitest"
 )
 
-func TestOpen_LogsAFailedQueryWithoutItsParameterValues(t *testing.T) {
-	var log bytes.Buffer
-	previousLogger := slog.Default()
-	slog.SetDefault(slog.New(slog.NewTextHandler(&log, nil)))
-	t.Cleanup(func() { slog.SetDefault(previousLogger) })
+func TestQueryLogger_OmitsParameterValues(t *testing.T) {
 	db := apitest.NewServer(t).DB
+	log := apitest.CaptureLog(t)
 
 	require.Error(t, db.Exec("DELETE FROM missing_table WHERE hash = ?", "password-hash").Error)
 	require.Error(t, db.Raw("SELECT 1 FROM missing_table WHERE hash = ?", "password-hash").Scan(new(int)).Error)
 
 	assert.Contains(t, log.String(), "missing_table")
 	assert.NotContains(t, log.String(), "password-hash")
+}
+
+func TestQueryLogger_OmitsAConstraintViolationThatBecomesARefusal(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	log := apitest.CaptureLog(t)
+
+	require.Equal(t, http.StatusConflict, plant.Admin.Post("/departments", apitest.JSON{"name": plant.Department.Name}).Status)
+
+	assert.NotContains(t, log.String(), "ERROR")
 }
