@@ -50,6 +50,7 @@ func (s *server) buildMiddlewares(operation operation) []echo.MiddlewareFunc {
 	}
 	return []echo.MiddlewareFunc{
 		limitBody(operation),
+		s.limitConcurrentReads,
 		storeClientIP,
 		s.authenticate(),
 		requireRole(operation),

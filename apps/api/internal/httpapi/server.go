@@ -3,6 +3,8 @@
 package httpapi
 
 import (
+	"golang.org/x/sync/semaphore"
+
 	"rondel/internal/account"
 	"rondel/internal/attachment"
 	"rondel/internal/audit"
@@ -25,7 +27,8 @@ import (
 
 type server struct {
 	core.Dependencies
-	contract contract
+	contract  contract
+	readSlots *semaphore.Weighted
 
 	accounts      *account.Service
 	attachments   *attachment.Service
@@ -51,6 +54,7 @@ func newServer(dependencies core.Dependencies, tokens account.Tokens, contract c
 	return &server{
 		Dependencies: dependencies,
 		contract:     contract,
+		readSlots:    semaphore.NewWeighted(maxConcurrentReads),
 
 		accounts:      &account.Service{Dependencies: dependencies, Tokens: tokens},
 		attachments:   &attachment.Service{Dependencies: dependencies},

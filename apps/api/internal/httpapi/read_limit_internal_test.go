@@ -1,0 +1,46 @@
+package httpapi
+
+import (
+	"errors"
+	"net/http"
+	"net/http/httptest"
+	"testing"
+
+	"github.com/labstack/echo/v5"
+	"github.com/stretchr/testify/assert"
+	"golang.org/x/sync/semaphore"
+)
+
+func serveWithOneSlot(method string, handler func(c *echo.Context, isSlotFree func() bool) error) (isSlotFreeAfterwards bool) {
+	s := &server{readSlots: semaphore.NewWeighted(1)}
+	isSlotFree := func() bool {
+		isAcquired := s.readSlots.TryAcquire(1)
+		if isAcquired {
+			s.readSlots.Release(1)
+		}
+		return isAcquired
+	}
+	c := echo.New().NewContext(httptest.NewRequest(method, "/", nil), httptest.NewRecorder())
+	_ = s.limitConcurrentReads(func(c *echo.Context) error { return handler(c, isSlotFree) })(c)
+	return isSlotFree()
+}
+
+func TestLimitConcurrentReads_HoldsSlotUntilResponseStarts(t *testing.T) {
+	serveWithOneSlot(http.MethodGet, func(c *echo.Context, isSlotFree func() bool) error {
+		assert.False(t, isSlotFree())
+		c.Response().WriteHeader(http.StatusOK)
+		assert.True(t, isSlotFree())
+		return nil
+	})
+}
+
+func TestLimitConcurrentReads_ReleasesSlotAfterError(t *testing.T) {
+	assert.True(t, serveWithOneSlot(http.MethodGet, func(*echo.Context, func() bool) error { return errors.New("query failed") }))
+}
+
+func TestLimitConcurrentReads_GivesWriteNoSlot(t *testing.T) {
+	serveWithOneSlot(http.MethodPost, func(_ *echo.Context, isSlotFree func() bool) error {
+		assert.True(t, isSlotFree())
+		return nil
+	})
+}
