@@ -15,7 +15,8 @@ CREATE TABLE projects (
 );
 CREATE INDEX projects_department_index ON projects (department_id, number);
 CREATE INDEX projects_owner_index ON projects (owner_id);
-CREATE INDEX projects_title_index ON projects USING gin (lower(title) gin_trgm_ops);
+CREATE INDEX projects_search_index ON projects
+    USING gin (lower(title) gin_trgm_ops, lower('PR-' || number::text) gin_trgm_ops);
 
 CREATE TABLE milestones (
     id uuid PRIMARY KEY,
@@ -48,7 +49,7 @@ CREATE TABLE nodes (
 );
 CREATE INDEX nodes_project_index ON nodes (project_id, due_date, id);
 CREATE INDEX nodes_milestone_index ON nodes (milestone_id, state);
-CREATE INDEX nodes_owner_index ON nodes (owner_id, state);
+CREATE INDEX nodes_owner_index ON nodes (owner_id, state) INCLUDE (project_id, due_date, completed_at);
 CREATE INDEX nodes_progress_index ON nodes (project_id, state, due_date);
 CREATE INDEX nodes_due_index ON nodes (org_id, due_date, id);
 CREATE INDEX nodes_open_due_index ON nodes (org_id, due_date, id) WHERE state <> 'done';

@@ -28,6 +28,7 @@ CREATE TABLE template_versions (
     created_at timestamptz NOT NULL DEFAULT now(),
     PRIMARY KEY (output_id, number)
 );
+CREATE INDEX template_versions_fields_index ON template_versions (output_id, number) WHERE fields <> '[]';
 
 -- department_id is the template's review department at the time of entry.
 CREATE TABLE quality_records (

@@ -80,6 +80,7 @@ CREATE TABLE topics (
     UNIQUE (org_id, number)
 );
 CREATE INDEX topics_state_index ON topics (org_id, state, number);
+CREATE INDEX topics_unclosed_index ON topics (org_id, number) WHERE state <> 'closed';
 CREATE INDEX topics_department_index ON topics (department_id, number);
 CREATE INDEX topics_owner_index ON topics (owner_id, number);
 CREATE INDEX topics_reviewer_index ON topics (reviewer_id, number);

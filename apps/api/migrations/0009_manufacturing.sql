@@ -13,6 +13,7 @@ CREATE TABLE plan_lines (
     CONSTRAINT plan_lines_period_key UNIQUE (material_id, type, period_key)
 );
 CREATE INDEX plan_lines_list_index ON plan_lines (org_id, type, period_key, id);
+CREATE INDEX plan_lines_period_index ON plan_lines (org_id, period_key, id);
 
 CREATE TABLE bom_lines (
     id uuid PRIMARY KEY,

@@ -1,6 +1,7 @@
 package controlchart
 
 import (
+	"database/sql"
 	"encoding/json"
 	"fmt"
 	"time"
@@ -65,16 +66,7 @@ func LoadSeries(db *gorm.DB, window Window, fields ...Field) ([]Series, error) {
 	if err != nil {
 		return nil, fmt.Errorf("encode field references: %w", err)
 	}
-	var rows []struct {
-		FieldIndex      int
-		ID              uuid.UUID
-		EnteredAt       time.Time
-		Lot             *string
-		TemplateVersion int
-		IsOutOfSpec     bool
-		Readings        []float64 `gorm:"serializer:json"`
-	}
-	err = db.Raw(`
+	rows, err := db.Raw(`
 		SELECT field.index AS field_index, point.id, point.entered_at, nullif(point.lot, '') AS lot, point.template_version,
 			jsonb_exists(point.out_of_spec_keys, field.key) AS is_out_of_spec,
 			'[]'::jsonb || (point.field_values -> field.key) AS readings
@@ -85,18 +77,32 @@ func LoadSeries(db *gorm.DB, window Window, fields ...Field) ([]Series, error) {
 			ORDER BY entered_at DESC, id DESC LIMIT ?
 		) point
 		ORDER BY point.entered_at, point.id`,
-		string(encodedReferences), window.selectRecords(db), window.PointCount).Find(&rows).Error
+		string(encodedReferences), window.selectRecords(db), window.PointCount).Rows()
 	if err != nil {
 		return nil, fmt.Errorf("load the series of %d fields: %w", len(fields), err)
 	}
-	allSeries := make([]Series, len(fields))
-	for _, row := range rows {
-		allSeries[row.FieldIndex] = append(allSeries[row.FieldIndex], Point{
-			RecordID: row.ID, EnteredAt: row.EnteredAt, Lot: row.Lot, TemplateVersion: row.TemplateVersion,
-			IsOutOfSpec: row.IsOutOfSpec, Readings: row.Readings, Value: spc.ComputeMean(row.Readings),
-		})
+	defer rows.Close()
+	return scanSeries(rows, len(fields))
+}
+
+// scanSeries avoids GORM's reflection, because the quality overview reads up to 10,000 points.
+func scanSeries(rows *sql.Rows, fieldCount int) ([]Series, error) {
+	allSeries := make([]Series, fieldCount)
+	for rows.Next() {
+		var fieldIndex int
+		var point Point
+		var readings []byte
+		err := rows.Scan(&fieldIndex, &point.RecordID, &point.EnteredAt, &point.Lot, &point.TemplateVersion, &point.IsOutOfSpec, &readings)
+		if err != nil {
+			return nil, fmt.Errorf("scan point: %w", err)
+		}
+		if err := json.Unmarshal(readings, &point.Readings); err != nil {
+			return nil, fmt.Errorf("decode readings of record %s: %w", point.RecordID, err)
+		}
+		point.Value = spc.ComputeMean(point.Readings)
+		allSeries[fieldIndex] = append(allSeries[fieldIndex], point)
 	}
-	return allSeries, nil
+	return allSeries, rows.Err()
 }
 
 func (window Window) selectRecords(db *gorm.DB) *gorm.DB {

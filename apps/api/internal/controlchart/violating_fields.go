@@ -90,6 +90,7 @@ func listActiveTemplates(db *gorm.DB, orgID uuid.UUID, departmentID *uuid.UUID, 
 		Joins("CROSS JOIN LATERAL (SELECT entered_at FROM quality_records WHERE output_id = outputs.id ORDER BY entered_at DESC LIMIT 1) latest").
 		Scopes(database.InOrganisation(orgID), database.FilterEqual("outputs.review_department_id", departmentID)).
 		Where("NOT outputs.archived AND outputs.deleted_at IS NULL AND latest.entered_at >= ?", since).
+		Where("template_versions.fields <> '[]'").
 		Order("EXISTS (SELECT 1 FROM control_charts WHERE output_id = outputs.id AND baseline IS NOT NULL) DESC, latest.entered_at DESC").
 		Limit(maxExaminedFieldCount).Find(&templates).Error
 	if err != nil {

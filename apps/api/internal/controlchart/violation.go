@@ -15,7 +15,7 @@ import (
 
 // NotifyViolations messages the head when a rule violation ends at record on a chart with a fixed
 // baseline, at most once per field and day. Call it after inserting record, with the fields of the
-// record's template version. It costs one query when the template has no baseline.
+// record's template version.
 func NotifyViolations(tx *gorm.DB, events *realtime.Hub, actor policy.Actor, record model.QualityRecord, fields []model.TemplateField) error {
 	var allSettings []model.ControlChart
 	if err := tx.Where("output_id = ? AND baseline IS NOT NULL", record.OutputID).Order("field_key").Find(&allSettings).Error; err != nil {

@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/jonboulle/clockwork"
 	"github.com/shopspring/decimal"
@@ -30,11 +29,13 @@ func Open(databaseURL string, clock clockwork.Clock) (*gorm.DB, error) {
 	}
 	// JIT compilation costs more than any query of this server gains from it.
 	connectionConfig.RuntimeParams["jit"] = "off"
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerUTCTimestamps))
+	// The default of 4 assumes a spinning disk, and makes a page of 30 rows hash whole tables.
+	connectionConfig.RuntimeParams["random_page_cost"] = "1.1"
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 
-	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: searchAwarePool{pool}}), &gorm.Config{
 		SkipDefaultTransaction: true,
 		NowFunc:                func() time.Time { return clock.Now().UTC().Truncate(time.Microsecond) },
 		Logger:                 newQueryLogger(),
@@ -52,14 +53,4 @@ func Close(db *gorm.DB) error {
 		return fmt.Errorf("get connection pool: %w", err)
 	}
 	return pool.Close()
-}
-
-// registerUTCTimestamps makes the connection read timestamptz in UTC, whatever the machine's zone.
-func registerUTCTimestamps(_ context.Context, connection *pgx.Conn) error {
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
-	return nil
 }

@@ -14,7 +14,10 @@ import (
 	"rondel/internal/apperror"
 )
 
-const defaultPageSize = 30
+const (
+	defaultPageSize = 30
+	probeRowCount   = 1000
+)
 
 // PageRequest holds the parameters that every list takes.
 type PageRequest struct {
@@ -34,6 +37,8 @@ type Keyset[Row, Key any] struct {
 	// Column is a qualified column or an SQL expression.
 	Column       string
 	IsDescending bool
+	// IsJoined marks a Column of another table than the ID, whose index needs a bound of its own.
+	IsJoined bool
 	// UpdatedColumn is compared with updatedSince. It defaults to updated_at.
 	UpdatedColumn string
 	// GetPosition returns the row's value of Column and its ID.
@@ -47,29 +52,69 @@ type position[Key any] struct {
 
 // FindPage returns the rows of query that follow request.Cursor.
 func (keyset Keyset[Row, Key]) FindPage(query *gorm.DB, request PageRequest) (Page[Row], error) {
-	direction, comparison := "ASC", ">"
-	if keyset.IsDescending {
-		direction, comparison = "DESC", "<"
+	query, err := keyset.selectFollowingRows(query, request)
+	if err != nil {
+		return Page[Row]{}, err
 	}
+	return keyset.readPage(query, request)
+}
+
+// FindMatches is FindPage for the rows of query, on table, that match an indexed condition. It reads
+// the next probeRowCount rows in order, and if they do not fill the page, sorts all matches. The
+// planner alone assumes that matches are spread evenly, and reads most of the table to reach old ones.
+func (keyset Keyset[Row, Key]) FindMatches(query *gorm.DB, table string, condition any, request PageRequest) (Page[Row], error) {
+	following, err := keyset.selectFollowingRows(query.Table(table), request)
+	if err != nil {
+		return Page[Row]{}, err
+	}
+	following = following.Session(&gorm.Session{})
+	db := query.Session(&gorm.Session{NewDB: true})
+	probe := following.Order(keyset.buildOrder()).Limit(probeRowCount)
+	page, err := keyset.readPage(db.Table("(?) AS "+table, probe).Where(condition), request)
+	if err != nil || page.NextCursor != nil {
+		return page, err
+	}
+	// OFFSET 0 hides the order from the subquery's plan.
+	return keyset.readPage(db.Table("(? OFFSET 0) AS "+table, following.Where(condition)), request)
+}
+
+func (keyset Keyset[Row, Key]) selectFollowingRows(query *gorm.DB, request PageRequest) (*gorm.DB, error) {
 	if request.Cursor != nil {
 		after, err := decodeCursor[Key](*request.Cursor)
 		if err != nil {
-			return Page[Row]{}, apperror.NewInvalidField("cursor", "This list is out of date. Reload it.")
+			return nil, apperror.NewInvalidField("cursor", "This list is out of date. Reload it.")
+		}
+		comparison := ">"
+		if keyset.IsDescending {
+			comparison = "<"
 		}
 		query = query.Where("("+keyset.Column+", ?) "+comparison+" (?, ?)", qualifyColumn("id"), after.Key, after.ID)
+		if keyset.IsJoined {
+			query = query.Where(keyset.Column+" "+comparison+"= ?", after.Key)
+		}
 	}
 	if request.UpdatedSince != nil {
 		updatedColumn := qualifyColumn(cmp.Or(keyset.UpdatedColumn, "updated_at"))
 		query = query.Where(clause.Gte{Column: updatedColumn, Value: *request.UpdatedSince})
 	}
+	return query, nil
+}
+
+func (keyset Keyset[Row, Key]) buildOrder() clause.OrderBy {
+	direction := "ASC"
+	if keyset.IsDescending {
+		direction = "DESC"
+	}
+	return clause.OrderBy{Expression: gorm.Expr(keyset.Column+" "+direction+", ? "+direction, qualifyColumn("id"))}
+}
+
+func (keyset Keyset[Row, Key]) readPage(query *gorm.DB, request PageRequest) (Page[Row], error) {
 	pageSize := defaultPageSize
 	if request.Limit != nil {
 		pageSize = *request.Limit
 	}
-	order := clause.OrderBy{Expression: gorm.Expr(keyset.Column+" "+direction+", ? "+direction, qualifyColumn("id"))}
-
 	var rows []Row
-	if err := query.Order(order).Limit(pageSize + 1).Find(&rows).Error; err != nil {
+	if err := query.Order(keyset.buildOrder()).Limit(pageSize + 1).Find(&rows).Error; err != nil {
 		return Page[Row]{}, fmt.Errorf("find page ordered by %s: %w", keyset.Column, err)
 	}
 	if len(rows) <= pageSize {

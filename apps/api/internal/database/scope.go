@@ -15,6 +15,8 @@ type Scope = func(*gorm.DB) *gorm.DB
 // minSubstringLength is the shortest text that a trigram index can serve.
 const minSubstringLength = 3
 
+const searchOperator = " LIKE "
+
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)
 
 // InOrganisation keeps the rows of one organisation. Raw SQL and Or() bypass it.
@@ -48,7 +50,7 @@ func Search(text *string, columns ...string) Scope {
 		}
 		conditions := make([]string, len(columns))
 		for index, column := range columns {
-			conditions[index] = "lower(" + column + ") LIKE lower(@pattern)"
+			conditions[index] = "lower(" + column + ")" + searchOperator + "lower(@pattern)"
 		}
 		return db.Where("("+strings.Join(conditions, " OR ")+")", map[string]any{"pattern": pattern})
 	}

@@ -57,10 +57,11 @@ func (s *Service) ListOrders(ctx context.Context, actor policy.Actor, filter Ord
 		database.FilterEqual("sales_orders.status", filter.Status),
 		database.FilterEqual("sales_orders.material_id", filter.MaterialID))
 	if hasText(filter.SearchText) {
-		// Unlike a condition on the joined table, an array of IDs lets PostgreSQL combine the indexes.
-		itemIDs := s.DB.Table("materials items").Select("items.id").Scopes(database.Search(filter.SearchText, "items.code", "items.name"))
-		textCondition := database.Search(filter.SearchText, "sales_orders.number", "sales_orders.customer")(s.DB)
-		query = query.Where(textCondition.Or("sales_orders.material_id = ANY(ARRAY(?))", itemIDs))
+		condition, err := buildOrderSearchCondition(s.DB.WithContext(ctx), actor, filter.SearchText)
+		if err != nil {
+			return database.Page[OrderView]{}, err
+		}
+		query = query.Where(condition)
 	}
 	keyset := database.Keyset[OrderView, civil.Date]{
 		Column:       "sales_orders.due_date",

@@ -43,16 +43,18 @@ type BomLineFilter struct {
 	SearchText                        *string
 }
 
+// The columns use scalar subqueries, because PostgreSQL may answer EXISTS by hashing the whole table.
 const (
 	bomLineColumns = `bom_lines.*,
 		parents.code AS parent_item_code, parents.name AS parent_item_name, lower(parents.code) AS parent_sort_key,
 		children.code AS child_item_code, children.name AS child_item_name, lower(children.code) AS child_sort_key,
 		children.unit AS child_unit,
-		EXISTS (SELECT FROM bom_lines below WHERE below.parent_material_id = children.id) AS has_children,
-		EXISTS (SELECT FROM bom_lines above WHERE above.child_material_id = parents.id) AS has_parents`
+		(SELECT true FROM bom_lines below WHERE below.parent_material_id = children.id LIMIT 1) IS NOT NULL AS has_children,
+		(SELECT true FROM bom_lines above WHERE above.child_material_id = parents.id LIMIT 1) IS NOT NULL AS has_parents`
 	isParentSQL       = "EXISTS (SELECT FROM bom_lines WHERE parent_material_id = materials.id)"
 	isChildSQL        = "EXISTS (SELECT FROM bom_lines WHERE child_material_id = materials.id)"
-	bomProductColumns = `id, code, name, unit, lower(code) AS sort_key, ` + isChildSQL + ` AS has_parents,
+	bomProductColumns = `id, code, name, unit, lower(code) AS sort_key,
+		(SELECT true FROM bom_lines WHERE child_material_id = materials.id LIMIT 1) IS NOT NULL AS has_parents,
 		(SELECT count(*) FROM bom_lines WHERE parent_material_id = materials.id) AS component_count`
 )
 
@@ -63,6 +65,7 @@ var (
 	}
 	parentCodeKeyset = database.Keyset[BomLineView, string]{
 		Column:      "lower(parents.code)",
+		IsJoined:    true,
 		GetPosition: func(line BomLineView) (string, uuid.UUID) { return line.ParentSortKey, line.ID },
 	}
 	childCodeKeyset = database.Keyset[BomLineView, string]{

@@ -69,13 +69,13 @@ func (s *Service) ListProjects(ctx context.Context, actor policy.Actor, filter F
 	db := s.DB.WithContext(ctx)
 	query := s.selectProjects(db, actor).Scopes(
 		visibility.FilterProjects(actor),
-		database.Search(filter.SearchText, "projects.title", "'PR-' || projects.number"),
+		database.Search(filter.SearchText, "projects.title", "'PR-' || projects.number::text"),
 		database.FilterEqual("projects.department_id", filter.DepartmentID),
 		database.FilterEqual("projects.owner_id", filter.OwnerID),
 		filterCondition(filter.IsUnassigned, unassignedProjectCondition),
 	)
 	if filter.IsMine {
-		query = query.Where("(projects.owner_id = @userID OR projects.id IN (SELECT project_id FROM nodes WHERE owner_id = @userID))",
+		query = query.Where("(projects.owner_id = @userID OR projects.id = ANY(ARRAY(SELECT project_id FROM nodes WHERE owner_id = @userID)))",
 			map[string]any{"userID": actor.UserID})
 	}
 	page, err := projectKeyset.FindPage(query, request)

@@ -113,7 +113,7 @@ func (s *Service) findTeamNodes(db *gorm.DB, actor policy.Actor, users []model.U
 			count(*) FILTER (WHERE `+overdueNodeCondition+`) OVER (PARTITION BY owner_id, state) AS group_overdue_node_count`, today)
 	var nodes []TeamNode
 	err := db.Raw(`
-		SELECT ranked.*, projects.title AS project_title FROM (?) ranked JOIN projects ON projects.id = ranked.project_id
+		SELECT ranked.*, (SELECT title FROM projects WHERE id = ranked.project_id) AS project_title FROM (?) ranked
 		WHERE position <= ? ORDER BY position`, rankedNodes, maxNodesPerGroup).Scan(&nodes).Error
 	if err != nil {
 		return nil, fmt.Errorf("find team board nodes: %w", err)

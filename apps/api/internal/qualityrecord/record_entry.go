@@ -34,10 +34,12 @@ type entryContext struct {
 	ReviewDepartmentID uuid.UUID
 	// EnteredVersion is nil when the output has no such version.
 	EnteredVersion *int
+	HasBaseline    bool
 }
 
 // entryContextQuery includes archived and deleted outputs, whose queued records are still accepted.
-const entryContextQuery = `SELECT ` + contextColumns + `, outputs.review_department_id, entered_version.number AS entered_version
+const entryContextQuery = `SELECT ` + contextColumns + `, outputs.review_department_id, entered_version.number AS entered_version,
+		(SELECT true FROM control_charts WHERE output_id = outputs.id AND baseline IS NOT NULL LIMIT 1) IS NOT NULL AS has_baseline
 	FROM outputs
 	JOIN departments ON departments.id = outputs.review_department_id
 	LEFT JOIN template_versions entered_version ON entered_version.output_id = outputs.id
@@ -51,8 +53,12 @@ const entryContextQuery = `SELECT ` + contextColumns + `, outputs.review_departm
 // CreateRecord judges and stores a record. isCreated is false when input.ClientID was stored
 // before. A new record is answered without reading it back.
 func (s *Service) CreateRecord(ctx context.Context, actor policy.Actor, input RecordInput) (view RecordView, isCreated bool, err error) {
-	if view, err = s.buildRecord(ctx, actor, input); err == nil {
-		err = s.Transact(ctx, func(tx *gorm.DB) error { return s.insertRecord(tx, actor, &view) })
+	entry, err := loadEntryContext(s.DB.WithContext(ctx), actor, input)
+	if err == nil {
+		view, err = s.buildRecord(actor, input, entry)
+	}
+	if err == nil {
+		err = s.insertRecord(ctx, actor, &view, entry.HasBaseline)
 	}
 	if err == nil {
 		return view, true, nil
@@ -66,21 +72,23 @@ func (s *Service) CreateRecord(ctx context.Context, actor policy.Actor, input Re
 	return view, false, err
 }
 
-func (s *Service) insertRecord(tx *gorm.DB, actor policy.Actor, view *RecordView) error {
-	if err := database.InsertEntry(tx, &view.QualityRecord); err != nil {
-		return err
+// insertRecord opens a transaction only for a record that can cause a message.
+func (s *Service) insertRecord(ctx context.Context, actor policy.Actor, view *RecordView, hasBaseline bool) error {
+	if !view.ReviewRequested && !hasBaseline {
+		return database.InsertEntry(s.DB.WithContext(ctx), &view.QualityRecord)
 	}
-	if err := s.requestReview(tx, actor, view); err != nil {
-		return err
-	}
-	return controlchart.NotifyViolations(tx, s.Events, actor, view.QualityRecord, view.Fields)
+	return s.Transact(ctx, func(tx *gorm.DB) error {
+		if err := database.InsertEntry(tx, &view.QualityRecord); err != nil {
+			return err
+		}
+		if err := s.requestReview(tx, actor, view); err != nil {
+			return err
+		}
+		return controlchart.NotifyViolations(tx, s.Events, actor, view.QualityRecord, view.Fields)
+	})
 }
 
-func (s *Service) buildRecord(ctx context.Context, actor policy.Actor, input RecordInput) (RecordView, error) {
-	entry, err := loadEntryContext(s.DB.WithContext(ctx), actor, input)
-	if err != nil {
-		return RecordView{}, err
-	}
+func (s *Service) buildRecord(actor policy.Actor, input RecordInput, entry entryContext) (RecordView, error) {
 	values, err := validateValues(entry.Fields, input.Values)
 	if err != nil {
 		return RecordView{}, err

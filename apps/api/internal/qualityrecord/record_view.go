@@ -114,7 +114,7 @@ var recordKeyset = database.Keyset[model.QualityRecord, time.Time]{
 // that a filter with many matches joins only the rows that are returned.
 func (s *Service) ListRecords(ctx context.Context, actor policy.Actor, filter recordfilter.Filter, request database.PageRequest) (database.Page[RecordView], error) {
 	db := s.DB.WithContext(ctx)
-	positions, err := recordKeyset.FindPage(db.Select("id", "entered_at").Scopes(filter.BuildScope(actor)), request)
+	positions, err := findRecordPositions(db, actor, filter, request)
 	if err != nil || len(positions.Items) == 0 {
 		return database.Page[RecordView]{}, err
 	}
@@ -134,6 +134,19 @@ func (s *Service) ListRecords(ctx context.Context, actor policy.Actor, filter re
 		views[index].fillDerivedValues(actor)
 	}
 	return page, fillWaitingFor(db, actor, views...)
+}
+
+func findRecordPositions(db *gorm.DB, actor policy.Actor, filter recordfilter.Filter, request database.PageRequest) (database.Page[model.QualityRecord], error) {
+	if !filter.HasSearch() {
+		return recordKeyset.FindPage(db.Select("id", "entered_at").Scopes(filter.BuildScope(actor)), request)
+	}
+	condition, err := filter.BuildSearchCondition(db, actor)
+	if err != nil {
+		return database.Page[model.QualityRecord]{}, err
+	}
+	filter.Query = nil
+	query := db.Select("id", "entered_at", "lot", "output_id").Scopes(filter.BuildScope(actor))
+	return recordKeyset.FindMatches(query, "quality_records", condition, request)
 }
 
 // GetRecord returns one record.

@@ -66,29 +66,38 @@ func (filter Filter) BuildScope(actor policy.Actor) database.Scope {
 		if filter.Mine {
 			db = db.Where("quality_records.entered_by = ?", actor.UserID)
 		}
-		if !isBlank(filter.Query) {
-			db = applySearch(db, actor, filter.Query)
+		if filter.HasSearch() {
+			condition, err := filter.BuildSearchCondition(db, actor)
+			if err != nil {
+				_ = db.AddError(err)
+				return db
+			}
+			db = db.Where(condition)
 		}
 		return db
 	}
 }
 
-// applySearch reads the matching output IDs first. With a subquery the planner cannot estimate the
-// matches, and scans every record when there are none.
-func applySearch(db *gorm.DB, actor policy.Actor, text *string) *gorm.DB {
+// HasSearch reports whether Query holds text.
+func (filter Filter) HasSearch() bool {
+	return !isBlank(filter.Query)
+}
+
+// BuildSearchCondition returns the condition of Query. It reads the matching output IDs first: with a
+// subquery the planner cannot estimate the matches, and scans every record when there are none.
+func (filter Filter) BuildSearchCondition(db *gorm.DB, actor policy.Actor) (*gorm.DB, error) {
 	session := db.Session(&gorm.Session{NewDB: true})
 	var outputIDs []uuid.UUID
 	err := session.Model(&model.Output{}).
-		Scopes(database.InOrganisation(actor.OrgID), database.Search(text, "outputs.title")).Pluck("id", &outputIDs).Error
+		Scopes(database.InOrganisation(actor.OrgID), database.Search(filter.Query, "outputs.title")).Pluck("id", &outputIDs).Error
 	if err != nil {
-		_ = db.AddError(fmt.Errorf("search output titles: %w", err))
-		return db
+		return nil, fmt.Errorf("search output titles: %w", err)
 	}
-	matches := database.Search(text, "quality_records.lot")(session)
+	condition := database.Search(filter.Query, "quality_records.lot")(session)
 	if len(outputIDs) > 0 {
-		matches = matches.Or("quality_records.output_id IN ?", outputIDs)
+		condition = condition.Or("quality_records.output_id IN ?", outputIDs)
 	}
-	return db.Where(matches)
+	return condition, nil
 }
 
 func isBlank(text *string) bool {

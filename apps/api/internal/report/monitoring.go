@@ -35,7 +35,7 @@ type DepartmentPerformance struct {
 	DueCount, OnTimeCount int
 }
 
-const nodeCountColumns = `count(nodes.id) AS assigned_count,
+const nodeCountColumns = `count(*) AS assigned_count,
 	count(*) FILTER (WHERE nodes.state = 'done') AS completed_count,
 	count(*) FILTER (WHERE nodes.state <> 'done' AND nodes.due_date < @today) AS overdue_count`
 
@@ -73,12 +73,15 @@ func (s *Service) ListMemberWorkloads(ctx context.Context, actor policy.Actor, d
 func (s *Service) ListDepartmentPerformance(ctx context.Context, actor policy.Actor, request database.PageRequest) (database.Page[DepartmentPerformance], error) {
 	query := s.DB.WithContext(ctx).Table("departments").Select("departments.id, departments.name, counts.*").
 		Joins(`CROSS JOIN LATERAL (
-			SELECT `+nodeCountColumns+`,
-				count(DISTINCT users.id) FILTER (WHERE users.active) AS member_count,
-				count(DISTINCT nodes.owner_id) FILTER (WHERE users.active) AS participant_count,
-				count(*) FILTER (WHERE `+model.DueNodeCondition+`) AS due_count,
-				count(*) FILTER (WHERE `+model.OnTimeNodeCondition+`) AS on_time_count
-			FROM users LEFT JOIN nodes ON nodes.owner_id = users.id
+			SELECT sum(assigned_count) AS assigned_count, sum(completed_count) AS completed_count, sum(overdue_count) AS overdue_count,
+				sum(due_count) AS due_count, sum(on_time_count) AS on_time_count, count(*) FILTER (WHERE active) AS member_count,
+				count(*) FILTER (WHERE active AND assigned_count > 0) AS participant_count
+			FROM users CROSS JOIN LATERAL (
+				SELECT `+nodeCountColumns+`,
+					count(*) FILTER (WHERE `+model.DueNodeCondition+`) AS due_count,
+					count(*) FILTER (WHERE `+model.OnTimeNodeCondition+`) AS on_time_count
+				FROM nodes WHERE nodes.owner_id = users.id
+			) user_counts
 			WHERE users.department_id = departments.id
 		) counts`, map[string]any{"today": actor.ToLocalDate(s.Now()), "timeZone": actor.Location.String()}).
 		Scopes(database.InOrganisation(actor.OrgID))

@@ -64,6 +64,9 @@ func findPendingActions(db, source *gorm.DB, request database.PageRequest) (Pend
 	if err := db.Table("(?) AS pending_actions", source).Count(&totalCount).Error; err != nil {
 		return PendingActionPage{}, fmt.Errorf("count pending actions: %w", err)
 	}
+	if totalCount == 0 {
+		return PendingActionPage{}, nil
+	}
 	page, err := pendingActionKeyset.FindPage(db.Table("(?) AS pending_actions", source).Joins("Requester"), request)
 	if err != nil {
 		return PendingActionPage{}, err

@@ -46,7 +46,7 @@ type Filter struct {
 func (filter Filter) BuildScope(actor policy.Actor) database.Scope {
 	return func(query *gorm.DB) *gorm.DB {
 		if filter.IsUnclosed {
-			query = query.Where("topics.state <> ?", model.TopicClosed)
+			query = query.Where("topics.state <> 'closed'")
 		}
 		if filter.Module != nil {
 			query = query.Where("topics.kind IN ?", model.ListTopicKinds(*filter.Module))

@@ -11,13 +11,16 @@ import (
 	"rondel/internal/policy"
 )
 
-const projectCondition = `projects.department_id = @departmentID OR projects.owner_id = @userID
-	OR projects.id IN (SELECT own.project_id FROM nodes own WHERE own.owner_id = @userID)`
+// Unlike IN, an array lets PostgreSQL combine one index per alternative instead of testing every row.
+const (
+	projectCondition = `projects.department_id = @departmentID OR projects.owner_id = @userID
+		OR projects.id = ANY(ARRAY(SELECT own.project_id FROM nodes own WHERE own.owner_id = @userID))`
 
-const topicCondition = `topics.department_id = @departmentID
-	OR topics.owner_id = @userID OR topics.reviewer_id = @userID
-	OR topics.id IN (SELECT topic_id FROM topic_participants WHERE user_id = @userID)
-	OR topics.id IN (SELECT own.topic_id FROM topic_tasks own WHERE own.owner_id = @userID)`
+	topicCondition = `topics.department_id = @departmentID OR topics.owner_id = @userID OR topics.reviewer_id = @userID
+		OR topics.id = ANY(ARRAY(
+			SELECT topic_id FROM topic_participants WHERE user_id = @userID
+			UNION ALL SELECT own.topic_id FROM topic_tasks own WHERE own.owner_id = @userID))`
+)
 
 // FilterProjects scopes a query on the projects table.
 func FilterProjects(actor policy.Actor) database.Scope {
