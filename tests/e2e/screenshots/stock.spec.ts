@@ -64,10 +64,18 @@ test("material", async ({ openDemo }) => {
   await findField(page, "Counted quantity").fill("2");
   await capture(page, "stock/count");
 
-  for (const name of ["book", "edit", "moves"]) {
+  for (const name of ["book", "edit"]) {
     await openPath(page, `${pathname}/${name}`);
     await capture(page, `stock/material-${name}`);
   }
+});
+
+test("moves of a material", async ({ openDemo }) => {
+  const page = await openDemo("lead", "/materials");
+  await pressButton(page, /^O-ring 12/);
+  await page.waitForURL("**/materials/*");
+  await openPath(page, `${new URL(page.url()).pathname}/moves`);
+  await captureStates(page, "stock/material-moves");
 });
 
 test("orders", async ({ openDemo }) => {

@@ -23,7 +23,9 @@ function findControlProblems(page: Page): Promise<string[]> {
           if (control.closest("[aria-hidden=true]")) return [];
           const name = (control.ariaLabel || control.innerText).replace(/\s+/g, " ").slice(0, 40);
           const role = control.role ?? control.localName;
-          const { offsetWidth: width, offsetHeight: height } = control;
+          // The label in a switch's row toggles it too.
+          const target = role === "switch" ? control.parentElement?.parentElement : control;
+          const { offsetWidth: width, offsetHeight: height } = target ?? control;
           return [
             ...(name ? [] : [`no accessible name: ${role}`]),
             ...(Math.min(width, height) < minSize

@@ -1,5 +1,5 @@
 import { useController, type FieldValues } from "react-hook-form";
-import { Switch, View } from "react-native";
+import { Pressable, Switch, View } from "react-native";
 import { colors } from "@/theme/tokens";
 import { Text } from "../Text";
 import type { FieldProps } from "./FieldFrame";
@@ -13,10 +13,16 @@ export function SwitchField<Values extends FieldValues, Output>({
   const { field } = useController({ control, name });
   return (
     <View className="min-h-11 flex-row items-center gap-3">
-      <View className="flex-1">
+      {/* The platform's switch is under 44 points high, so its label toggles it too. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => field.onChange(!field.value)}
+        className="flex-1 justify-center self-stretch active:opacity-60"
+      >
         <Text weight="medium">{label}</Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
-      </View>
+      </Pressable>
       <Switch
         aria-label={label}
         value={field.value}

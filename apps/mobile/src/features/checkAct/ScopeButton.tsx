@@ -1,4 +1,4 @@
-import ListFilter from "lucide-react-native/icons/list-filter";
+import Building from "lucide-react-native/icons/building";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCompleteList, type Department } from "@/api";
@@ -41,7 +41,7 @@ export function ScopeButton({ value, onChange }: ScopeButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <HeaderButton icon={ListFilter} label={t("chooseScope")} onPress={() => setIsOpen(true)} />
+      <HeaderButton icon={Building} label={t("chooseScope")} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Sheet title={t("scopeTitle")} onClose={() => setIsOpen(false)}>
           <DepartmentOptions

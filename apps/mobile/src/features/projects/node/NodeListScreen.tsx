@@ -18,7 +18,7 @@ import { NodeRow } from "./NodeRow";
 const standardStatuses: NodeStatus[] = ["all", "open", "overdue", "done"];
 
 export function NodeListScreen() {
-  const { t } = useTranslation("projects");
+  const { t } = useTranslation(["projects", "common"]);
   const params = useLocalSearchParams<NodeListParams>();
   const { ownerId, departmentId, projectId, milestoneId } = params;
   const scope = { ownerId, departmentId, projectId, milestoneId };
@@ -44,7 +44,7 @@ export function NodeListScreen() {
   return (
     <ListScreen
       title={t("nodeList.title")}
-      subtitle={scopeName}
+      subtitle={scopeName || t("common:tabs.plan")}
       query={nodes}
       search={search}
       isSearchOpen={!!params.query}

@@ -63,7 +63,7 @@ function StateGroup({ group, scope }: { group: TeamBoardGroup; scope: NodeScope 
             <Text weight="medium" numberOfLines={2}>
               {node.title}
             </Text>
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" numberOfLines={2}>
               <DueText {...node} />
               {!scope.projectId && ` · ${node.projectTitle}`}
             </Text>
