@@ -7,7 +7,13 @@ export function Chip({ label, tone = "neutral" }: { label: string; tone?: Tone }
   const { color, backgroundClass } = tones[tone];
   return (
     <View className={clsx("shrink rounded-full px-2.5 py-0.5", backgroundClass)}>
-      <Text variant="caption" weight="medium" color={color} numberOfLines={1}>
+      <Text
+        variant="caption"
+        weight="medium"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+      >
         {label}
       </Text>
     </View>
