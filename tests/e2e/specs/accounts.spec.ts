@@ -1,4 +1,4 @@
-import type { IssuedInvitation, Me, Project } from "@/api/generated/endpoints";
+import type { IssuedInvitation, Me } from "@/api/generated/endpoints";
 import { codePattern, register, submitInvitationCode, waitForCode } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
 import {

@@ -18,7 +18,7 @@ type ResourceGateProps<Id extends ResourceOperationId> = {
 export function ResourceGate<Id extends ResourceOperationId>(props: ResourceGateProps<Id>) {
   const { operationId, title, children } = props;
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(operationId, { id } as ArgsOf<Id>);
+  const query = useApiQuery(operationId, { id });
   return (
     <QueryGate query={query} title={title}>
       {(resource) => children(resource, query)}
