@@ -14,10 +14,10 @@ function formatReadings({ readings, unit }: PendingActionField): string | undefi
 
 /** Returns the text of a "Your turn" row, without its age. */
 export function describePendingAction(action: PendingAction): { title: string; details: string } {
-  const { refType, failedField, lot, number = 0, requester } = action;
+  const { refType, failedField, lot, number = 0, requester, needsNewOwner } = action;
   const title = failedField
     ? i18next.t("home:yourTurn.outOfSpec", { label: failedField.label })
-    : i18next.t(`home:yourTurn.${refType}`, { title: action.title });
+    : i18next.t(`home:yourTurn.${needsNewOwner ? "reassign" : refType}`, { title: action.title });
 
   if (refType === "record") {
     const readings = failedField && formatReadings(failedField);
@@ -28,5 +28,7 @@ export function describePendingAction(action: PendingAction): { title: string; d
     refType === "node"
       ? action.projectTitle
       : i18next.t(`home:yourTurn.${refType}Number`, { number });
-  return { title, details: joinDetails(reference, requester.displayName) };
+  const name = requester.displayName;
+  const person = needsNewOwner ? i18next.t("home:yourTurn.formerOwner", { name }) : name;
+  return { title, details: joinDetails(reference, person) };
 }

@@ -23,6 +23,8 @@ export const homeStrings = {
     node: "Accept: {{title}}",
     change: "Approve: {{title}}",
     topic: "Review: {{title}}",
+    reassign: "Reassign: {{title}}",
+    formerOwner: "Was {{name}}",
     range: "{{min}} to {{max}}",
     lot: "Lot {{lot}}",
     changeNumber: "CH-{{number}}",
