@@ -85,6 +85,9 @@ export function ListScreen<Item extends object>(props: ListScreenProps<Item>) {
       }
     >
       <FlashList
+        // A browser measures the rows of a hidden screen as 0 high. FlashList's estimate of a row's
+        // height then collapses, and an emptied list renders no new row. A remount resets it.
+        key={query.data?.length ? "rows" : "empty"}
         data={query.data}
         renderItem={({ item, index }) => renderItem(item, index)}
         keyExtractor={getKey ?? getItemId}

@@ -75,9 +75,6 @@ function RunItems({ run, runs, creation }: { run: MrpRun; runs: MrpRun[]; creati
   return (
     <>
       <ListScreen
-        // Another run is another list: its scroll offset and measured rows start afresh.
-        key={run.id}
-        isSearchOpen={search.text !== ""}
         title={t("mrp.title")}
         subtitle={joinDetails(
           t("mrp.runNumber", { number: run.number }),
