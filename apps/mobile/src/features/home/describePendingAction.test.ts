@@ -43,4 +43,13 @@ describe("describePendingAction", () => {
       details: "CH-14 · Lena Tran",
     });
   });
+
+  it("names the former owner of an unassigned topic", () => {
+    const topic = { ...record, refType: "topic", title: "Long waits", number: 5 } as const;
+
+    expect(describePendingAction({ ...topic, needsNewOwner: true })).toEqual({
+      title: "Reassign: Long waits",
+      details: "IT-5 · Was Lena Tran",
+    });
+  });
 });
