@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Indicator } from "@/api/generated/endpoints";
 import { test as plantTest } from "../support/fixtures";
-import { findField, openPath, pressButton, pressMenuAction } from "../support/phone";
+import { findField, findText, openPath, pressButton, pressMenuAction } from "../support/phone";
 import { capture, captureStates, test } from "../support/screenshots";
 
 test("indicator list", async ({ openDemo }) => {
@@ -85,7 +85,7 @@ plantTest("indicators with no and long content", async ({ plant, openPhone }) =>
     await plant.head.post(`/indicators/${id}/actuals`, actual);
   }
   await page.reload();
-  await page.getByText("Missed").waitFor();
+  await findText(page, "Missed").waitFor();
   await capture(page, "indicators/list--long-title");
   await openPath(page, `/indicators/${id}`);
   await capture(page, "indicators/detail--long-title");

@@ -27,7 +27,8 @@ export function MrpItemScreen() {
   const { materialId } = useLocalSearchParams<{ materialId: string }>();
   const { runs, run } = useSelectedRun();
   const query = useApiQuery("getMrpItem", run ? { id: run.id, materialId } : skipToken);
-  if (runs.data && !run) return <Redirect href="/mrp" />;
+  // A stored list of runs may predate the first run, so only a fresh one redirects.
+  if (runs.data && !runs.isFetching && !run) return <Redirect href="/mrp" />;
   return (
     <QueryGate query={run ? query : { ...runs, data: undefined }} title={t("mrp.title")}>
       {(detail) => <ItemPlan detail={detail} query={query} />}
