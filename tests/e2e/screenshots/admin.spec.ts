@@ -13,6 +13,10 @@ test("departments", async ({ openDemo }) => {
   await capture(page, "admin/department--head-picker");
 });
 
+test("new department", async ({ openDemo }) => {
+  await capture(await openDemo("admin", "/admin/departments/new"), "admin/department-new");
+});
+
 test("hub and organisation", async ({ openDemo }) => {
   const page = await openDemo("admin", "/admin");
   await capture(page, "admin/hub");

@@ -5,6 +5,7 @@ import { capture, test } from "../support/screenshots";
 
 test("sign-in", async ({ page, demoServer }) => {
   await openApp(page, demoServer.url);
+  await openPath(page, "/sign-in");
   await capture(page, "auth/sign-in");
 
   await pressButton(page, "Sign in");
