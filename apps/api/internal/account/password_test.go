@@ -68,17 +68,25 @@ func TestRequestPasswordReset_SendsNothingToUnknownOrDeactivatedAddress(t *testi
 	assert.Empty(t, plant.Outbox.ListEmails())
 }
 
-func TestResetPassword_ReplacesPasswordAndRevokesSessions(t *testing.T) {
+func TestResetPassword_ReplacesPassword(t *testing.T) {
 	plant := apitest.NewPlant(t)
 	email := plant.Member.User.Email
 	requestPasswordReset(plant, email)
+
+	resetPassword(plant, codePattern.FindString(plant.Outbox.ListEmails()[0].Body))
+
+	assert.Equal(t, http.StatusUnauthorized, signIn(plant, email, apitest.Password).Status)
+	assert.Equal(t, http.StatusOK, signIn(plant, email, newPassword).Status)
+}
+
+func TestResetPassword_ReplacesEverySessionWithANewOne(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	requestPasswordReset(plant, plant.Member.User.Email)
 
 	session := apitest.Decode[openapi.Session](resetPassword(plant, codePattern.FindString(plant.Outbox.ListEmails()[0].Body)))
 
 	assert.Equal(t, http.StatusOK, plant.NewClient(session.AccessToken).Get("/me").Status)
 	assert.Equal(t, http.StatusUnauthorized, plant.Member.Get("/me").Status)
-	assert.Equal(t, http.StatusUnauthorized, signIn(plant, email, apitest.Password).Status)
-	assert.Equal(t, http.StatusOK, signIn(plant, email, newPassword).Status)
 }
 
 func TestResetPassword_InvalidatesEveryCodeOfUser(t *testing.T) {

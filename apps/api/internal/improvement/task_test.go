@@ -110,7 +110,7 @@ func TestCreateTopicTask_NamesTaskLimit(t *testing.T) {
 	assert.Equal(t, 100, plant.CountRows(&model.TopicTask{}))
 }
 
-func TestUpdateTopicTask_TaskOwnerCompletesButCannotReassignOrDelete(t *testing.T) {
+func TestUpdateTopicTask_TaskOwnerCompletesTask(t *testing.T) {
 	plant := apitest.NewPlant(t)
 	taskOwner := plant.AddUser(model.RoleMember, plant.OtherDepartment)
 	task := createTask(plant.Member, createTopic(plant.Member, nil), apitest.JSON{"ownerId": taskOwner.User.ID})
@@ -119,7 +119,14 @@ func TestUpdateTopicTask_TaskOwnerCompletesButCannotReassignOrDelete(t *testing.
 
 	assert.Equal(t, []openapi.TopicTaskAction{"edit", "reopen"}, completed.AllowedActions)
 	assert.Equal(t, []model.MessageKind{model.MessageStatusChange}, plant.ListMessageKinds(plant.Member))
-	assert.Equal(t, http.StatusForbidden, patchTask(taskOwner, completed, apitest.JSON{"ownerId": plant.Lead.User.ID}).Status)
+}
+
+func TestTopicTask_CannotBeReassignedOrDeletedByItsOwner(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	taskOwner := plant.AddUser(model.RoleMember, plant.OtherDepartment)
+	task := createTask(plant.Member, createTopic(plant.Member, nil), apitest.JSON{"ownerId": taskOwner.User.ID})
+
+	assert.Equal(t, http.StatusForbidden, patchTask(taskOwner, task, apitest.JSON{"ownerId": plant.Lead.User.ID}).Status)
 	assert.Equal(t, http.StatusForbidden, taskOwner.Delete(buildTaskPath(task)).Status)
 }
 

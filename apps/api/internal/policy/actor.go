@@ -54,6 +54,15 @@ func (actor Actor) CanManageDepartment(departmentID uuid.UUID) bool {
 	return actor.HasPlantWideAccess() || actor.IsHeadOf(departmentID)
 }
 
+// ResolveDepartmentFilter defaults a nil departmentID to the actor's department. It returns nil, the
+// whole organisation, only for a manager or an administrator who has no department.
+func (actor Actor) ResolveDepartmentFilter(departmentID *uuid.UUID) *uuid.UUID {
+	if departmentID == nil && (actor.DepartmentID != uuid.Nil || !actor.HasPlantWideAccess()) {
+		return &actor.DepartmentID
+	}
+	return departmentID
+}
+
 // LeadsProject reports whether the actor owns the project or is a lead in its department. A member
 // leads no project, even one that they owned in an earlier role.
 func (actor Actor) LeadsProject(project model.Project) bool {

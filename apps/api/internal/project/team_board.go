@@ -86,11 +86,7 @@ func selectTeamMembers(db *gorm.DB, actor policy.Actor, filter TeamFilter) (*gor
 		return query.Scopes(database.FilterEqual("department_id", filter.DepartmentID)).
 			Where("id IN (SELECT owner_id FROM nodes WHERE project_id = ?)", *filter.ProjectID), err
 	}
-	departmentID := filter.DepartmentID
-	// A manager or administrator without a department sees the whole organisation.
-	if departmentID == nil && (actor.DepartmentID != uuid.Nil || !actor.HasPlantWideAccess()) {
-		departmentID = &actor.DepartmentID
-	}
+	departmentID := actor.ResolveDepartmentFilter(filter.DepartmentID)
 	if departmentID != nil && !actor.CanAccessDepartment(*departmentID) {
 		return nil, apperror.ErrNotFound
 	}

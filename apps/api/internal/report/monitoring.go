@@ -53,9 +53,7 @@ var departmentKeyset = database.Keyset[DepartmentPerformance, string]{
 // may view. A deactivated user is listed while they have unfinished nodes. A nil departmentID is the
 // actor's department or, for an actor without one, every department that the actor may monitor.
 func (s *Service) ListMemberWorkloads(ctx context.Context, actor policy.Actor, departmentID *uuid.UUID, request database.PageRequest) (database.Page[MemberWorkload], error) {
-	if departmentID == nil && (actor.DepartmentID != uuid.Nil || !actor.HasPlantWideAccess()) {
-		departmentID = &actor.DepartmentID
-	}
+	departmentID = actor.ResolveDepartmentFilter(departmentID)
 	if departmentID != nil && !policy.CanMonitorDepartment(actor, *departmentID) {
 		return database.Page[MemberWorkload]{}, apperror.ErrForbidden
 	}
