@@ -72,6 +72,7 @@ func TestDeleteProject_RemovesContentsAndKeepsRecords(t *testing.T) {
 }
 
 func TestDeleteProject_KeepsFileBytesAfterRollback(t *testing.T) {
+	apitest.CaptureLog(t)
 	f := newFixture(t)
 	f.insertContents()
 	require.NoError(t, f.DB.Exec("ALTER TABLE audit_entries ADD CHECK (action <> 'deleted')").Error)
