@@ -23,6 +23,7 @@ import (
 var errUsage = errors.New("usage: rondel serve | rondel migrate | rondel reset-password <email>")
 
 func main() {
+	configureGarbageCollector()
 	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
 	if err := runCommand(os.Args[1:]); err != nil {
 		slog.Error("command failed", "error", err)
