@@ -1,6 +1,7 @@
 import { render, screen, userEvent } from "@testing-library/react-native";
+import { ExpoRoot } from "expo-router";
+import { getMockContext } from "expo-router/testing-library";
 import { Linking } from "react-native";
-import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { buildUser, createId, passTime, TestPhone, testServerUrl } from "@dev/testing";
 import { createClientError, toThrowable, type FileListAction } from "@/api";
 import { FeedbackProvider } from "@/components";
@@ -21,13 +22,17 @@ async function renderAttachments(files: Partial<FileService>, allowedActions: Fi
     tokenStorage: phone.tokenStorage,
     files: { ...deviceServices.files, ...files },
   };
+  const parentId = createId();
+  const routes = getMockContext({
+    index: () => (
+      <FeedbackProvider>
+        <Attachments parentType="node" parentId={parentId} />
+      </FeedbackProvider>
+    ),
+  });
   render(
     <AppProviders services={services}>
-      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-        <FeedbackProvider>
-          <Attachments parentType="node" parentId={createId()} />
-        </FeedbackProvider>
-      </SafeAreaInsetsContext>
+      <ExpoRoot context={routes} location="/" />
     </AppProviders>,
   );
   await passTime(0);
