@@ -73,8 +73,9 @@ export function usePagedList<Id extends ListOperationId>(
 export function useCompleteList<Id extends ListOperationId>(
   operationId: Id,
   args: ArgsOf<Id> | SkipToken,
+  ignoredTags?: string[],
 ): Query<ItemOf<Id>[]> {
-  const request = createRequest(operationId, args);
+  const request = createRequest(operationId, args, ignoredTags);
   const result = readApi.useReadAllPagesQuery(request);
   const query = useStoredFallback("readAllPages", request, result, result.currentData);
   return { ...query, data: (query.data as Page<ItemOf<Id>> | undefined)?.items };
@@ -83,8 +84,11 @@ export function useCompleteList<Id extends ListOperationId>(
 function createRequest<Id extends ReadOperationId>(
   operationId: Id,
   args: unknown,
+  ignoredTags?: string[],
 ): ReadRequest<Id> | SkipToken {
-  return args === skipToken ? skipToken : { operationId, args: args as object | undefined };
+  return args === skipToken
+    ? skipToken
+    : { operationId, args: args as object | undefined, ignoredTags };
 }
 
 function useStoredFallback(

@@ -8,6 +8,8 @@ const maxPageSize = 500;
 export type ReadRequest<Id extends ReadOperationId = ReadOperationId> = {
   operationId: Id;
   args: object | undefined;
+  /** Tags of the operation that do not cause a refetch. */
+  ignoredTags?: string[];
 };
 
 /** Returns the path and the query parameters of an operation. */
@@ -21,8 +23,9 @@ export function buildRequest(operationId: keyof typeof operations, args: object 
   return { operationId, url, params };
 }
 
-function getTags(_result: unknown, _error: unknown, { operationId }: ReadRequest) {
-  return operations[operationId].tags;
+function getTags(_result: unknown, _error: unknown, { operationId, ignoredTags }: ReadRequest) {
+  const tags: readonly string[] = operations[operationId].tags;
+  return tags.filter((tag) => !ignoredTags?.includes(tag));
 }
 
 /** Three ways to read any operation: one response, page by page, or every page at once. */

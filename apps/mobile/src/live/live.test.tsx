@@ -48,6 +48,16 @@ describe("live updates", () => {
     expect(server.listRequests("listDepartments")).toHaveLength(countBefore + 1);
   });
 
+  it("keeps the template catalogue when a file is uploaded", async () => {
+    const { server } = await renderSubscribedApp();
+    const countBefore = server.listRequests("listOutputs").length;
+
+    getLastSocket().receiveTags(["Files"]);
+    await passTime(3000);
+
+    expect(server.listRequests("listOutputs")).toHaveLength(countBefore);
+  });
+
   it("reconnects after the connection closes", async () => {
     await renderSubscribedApp();
 

@@ -3,7 +3,8 @@ import { useMaterialCatalogue } from "./materials/materialHooks";
 
 /** Each catalogue is one shared query, so a screen that uses its hook reads the phone's copy. */
 export function useTemplateCatalogue() {
-  return useCompleteList("listOutputs", { templatesOnly: true });
+  // Entry forms show no files, and each upload would make every phone download every template.
+  return useCompleteList("listOutputs", { templatesOnly: true }, ["Files"]);
 }
 
 export function useBoardCatalogue() {
