@@ -18,6 +18,10 @@ await createClient({
   logs: { level: "silent", file: false },
 });
 
+// The server accepts any 128 bits as a client-generated ID; z.uuid() would also demand RFC version bits.
+const schemaFile = join(outputDirectory, "zod.gen.ts");
+writeFileSync(schemaFile, readFileSync(schemaFile, "utf8").replaceAll("z.uuid()", "z.guid()"));
+
 await generateEndpoints({
   schemaFile: contractFile,
   apiFile: "./src/api/baseApi.ts",
