@@ -11,7 +11,7 @@ function getChunkKey(key: string, chunkIndex: number) {
 /** Never splits a surrogate pair, whose halves would not survive encoding as UTF-8. */
 function splitIntoChunks(text: string): string[] {
   const chunks: string[] = [];
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     const endsInsidePair = (text.codePointAt(start + maxChunkLength - 1) ?? 0) > 0xffff;
     const end = start + maxChunkLength + (endsInsidePair ? 1 : 0);
     chunks.push(text.slice(start, end));
