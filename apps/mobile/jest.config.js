@@ -31,5 +31,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
-  testTimeout: 120_000,
+  // The first test of a file loads the whole app, and with a cold cache also transforms it.
+  testTimeout: 600_000,
+  workerIdleMemoryLimit: "2GB",
 };
