@@ -7,8 +7,13 @@ const maxBundleBytes = 8 * 1024 * 1024;
 const platforms = ["android", "ios"];
 const appDirectory = join(__dirname, "../apps/mobile");
 
+// Hermes ships no compiler for Linux on Arm, so the JavaScript bundle is checked there instead.
+const hasHermesCompiler = !(process.platform === "linux" && process.arch === "arm64");
+const bundleExtension = hasHermesCompiler ? ".hbc" : ".js";
+const bytecodeOptions = hasHermesCompiler ? [] : ["--no-bytecode"];
+
 const platformOptions = platforms.flatMap((platform) => ["--platform", platform]);
-execFileSync("npx", ["expo", "export", ...platformOptions, "--source-maps"], {
+execFileSync("npx", ["expo", "export", ...platformOptions, ...bytecodeOptions, "--source-maps"], {
   cwd: appDirectory,
   env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   stdio: ["ignore", "ignore", "inherit"],
@@ -16,8 +21,8 @@ execFileSync("npx", ["expo", "export", ...platformOptions, "--source-maps"], {
 
 for (const platform of platforms) {
   const directory = join(appDirectory, "dist/_expo/static/js", platform);
-  const fileName = readdirSync(directory).find((name) => name.endsWith(".hbc"));
-  if (!fileName) throw new Error(`${directory} holds no Hermes bundle`);
+  const fileName = readdirSync(directory).find((name) => name.endsWith(bundleExtension));
+  if (!fileName) throw new Error(`${directory} holds no ${bundleExtension} bundle`);
 
   const bundleFile = join(directory, fileName);
   const { sources } = JSON.parse(readFileSync(`${bundleFile}.map`, "utf8")) as {
