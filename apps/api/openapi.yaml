@@ -7950,7 +7950,8 @@ components:
           $ref: "#/components/schemas/Me"
     Me:
       type: object
-      description: An account outside the organisation has no orgId, role or organisation.
+      description: An account outside the organisation has no orgId, role,
+        hasPlantWideAccess or organisation.
       required:
         - id
         - email
@@ -7972,6 +7973,9 @@ components:
           format: uuid
         role:
           $ref: "#/components/schemas/Role"
+        hasPlantWideAccess:
+          type: boolean
+          description: Whether the caller may access every department, not only their own.
         departmentId:
           type: string
           format: uuid

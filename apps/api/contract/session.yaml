@@ -160,7 +160,7 @@ components:
         user: { $ref: "#/components/schemas/Me" }
     Me:
       type: object
-      description: An account outside the organisation has no orgId, role or organisation.
+      description: An account outside the organisation has no orgId, role, hasPlantWideAccess or organisation.
       required: [id, email, displayName, active, allowedActions]
       properties:
         id: { type: string, format: uuid }
@@ -169,6 +169,9 @@ components:
         active: { type: boolean }
         orgId: { type: string, format: uuid }
         role: { $ref: "#/components/schemas/Role" }
+        hasPlantWideAccess:
+          type: boolean
+          description: Whether the caller may access every department, not only their own.
         departmentId: { type: string, format: uuid }
         departmentName: { type: string }
         organisation: { $ref: "#/components/schemas/Organisation" }

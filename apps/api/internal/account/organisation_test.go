@@ -122,3 +122,11 @@ func TestUpdateOrganisation_RejectsStaleVersion(t *testing.T) {
 
 	assert.Equal(t, http.StatusConflict, response.Status)
 }
+
+func TestGetMe_ReportsPlantWideAccessOfManagersAndAdministratorsOnly(t *testing.T) {
+	plant := apitest.NewPlant(t)
+
+	assert.True(t, *getMe(plant.Manager).HasPlantWideAccess)
+	assert.True(t, *getMe(plant.Admin).HasPlantWideAccess)
+	assert.False(t, *getMe(plant.Head).HasPlantWideAccess)
+}

@@ -7,6 +7,7 @@ import (
 	"rondel/internal/account"
 	"rondel/internal/model"
 	"rondel/internal/openapi"
+	"rondel/internal/policy"
 )
 
 func (s *server) Login(ctx context.Context, request openapi.LoginRequestObject) (openapi.LoginResponseObject, error) {
@@ -93,6 +94,7 @@ func (s *server) toMe(profile account.Profile) openapi.Me {
 	var role model.Role
 	if profile.OrgID != nil {
 		role, me.Role = profile.Role, new(openapi.Role(profile.Role))
+		me.HasPlantWideAccess = new(policy.HasPlantWideAccess(role))
 	}
 	me.AllowedActions = s.contract.listAllowedOperationIDs(role)
 	if !profile.CanCreateOrganisation {

@@ -34,9 +34,14 @@ func (actor Actor) ToUserSummary() *model.UserSummary {
 	return &model.UserSummary{ID: actor.UserID, DisplayName: actor.DisplayName, Active: true}
 }
 
+// HasPlantWideAccess reports whether the role may access every department.
+func HasPlantWideAccess(role model.Role) bool {
+	return role == model.RoleManager || role == model.RoleAdmin
+}
+
 // HasPlantWideAccess reports whether the actor is a manager or an administrator.
 func (actor Actor) HasPlantWideAccess() bool {
-	return actor.Role == model.RoleManager || actor.Role == model.RoleAdmin
+	return HasPlantWideAccess(actor.Role)
 }
 
 // IsHeadOf reports whether the actor has the head role in the department.

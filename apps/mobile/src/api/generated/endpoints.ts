@@ -3557,6 +3557,8 @@ export type Me = {
   active: boolean;
   orgId?: string;
   role?: Role;
+  /** Whether the caller may access every department, not only their own. */
+  hasPlantWideAccess?: boolean;
   departmentId?: string;
   departmentName?: string;
   organisation?: Organisation;
