@@ -31,6 +31,11 @@ var loadServerURL = sync.OnceValues(func() (*url.URL, error) {
 // createDatabase clones a migrated template database, which is dropped when the test passes.
 func createDatabase(t testing.TB) string {
 	t.Helper()
+	return cloneDatabase(t, goosemigrator.New(".", goosemigrator.WithFS(migrations.Files)))
+}
+
+func cloneDatabase(t testing.TB, migrator pgtestdb.Migrator) string {
+	t.Helper()
 	serverURL, err := loadServerURL()
 	require.NoError(t, err)
 	password, _ := serverURL.User.Password()
@@ -46,7 +51,7 @@ func createDatabase(t testing.TB) string {
 		ForceTerminateConnections: true,
 		TestRole:                  &pgtestdb.Role{Username: serverURL.User.Username(), Password: password},
 	}
-	return pgtestdb.Custom(t, config, goosemigrator.New(".", goosemigrator.WithFS(migrations.Files))).URL()
+	return pgtestdb.Custom(t, config, migrator).URL()
 }
 
 // CountQueries returns the number of SELECT and INSERT statements that run during action.
