@@ -15,10 +15,15 @@ export async function openPath(page: Page, path: string) {
   await page.goto(`${process.env.PREVIEW_URL}${path}`);
 }
 
-export async function signIn(page: Page, { email, password }: Credentials) {
+export async function submitSignIn(page: Page, { email, password }: Credentials) {
   await findField(page, "E-mail").fill(email);
   await findField(page, "Password").fill(password);
   await pressButton(page, "Sign in");
+}
+
+/** Signs in and waits for Home. */
+export async function signIn(page: Page, credentials: Credentials) {
+  await submitSignIn(page, credentials);
   await expect(page.getByRole("tab", { name: "Home" })).toBeVisible();
 }
 
