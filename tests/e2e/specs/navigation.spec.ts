@@ -44,7 +44,7 @@ test("a covered list loads no further page", async ({ plant, openPhone }) => {
   });
 
   await page.getByRole("button", { name: /SO-/ }).first().click();
-  await expect(findText(page, "Quantity")).toBeVisible();
+  await expect(findText(page, "Order number")).toBeVisible();
   await pressButton(page, "Back");
   await expect(page.getByRole("button", { name: /SO-/ }).first()).toBeVisible();
 

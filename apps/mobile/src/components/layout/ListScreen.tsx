@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { useIsFocused } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import SearchIcon from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -41,6 +42,7 @@ export function ListScreen<Item extends object>(props: ListScreenProps<Item>) {
   const { query, renderItem, getKey, empty, create, search, isFiltered, listHeader, ...screen } =
     props;
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const refresh = usePullToRefresh(query);
   const [isSearchOpen, setIsSearchOpen] = useState(props.isSearchOpen ?? false);
 
@@ -85,9 +87,6 @@ export function ListScreen<Item extends object>(props: ListScreenProps<Item>) {
       }
     >
       <FlashList
-        // A browser measures the rows of a hidden screen as 0 high. FlashList's estimate of a row's
-        // height then collapses, and an emptied list renders no new row. A remount resets it.
-        key={query.data?.length ? "rows" : "empty"}
         data={query.data}
         renderItem={({ item, index }) => renderItem(item, index)}
         keyExtractor={getKey ?? getItemId}
@@ -95,7 +94,8 @@ export function ListScreen<Item extends object>(props: ListScreenProps<Item>) {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        onEndReached={() => query.fetchNextPage?.()}
+        // FlashList reports the end only once, so it gets no handler while that call would be ignored.
+        onEndReached={isFocused && !query.isFetching ? query.fetchNextPage : undefined}
         onEndReachedThreshold={1}
         ListHeaderComponent={<>{listHeader}</>}
         ListEmptyComponent={renderEmptyList()}

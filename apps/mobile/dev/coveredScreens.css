@@ -1,0 +1,8 @@
+/*
+ * On a phone a covered screen keeps its layout. In a browser the stack sets `display: none` on it,
+ * so FlashList would measure each row as 0 high and mount the whole list to fill its viewport.
+ */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
