@@ -32,6 +32,7 @@ export function buildUser(overrides: Partial<Me> & { allowedActions?: OperationI
       version: 1,
       createdAt: anyTime,
     },
+    hasPlantWideAccess: false,
     allowedActions: [],
     ...overrides,
   };

@@ -11,12 +11,21 @@ export function useCurrentUser(): Me {
   return currentUser;
 }
 
+export function useIsSignedIn(): boolean {
+  return useAppSelector((state) => state.session.user !== undefined);
+}
+
+/** Whether the user is signed in and belongs to the organisation. */
+export function useIsMember(): boolean {
+  return useAppSelector((state) => state.session.user?.orgId !== undefined);
+}
+
 /** Whether the server lets the user's role call the operation. */
 export function useIsAllowed(operationId: OperationId): boolean {
   return useAppSelector((state) => !!state.session.user?.allowedActions.includes(operationId));
 }
 
-/** The server grants the cross-department figures to exactly the users who may access every department. */
+/** Whether the server lets the user work in every department. */
 export function useHasPlantWideAccess(): boolean {
-  return useIsAllowed("listDepartmentPerformance");
+  return useAppSelector((state) => !!state.session.user?.hasPlantWideAccess);
 }

@@ -2,13 +2,15 @@ import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { FeedbackProvider } from "@/components";
 import { useConnectivityMonitor } from "@/offline/useConnectivityMonitor";
-import { useAppSelector } from "@/store/hooks";
+import { useIsMember, useIsSignedIn } from "@/session";
+import { usePendingDeepLink } from "./usePendingDeepLink";
 
 /** Guards the three parts of the app: signed out, outside the organisation, and inside it. */
 export function RootNavigator() {
-  const isSignedIn = useAppSelector((state) => state.session.user !== undefined);
-  const isMember = useAppSelector((state) => state.session.user?.orgId !== undefined);
+  const isSignedIn = useIsSignedIn();
+  const isMember = useIsMember();
   useConnectivityMonitor();
+  usePendingDeepLink(isMember);
 
   return (
     <FeedbackProvider>

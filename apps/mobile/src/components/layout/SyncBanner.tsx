@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import type { Query } from "@/api";
 import { joinDetails, useDates } from "@/formatting";
 import { useIsOnline, useQueueEntries } from "@/offline";
-import { useAppSelector } from "@/store/hooks";
+import { useIsMember } from "@/session";
 import { Banner } from "../Banner";
 
 const queuePath = "/queue";
@@ -19,7 +19,7 @@ export function SyncBanner({ query }: { query?: Query<unknown> }) {
   const entries = useQueueEntries();
   const isOnQueueScreen = usePathname() === queuePath;
   // The queue screen is guarded, like every screen inside the organisation.
-  const canOpenQueue = useAppSelector((state) => state.session.user?.orgId !== undefined);
+  const canOpenQueue = useIsMember();
 
   const waitingCount = entries.filter((entry) => entry.status === "waiting").length;
   const refusedCount = entries.length - waitingCount;
