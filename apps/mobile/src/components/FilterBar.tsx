@@ -3,9 +3,8 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
-import { OptionRow } from "./forms/OptionRow";
 import { Icon } from "./Icon";
-import { Sheet } from "./overlays/Sheet";
+import { OptionSheet } from "./overlays/OptionSheet";
 import type { Option } from "./Pills";
 import { Text } from "./Text";
 
@@ -65,19 +64,13 @@ export function FilterPill<Value>({ label, options, value, onChange }: FilterPil
         </View>
       </Pressable>
       {isOpen && (
-        <Sheet title={label} onClose={() => setIsOpen(false)}>
-          {[{ value: undefined, label: t("all") }, ...options].map((option) => (
-            <OptionRow
-              key={String(option.value)}
-              label={option.label}
-              isSelected={option.value === value}
-              onPress={() => {
-                onChange(option.value);
-                setIsOpen(false);
-              }}
-            />
-          ))}
-        </Sheet>
+        <OptionSheet
+          title={label}
+          options={[{ value: undefined, label: t("all") }, ...options]}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import { clsx } from "clsx";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDot from "lucide-react-native/icons/circle-dot";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
@@ -17,7 +18,8 @@ export type TimelineItem = {
   id: string;
   marker: keyof typeof markers;
   title: string;
-  subtitle: string;
+  /** A string, or nested <Text variant="caption"> elements for coloured parts. */
+  subtitle: ReactNode;
   comment?: string;
 };
 

@@ -52,6 +52,7 @@ export const commonStrings = {
     loadFailed: "Could not load this",
     noMatch: "No matches",
     noMatchMessage: "Try other words or fewer filters.",
+    notAllowed: "You are not allowed to do this.",
     notAvailable: "Not available",
     nothingStored: "Not on this phone yet",
     nothingStoredMessage: "This will load when the connection returns.",

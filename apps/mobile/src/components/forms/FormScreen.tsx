@@ -1,15 +1,14 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import type { PropsWithChildren } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { ButtonProps } from "../Button";
 import { Card } from "../Card";
 import { ActionBar } from "../layout/ActionBar";
 import { Screen, type ScreenProps } from "../layout/Screen";
-import { useFeedback } from "../overlays/FeedbackProvider";
 import { KeyboardForm } from "./KeyboardForm";
 import type { AppForm } from "./useAppForm";
+import { useDiscardConfirmation } from "./useDiscardConfirmation";
 
 type FormScreenProps = Omit<ScreenProps, "footer"> & {
   form: Pick<
@@ -31,23 +30,12 @@ export function FormScreen({
   children,
   ...screen
 }: PropsWithChildren<FormScreenProps>) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm } = useFeedback();
-
-  const confirmDiscard = () =>
-    confirm({
-      title: t("form.discardTitle"),
-      message: t("form.discardMessage"),
-      confirmLabel: t("form.discard"),
-      cancelLabel: t("form.keepEditing"),
-      isDestructive: true,
-    });
+  const confirmDiscard = useDiscardConfirmation();
 
   usePreventRemove(form.isDirty, ({ data }) => {
     if (form.getIsSaved()) return navigation.dispatch(data.action);
-    void confirmDiscard().then((isConfirmed) => {
-      if (!isConfirmed) return;
+    confirmDiscard(() => {
       form.removeDraft();
       navigation.dispatch(data.action);
     });

@@ -1,12 +1,10 @@
 import { useState } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { Sheet } from "../overlays/Sheet";
-import type { Option } from "../Pills";
+import { OptionSheet, type DescribedOption } from "../overlays/OptionSheet";
 import type { FieldFrameProps, FieldProps } from "./FieldFrame";
-import { OptionRow } from "./OptionRow";
 import { SelectBox } from "./SelectBox";
 
-type SelectOptions<Value> = { options: readonly (Option<Value> & { description?: string })[] };
+type SelectOptions<Value> = { options: readonly DescribedOption<Value>[] };
 
 type SelectProps<Value> = FieldFrameProps &
   SelectOptions<Value> & {
@@ -28,20 +26,13 @@ export function Select<Value>({ options, value, onChange, ...frame }: SelectProp
         onClear={() => onChange(null)}
       />
       {isOpen && (
-        <Sheet title={frame.label} onClose={() => setIsOpen(false)}>
-          {options.map((option) => (
-            <OptionRow
-              key={String(option.value)}
-              label={option.label}
-              description={option.description}
-              isSelected={option === selectedOption}
-              onPress={() => {
-                onChange(option.value);
-                setIsOpen(false);
-              }}
-            />
-          ))}
-        </Sheet>
+        <OptionSheet
+          title={frame.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { randomUUID } from "expo-crypto";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { get, useForm, type DefaultValues, type FieldValues, type Path } from "react-hook-form";
 import type { z } from "zod";
@@ -27,6 +27,7 @@ type AppFormOptions<Input extends FieldValues, Output, Result> = {
   draftKey?: string;
   /** When it rejects, the form shows the server's messages and keeps its values. */
   save: (values: Output, context: SaveContext) => Promise<Result | typeof saveCancelled>;
+  /** Not called when the user has left the form before the answer, since it usually navigates. */
   onSaved?: (result: Result) => void;
 };
 
@@ -52,6 +53,14 @@ export function useAppForm<Input extends FieldValues, Output, Result>(
   const [errorMessage, setErrorMessage] = useState<string>();
   const isLocked = useRef(false);
   const isLeavingAfterSave = useRef(false);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   function showRefusal({ code, message, fields = {} }: ApiError) {
     const otherMessages = new Set<string>();
@@ -73,7 +82,7 @@ export function useAppForm<Input extends FieldValues, Output, Result>(
       removeDraft();
       setId(randomUUID());
       isLeavingAfterSave.current = true;
-      onSaved?.(result);
+      if (isMounted.current) onSaved?.(result);
     } catch (error) {
       showRefusal(toApiError(error));
     }

@@ -38,7 +38,7 @@ export function CommentSheet({
     onSaved: onClose,
   });
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} isDirty={form.isDirty} onClose={onClose}>
       <View className="gap-3 px-4">
         <TextField
           control={form.control}

@@ -1,21 +1,13 @@
-import { PortalHost, PortalProvider } from "@gorhom/portal";
-import { createContext, use, useEffect, useMemo, useState, type PropsWithChildren } from "react";
+import { useEffect, useMemo, useState, type PropsWithChildren } from "react";
 import { ConfirmSheet, type Confirmation } from "./ConfirmSheet";
+import { FeedbackContext, type Feedback } from "./FeedbackContext";
+import { OverlayHost } from "./OverlayHost";
 import { Toast, type ToastMessage } from "./Toast";
 
 const toastDurationMs = 3000;
 const errorToastDurationMs = 6000;
 
-type Feedback = {
-  /** Asks a question in a sheet. Closing the sheet answers false. */
-  confirm: (confirmation: Confirmation) => Promise<boolean>;
-  showToast: (text: string) => void;
-  showErrorToast: (text: string) => void;
-};
-
 type OpenQuestion = Confirmation & { resolve: (isConfirmed: boolean) => void };
-
-const FeedbackContext = createContext<Feedback | null>(null);
 
 /** Hosts sheets and toasts above its children. */
 export function FeedbackProvider({ children }: PropsWithChildren) {
@@ -40,7 +32,7 @@ export function FeedbackProvider({ children }: PropsWithChildren) {
 
   return (
     <FeedbackContext value={feedback}>
-      <PortalProvider shouldAddRootHost={false}>
+      <OverlayHost>
         {children}
         {question && (
           <ConfirmSheet
@@ -51,15 +43,8 @@ export function FeedbackProvider({ children }: PropsWithChildren) {
             }}
           />
         )}
-        <PortalHost name="root" />
-        {toast && <Toast {...toast} />}
-      </PortalProvider>
+      </OverlayHost>
+      {toast && <Toast {...toast} />}
     </FeedbackContext>
   );
-}
-
-export function useFeedback(): Feedback {
-  const feedback = use(FeedbackContext);
-  if (!feedback) throw new Error("useFeedback was called outside FeedbackProvider");
-  return feedback;
 }

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { toApiError } from "@/api";
 import type { Confirmation } from "./ConfirmSheet";
-import { useFeedback } from "./FeedbackProvider";
+import { useFeedback } from "./FeedbackContext";
 
 type ActionOptions = { confirmation?: Confirmation; successMessage?: string };
 

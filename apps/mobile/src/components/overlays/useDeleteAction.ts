@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { goBack } from "../layout/navigation";
@@ -17,12 +18,19 @@ export function useDeleteAction(options: DeleteActionOptions): MenuAction {
   const { label, question, message, successMessage, deleteResource } = options;
   const { t } = useTranslation();
   const { run } = useAction();
+  const navigation = useNavigation();
+
+  async function deleteAndLeave() {
+    await deleteResource();
+    if (navigation.isFocused()) goBack();
+  }
+
   return {
     label,
     icon: Trash,
     isDestructive: true,
     onPress: () =>
-      run(() => deleteResource().then(goBack), {
+      run(deleteAndLeave, {
         confirmation: { title: question, message, confirmLabel: t("delete"), isDestructive: true },
         successMessage,
       }),
