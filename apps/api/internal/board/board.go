@@ -2,7 +2,6 @@ package board
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,12 +10,11 @@ import (
 	"gorm.io/gorm"
 
 	"rondel/internal/apperror"
-	"rondel/internal/audit"
 	"rondel/internal/database"
+	"rondel/internal/measure"
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
-	"rondel/internal/reference"
 )
 
 // View is a board with the value that was captured last. Its pointers are nil before the first value.
@@ -50,6 +48,8 @@ var boardKeyset = database.Keyset[View, string]{
 	GetPosition: func(board View) (string, uuid.UUID) { return board.Name, board.ID },
 }
 
+var boardEditor = measure.Editor[model.Board]{Lock: lockBoard, Validate: validateThresholds}
+
 // ListBoards returns the organisation's boards by name.
 func (s *Service) ListBoards(ctx context.Context, actor policy.Actor, filter Filter, request database.PageRequest) (database.Page[View], error) {
 	query := s.selectBoards(ctx, actor).Scopes(
@@ -66,17 +66,7 @@ func (s *Service) GetBoard(ctx context.Context, actor policy.Actor, id uuid.UUID
 // CreateBoard stores a board. isCreated is false when id was stored before.
 func (s *Service) CreateBoard(ctx context.Context, actor policy.Actor, id *uuid.UUID, fields Fields) (view View, isCreated bool, err error) {
 	board := fields.applyTo(model.Board{Entity: model.NewEntity(actor.OrgID, id), DepartmentID: actor.DepartmentID, Direction: model.DirectionHigher})
-	err = s.Transact(ctx, func(tx *gorm.DB) error {
-		if err := validateBoard(tx, actor, board); err != nil {
-			return err
-		}
-		isCreated, err = database.InsertOnce(tx, &board, "id")
-		if err != nil || !isCreated {
-			return err
-		}
-		return audit.RecordCreation(tx, actor, model.Ref{Type: model.RefBoard, ID: board.ID})
-	})
-	if err != nil {
+	if isCreated, err = boardEditor.Create(ctx, s.DB, actor, board); err != nil {
 		return View{}, false, err
 	}
 	view, err = s.GetBoard(ctx, actor, board.ID)
@@ -85,18 +75,7 @@ func (s *Service) CreateBoard(ctx context.Context, actor policy.Actor, id *uuid.
 
 // UpdateBoard edits a board. Stored values keep their status.
 func (s *Service) UpdateBoard(ctx context.Context, actor policy.Actor, id uuid.UUID, version int, fields Fields) (View, error) {
-	err := s.Transact(ctx, func(tx *gorm.DB) error {
-		board, err := lockManagedBoard(tx, actor, id)
-		if err != nil {
-			return err
-		}
-		updated := fields.applyTo(board)
-		if err := validateBoard(tx, actor, updated); err != nil {
-			return err
-		}
-		return audit.Update(tx, actor, board, updated, audit.Revision{Ref: model.Ref{Type: model.RefBoard, ID: id}, ExpectedVersion: version})
-	})
-	if err != nil {
+	if err := boardEditor.Update(ctx, s.DB, actor, id, version, fields.applyTo); err != nil {
 		return View{}, err
 	}
 	return s.GetBoard(ctx, actor, id)
@@ -104,16 +83,7 @@ func (s *Service) UpdateBoard(ctx context.Context, actor policy.Actor, id uuid.U
 
 // DeleteBoard deletes a board and its values.
 func (s *Service) DeleteBoard(ctx context.Context, actor policy.Actor, id uuid.UUID) error {
-	return s.Transact(ctx, func(tx *gorm.DB) error {
-		board, err := lockManagedBoard(tx, actor, id)
-		if err != nil {
-			return err
-		}
-		if err := tx.Delete(&board).Error; err != nil {
-			return fmt.Errorf("delete board %s: %w", id, err)
-		}
-		return audit.RecordDeletion(tx, actor, model.Ref{Type: model.RefBoard, ID: id}, board.Name)
-	})
+	return boardEditor.Delete(ctx, s.DB, actor, id)
 }
 
 func (fields Fields) applyTo(board model.Board) model.Board {
@@ -139,21 +109,7 @@ func lockBoard(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (model.Board, erro
 	return database.LockByID[model.Board](tx, actor.OrgID, id)
 }
 
-func lockManagedBoard(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (model.Board, error) {
-	board, err := lockBoard(tx, actor, id)
-	if err == nil && !policy.CanManageBoard(actor, board) {
-		return board, apperror.ErrForbidden
-	}
-	return board, err
-}
-
-func validateBoard(tx *gorm.DB, actor policy.Actor, board model.Board) error {
-	if err := reference.ValidateDepartment(tx, actor.OrgID, board.DepartmentID, "departmentId"); err != nil {
-		return err
-	}
-	if !policy.CanManageBoard(actor, board) {
-		return apperror.ErrForbidden
-	}
+func validateThresholds(_ *gorm.DB, _, board model.Board) error {
 	if board.AmberThreshold == nil || board.RedThreshold == nil || board.Direction.IsWorse(*board.RedThreshold, *board.AmberThreshold) {
 		return nil
 	}

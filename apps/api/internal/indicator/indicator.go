@@ -2,19 +2,17 @@ package indicator
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
 	"rondel/internal/apperror"
-	"rondel/internal/audit"
 	"rondel/internal/database"
+	"rondel/internal/measure"
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
-	"rondel/internal/reference"
 	"rondel/internal/visibility"
 )
 
@@ -51,6 +49,8 @@ var indicatorKeyset = database.Keyset[View, string]{
 	GetPosition: func(indicator View) (string, uuid.UUID) { return indicator.Name, indicator.ID },
 }
 
+var indicatorEditor = measure.Editor[model.Indicator]{Lock: lockIndicator, Validate: validatePeriodChange}
+
 // ListIndicators returns the indicators that the actor may view, by name.
 func (s *Service) ListIndicators(ctx context.Context, actor policy.Actor, filter Filter, request database.PageRequest) (database.Page[View], error) {
 	query := s.selectIndicators(ctx, actor, listPeriodCount).Scopes(
@@ -77,17 +77,7 @@ func (s *Service) GetIndicator(ctx context.Context, actor policy.Actor, id uuid.
 // CreateIndicator stores an indicator. isCreated is false when id was stored before.
 func (s *Service) CreateIndicator(ctx context.Context, actor policy.Actor, id *uuid.UUID, fields Fields) (view View, isCreated bool, err error) {
 	indicator := fields.applyTo(model.Indicator{Entity: model.NewEntity(actor.OrgID, id), DepartmentID: actor.DepartmentID, Period: model.PeriodMonth})
-	err = s.Transact(ctx, func(tx *gorm.DB) error {
-		if err := validateDepartment(tx, actor, indicator); err != nil {
-			return err
-		}
-		isCreated, err = database.InsertOnce(tx, &indicator, "id")
-		if err != nil || !isCreated {
-			return err
-		}
-		return audit.RecordCreation(tx, actor, model.Ref{Type: model.RefIndicator, ID: indicator.ID})
-	})
-	if err != nil {
+	if isCreated, err = indicatorEditor.Create(ctx, s.DB, actor, indicator); err != nil {
 		return View{}, false, err
 	}
 	view, err = s.GetIndicator(ctx, actor, indicator.ID)
@@ -96,21 +86,7 @@ func (s *Service) CreateIndicator(ctx context.Context, actor policy.Actor, id *u
 
 // UpdateIndicator edits an indicator. Stored actuals keep their target and verdict.
 func (s *Service) UpdateIndicator(ctx context.Context, actor policy.Actor, id uuid.UUID, version int, fields Fields) (View, error) {
-	err := s.Transact(ctx, func(tx *gorm.DB) error {
-		indicator, err := lockManagedIndicator(tx, actor, id)
-		if err != nil {
-			return err
-		}
-		updated := fields.applyTo(indicator)
-		if err := validateDepartment(tx, actor, updated); err != nil {
-			return err
-		}
-		if err := validatePeriodChange(tx, indicator, updated.Period); err != nil {
-			return err
-		}
-		return audit.Update(tx, actor, indicator, updated, audit.Revision{Ref: model.Ref{Type: model.RefIndicator, ID: id}, ExpectedVersion: version})
-	})
-	if err != nil {
+	if err := indicatorEditor.Update(ctx, s.DB, actor, id, version, fields.applyTo); err != nil {
 		return View{}, err
 	}
 	return s.GetIndicator(ctx, actor, id)
@@ -118,16 +94,7 @@ func (s *Service) UpdateIndicator(ctx context.Context, actor policy.Actor, id uu
 
 // DeleteIndicator deletes an indicator and its actuals.
 func (s *Service) DeleteIndicator(ctx context.Context, actor policy.Actor, id uuid.UUID) error {
-	return s.Transact(ctx, func(tx *gorm.DB) error {
-		indicator, err := lockManagedIndicator(tx, actor, id)
-		if err != nil {
-			return err
-		}
-		if err := tx.Delete(&indicator).Error; err != nil {
-			return fmt.Errorf("delete indicator %s: %w", id, err)
-		}
-		return audit.RecordDeletion(tx, actor, model.Ref{Type: model.RefIndicator, ID: id}, indicator.Name)
-	})
+	return indicatorEditor.Delete(ctx, s.DB, actor, id)
 }
 
 func (fields Fields) applyTo(indicator model.Indicator) model.Indicator {
@@ -153,27 +120,11 @@ func lockIndicator(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (model.Indicat
 	return database.FindByID[model.Indicator](tx.Scopes(visibility.FilterIndicators(actor), database.LockForUpdate), id)
 }
 
-func lockManagedIndicator(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (model.Indicator, error) {
-	indicator, err := lockIndicator(tx, actor, id)
-	if err == nil && !policy.CanManageIndicator(actor, indicator) {
-		return indicator, apperror.ErrForbidden
-	}
-	return indicator, err
-}
-
-func validateDepartment(tx *gorm.DB, actor policy.Actor, indicator model.Indicator) error {
-	err := reference.ValidateDepartment(tx, actor.OrgID, indicator.DepartmentID, "departmentId")
-	if err == nil && !policy.CanManageIndicator(actor, indicator) {
-		return apperror.ErrForbidden
-	}
-	return err
-}
-
-func validatePeriodChange(tx *gorm.DB, indicator model.Indicator, newPeriod model.IndicatorPeriod) error {
-	if newPeriod == indicator.Period {
+func validatePeriodChange(tx *gorm.DB, stored, updated model.Indicator) error {
+	if updated.Period == stored.Period {
 		return nil
 	}
-	hasActuals, err := database.Exists(tx.Model(&model.IndicatorActual{}).Where("indicator_id = ?", indicator.ID))
+	hasActuals, err := database.Exists(tx.Model(&model.IndicatorActual{}).Where("indicator_id = ?", stored.ID))
 	if hasActuals {
 		return apperror.NewInvalidField("period", "The period cannot change once actuals exist. Create a new indicator instead.")
 	}

@@ -28,6 +28,15 @@ type Board struct {
 	RedThreshold   *decimal.Decimal
 }
 
+// GetRef implements Measure.
+func (board Board) GetRef() Ref { return Ref{Type: RefBoard, ID: board.ID} }
+
+// GetName implements Measure.
+func (board Board) GetName() string { return board.Name }
+
+// GetDepartmentID implements Measure.
+func (board Board) GetDepartmentID() uuid.UUID { return board.DepartmentID }
+
 // BoardValue is one entry in a board's history.
 type BoardValue struct {
 	ID         uuid.UUID

@@ -7,23 +7,6 @@ import (
 	"github.com/shopspring/decimal"
 )
 
-// Direction tells whether higher or lower values are better.
-type Direction string
-
-// The directions.
-const (
-	DirectionHigher Direction = "higher"
-	DirectionLower  Direction = "lower"
-)
-
-// IsWorse reports whether value lies on the bad side of limit. A value equal to limit is not worse.
-func (direction Direction) IsWorse(value, limit decimal.Decimal) bool {
-	if direction == DirectionLower {
-		return value.GreaterThan(limit)
-	}
-	return value.LessThan(limit)
-}
-
 // IndicatorPeriod is the interval between an indicator's actuals.
 type IndicatorPeriod string
 
@@ -43,6 +26,15 @@ type Indicator struct {
 	Direction    Direction
 	Period       IndicatorPeriod
 }
+
+// GetRef implements Measure.
+func (indicator Indicator) GetRef() Ref { return Ref{Type: RefIndicator, ID: indicator.ID} }
+
+// GetName implements Measure.
+func (indicator Indicator) GetName() string { return indicator.Name }
+
+// GetDepartmentID implements Measure.
+func (indicator Indicator) GetDepartmentID() uuid.UUID { return indicator.DepartmentID }
 
 // IndicatorActual is the result of one period, with the target and verdict of its time.
 type IndicatorActual struct {

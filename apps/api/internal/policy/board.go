@@ -13,11 +13,6 @@ const (
 	BoardStartTopic BoardAction = "startTopic"
 )
 
-// CanManageBoard reports whether the actor may create, edit or delete the board.
-func CanManageBoard(actor Actor, board model.Board) bool {
-	return actor.CanManageDepartment(board.DepartmentID)
-}
-
 // CanEnterBoardValue reports whether the actor may enter a value on the board.
 func CanEnterBoardValue(actor Actor, board model.Board) bool {
 	return actor.CanAccessDepartment(board.DepartmentID)
@@ -29,7 +24,7 @@ func ListBoardActions(actor Actor, board model.Board, status *model.BoardStatus)
 	if CanEnterBoardValue(actor, board) {
 		actions = append(actions, BoardEnterValue)
 	}
-	if CanManageBoard(actor, board) {
+	if CanManageMeasure(actor, board) {
 		actions = append(actions, BoardEdit, BoardDelete)
 	}
 	if status != nil && *status == model.BoardRed && actor.CanAccessDepartment(board.DepartmentID) {

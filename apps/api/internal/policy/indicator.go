@@ -13,16 +13,11 @@ const (
 	IndicatorStartTopic  IndicatorAction = "startTopic"
 )
 
-// CanManageIndicator reports whether the actor may create, edit or delete the indicator.
-func CanManageIndicator(actor Actor, indicator model.Indicator) bool {
-	return actor.CanManageDepartment(indicator.DepartmentID)
-}
-
 // ListIndicatorActions returns the allowedActions of an indicator that the actor may view. Whoever
 // may view it may enter its actuals and start a topic from it.
 func ListIndicatorActions(actor Actor, indicator model.Indicator) []IndicatorAction {
 	actions := []IndicatorAction{IndicatorEnterActual, IndicatorStartTopic}
-	if CanManageIndicator(actor, indicator) {
+	if CanManageMeasure(actor, indicator) {
 		actions = append(actions, IndicatorEdit, IndicatorDelete)
 	}
 	return actions
