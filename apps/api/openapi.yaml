@@ -1725,6 +1725,13 @@ paths:
             type: integer
             minimum: 1
             maximum: 92
+        - name: violatingFieldLimit
+          in: query
+          description: The greatest length of `violatingFields`. Defaults to 10.
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 500
       responses:
         "200":
           description: The overview.
@@ -6298,6 +6305,7 @@ components:
         - pareto
         - awaitingReviewCount
         - awaitingReview
+        - violatingFieldCount
         - violatingFields
       properties:
         recordCount:
@@ -6324,8 +6332,11 @@ components:
           description: The newest five, whatever the period.
           items:
             $ref: "#/components/schemas/PendingAction"
+        violatingFieldCount:
+          type: integer
         violatingFields:
           type: array
+          description: Latest violation first, up to `violatingFieldLimit`.
           items:
             $ref: "#/components/schemas/ViolatingField"
     DailyYield:

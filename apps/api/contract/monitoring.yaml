@@ -48,6 +48,10 @@ paths:
           in: query
           description: The length of the period, which ends today. Defaults to 30.
           schema: { type: integer, minimum: 1, maximum: 92 }
+        - name: violatingFieldLimit
+          in: query
+          description: The greatest length of `violatingFields`. Defaults to 10.
+          schema: { type: integer, minimum: 1, maximum: 500 }
       responses:
         "200":
           description: The overview.
@@ -112,6 +116,7 @@ components:
           pareto,
           awaitingReviewCount,
           awaitingReview,
+          violatingFieldCount,
           violatingFields,
         ]
       properties:
@@ -131,7 +136,11 @@ components:
           type: array
           description: The newest five, whatever the period.
           items: { $ref: "#/components/schemas/PendingAction" }
-        violatingFields: { type: array, items: { $ref: "#/components/schemas/ViolatingField" } }
+        violatingFieldCount: { type: integer }
+        violatingFields:
+          type: array
+          description: Latest violation first, up to `violatingFieldLimit`.
+          items: { $ref: "#/components/schemas/ViolatingField" }
     DailyYield:
       type: object
       description: A day without records has no percentage.

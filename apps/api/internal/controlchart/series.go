@@ -85,7 +85,7 @@ func LoadSeries(db *gorm.DB, window Window, fields ...Field) ([]Series, error) {
 	return scanSeries(rows, len(fields))
 }
 
-// scanSeries avoids GORM's reflection, because the quality overview reads up to 10,000 points.
+// scanSeries avoids GORM's reflection, because a refresh of violating fields reads 10,000 points per batch.
 func scanSeries(rows *sql.Rows, fieldCount int) ([]Series, error) {
 	allSeries := make([]Series, fieldCount)
 	for rows.Next() {

@@ -79,16 +79,17 @@ func findSubject(db *gorm.DB, actor policy.Actor, outputID uuid.UUID, fieldKey *
 		return subject{}, apperror.NewInvalidField("fieldKey", "Only a number field of this template has a control chart.")
 	}
 	found.Field = found.NumberFields[fieldIndex]
-	found.Settings = selectSettings(allSettings, actor.OrgID, found.Field)
+	found.Settings = selectSettings(allSettings, found.Field)
+	found.Settings.OrgID = actor.OrgID
 	return found, nil
 }
 
 // selectSettings returns the field's element of allSettings, or the defaults.
-func selectSettings(allSettings []model.ControlChart, orgID uuid.UUID, field Field) model.ControlChart {
+func selectSettings(allSettings []model.ControlChart, field Field) model.ControlChart {
 	for _, settings := range allSettings {
 		if settings.OutputID == field.OutputID && settings.FieldKey == field.Key {
 			return settings
 		}
 	}
-	return model.ControlChart{OrgID: orgID, OutputID: field.OutputID, FieldKey: field.Key, Rules: defaultRules}
+	return model.ControlChart{OutputID: field.OutputID, FieldKey: field.Key, Rules: defaultRules}
 }

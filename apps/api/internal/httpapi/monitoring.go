@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"cmp"
 	"context"
 
 	"rondel/internal/controlchart"
@@ -28,8 +27,10 @@ func (s *server) ListDepartmentPerformance(ctx context.Context, request openapi.
 }
 
 func (s *server) GetQualityOverview(ctx context.Context, request openapi.GetQualityOverviewRequestObject) (openapi.GetQualityOverviewResponseObject, error) {
-	dayCount := cmp.Or(getValueOrZero(request.Params.DayCount), report.DefaultOverviewDayCount)
-	overview, err := s.reports.GetQualityOverview(ctx, getActor(ctx), request.Params.DepartmentID, dayCount)
+	params := request.Params
+	overview, err := s.reports.GetQualityOverview(ctx, getActor(ctx), report.OverviewRequest{
+		DepartmentID: params.DepartmentID, DayCount: getValueOrZero(params.DayCount), ViolatingFieldLimit: getValueOrZero(params.ViolatingFieldLimit),
+	})
 	if err != nil {
 		return nil, err
 	}
@@ -41,6 +42,7 @@ func (s *server) GetQualityOverview(ctx context.Context, request openapi.GetQual
 		Pareto:                convertAll(overview.Pareto, toParetoItem),
 		AwaitingReviewCount:   overview.AwaitingReview.TotalCount,
 		AwaitingReview:        convertAll(overview.AwaitingReview.Items, toPendingAction),
+		ViolatingFieldCount:   overview.ViolatingFieldCount,
 		ViolatingFields:       convertAll(overview.ViolatingFields, toViolatingField),
 	}, nil
 }
@@ -87,16 +89,16 @@ func toParetoItem(item report.ParetoItem) openapi.ParetoItem {
 	}
 }
 
-func toViolatingField(field controlchart.ViolatingField) openapi.ViolatingField {
+func toViolatingField(field controlchart.ViolatingFieldView) openapi.ViolatingField {
 	return openapi.ViolatingField{
-		OutputID:    field.Field.OutputID,
+		OutputID:    field.OutputID,
 		OutputTitle: field.OutputTitle,
-		Field:       toControlChartField(field.Field),
+		Field:       openapi.ControlChartField{Key: field.FieldKey, Label: field.Label, Unit: field.Unit},
 		HasBaseline: field.HasBaseline,
 		PointCount:  field.PointCount,
-		Rule:        int(field.Violation.Rule),
-		IsUpward:    field.Violation.IsUpward,
-		Value:       field.LastPoint.Value,
-		EnteredAt:   field.LastPoint.EnteredAt,
+		Rule:        int(field.Rule),
+		IsUpward:    field.IsUpward,
+		Value:       field.Value,
+		EnteredAt:   field.EnteredAt,
 	}
 }

@@ -31,3 +31,19 @@ type Baseline struct {
 	FixedBy      uuid.UUID `json:"fixedBy"`
 	FixedAt      time.Time `json:"fixedAt"`
 }
+
+// ViolatingField is the stored result of a field whose default chart shows a rule violation. Rule,
+// IsUpward, Value and EnteredAt describe the latest violating point and its lowest-numbered rule.
+type ViolatingField struct {
+	OutputID    uuid.UUID `gorm:"primaryKey"`
+	FieldKey    string    `gorm:"primaryKey"`
+	Label       string
+	Unit        *string
+	HasBaseline bool
+	Rule        spc.Rule
+	IsUpward    bool
+	Value       float64
+	EnteredAt   time.Time
+	// PointTimes holds the entry time of each violating point, oldest first.
+	PointTimes []time.Time `gorm:"serializer:json"`
+}

@@ -136,17 +136,23 @@ func (s *Service) ListRecords(ctx context.Context, actor policy.Actor, filter re
 	return page, fillWaitingFor(db, actor, views...)
 }
 
+// findRecordPositions first searches the newest records, where a common text fills the page at once.
 func findRecordPositions(db *gorm.DB, actor policy.Actor, filter recordfilter.Filter, request database.PageRequest) (database.Page[model.QualityRecord], error) {
+	const positionColumns = "quality_records.id, quality_records.entered_at"
 	if !filter.HasSearch() {
-		return recordKeyset.FindPage(db.Select("id", "entered_at").Scopes(filter.BuildScope(actor)), request)
+		return recordKeyset.FindPage(db.Select(positionColumns).Scopes(filter.BuildScope(actor)), request)
 	}
-	condition, err := filter.BuildSearchCondition(db, actor)
+	search, err := filter.PrepareSearch(db, actor)
 	if err != nil {
 		return database.Page[model.QualityRecord]{}, err
 	}
 	filter.Query = nil
-	query := db.Select("id", "entered_at", "lot", "output_id").Scopes(filter.BuildScope(actor))
-	return recordKeyset.FindMatches(query, "quality_records", condition, request)
+	records := db.Scopes(filter.BuildScope(actor)).Session(&gorm.Session{})
+	page, isFinal, err := recordKeyset.ProbePage(records.Select("id, entered_at, lot, output_id"), "quality_records", search.BuildCondition(db, "quality_records"), request)
+	if err != nil || isFinal {
+		return page, err
+	}
+	return recordKeyset.FindBucketedPage(records.Select(positionColumns).Scopes(search.Apply), recordfilter.SearchDayColumn, request)
 }
 
 // GetRecord returns one record.

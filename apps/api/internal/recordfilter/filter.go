@@ -2,7 +2,6 @@
 package recordfilter
 
 import (
-	"fmt"
 	"strings"
 
 	"cloud.google.com/go/civil"
@@ -67,12 +66,12 @@ func (filter Filter) BuildScope(actor policy.Actor) database.Scope {
 			db = db.Where("quality_records.entered_by = ?", actor.UserID)
 		}
 		if filter.HasSearch() {
-			condition, err := filter.BuildSearchCondition(db, actor)
+			search, err := filter.PrepareSearch(db, actor)
 			if err != nil {
 				_ = db.AddError(err)
 				return db
 			}
-			db = db.Where(condition)
+			db = search.Apply(db)
 		}
 		return db
 	}
@@ -81,23 +80,6 @@ func (filter Filter) BuildScope(actor policy.Actor) database.Scope {
 // HasSearch reports whether Query holds text.
 func (filter Filter) HasSearch() bool {
 	return !isBlank(filter.Query)
-}
-
-// BuildSearchCondition returns the condition of Query. It reads the matching output IDs first: with a
-// subquery the planner cannot estimate the matches, and scans every record when there are none.
-func (filter Filter) BuildSearchCondition(db *gorm.DB, actor policy.Actor) (*gorm.DB, error) {
-	session := db.Session(&gorm.Session{NewDB: true})
-	var outputIDs []uuid.UUID
-	err := session.Model(&model.Output{}).
-		Scopes(database.InOrganisation(actor.OrgID), database.Search(filter.Query, "outputs.title")).Pluck("id", &outputIDs).Error
-	if err != nil {
-		return nil, fmt.Errorf("search output titles: %w", err)
-	}
-	condition := database.Search(filter.Query, "quality_records.lot")(session)
-	if len(outputIDs) > 0 {
-		condition = condition.Or("quality_records.output_id IN ?", outputIDs)
-	}
-	return condition, nil
 }
 
 func isBlank(text *string) bool {

@@ -1,6 +1,7 @@
 package report
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"strings"
@@ -15,10 +16,18 @@ import (
 	"rondel/internal/policy"
 )
 
-// DefaultOverviewDayCount is the period of an overview whose request names none.
-const DefaultOverviewDayCount = 30
+const (
+	defaultOverviewDayCount    = 30
+	defaultViolatingFieldLimit = 10
+	maxParetoLength            = 10
+)
 
-const maxParetoLength = 10
+// OverviewRequest selects the last DayCount days, today included. A nil DepartmentID selects every
+// department, and a count or limit of 0 is the default.
+type OverviewRequest struct {
+	DepartmentID                  *uuid.UUID
+	DayCount, ViolatingFieldLimit int
+}
 
 // QualityOverview holds the figures of the Check/Act tab.
 type QualityOverview struct {
@@ -28,7 +37,9 @@ type QualityOverview struct {
 	Pareto []ParetoItem
 	// AwaitingReview is not limited to the period.
 	AwaitingReview  PendingActionPage
-	ViolatingFields []controlchart.ViolatingField
+	ViolatingFields []controlchart.ViolatingFieldView
+	// ViolatingFieldCount includes the fields that ViolatingFields omits.
+	ViolatingFieldCount int
 }
 
 // Yield counts records that are not voided.
@@ -59,12 +70,13 @@ func (yield Yield) ComputeFirstPassPercent() *float64 {
 	return ComputePercent(yield.RecordCount-yield.OutOfSpecCount, yield.RecordCount)
 }
 
-// GetQualityOverview covers the last dayCount days, today included, of one or every department.
-func (s *Service) GetQualityOverview(ctx context.Context, actor policy.Actor, departmentID *uuid.UUID, dayCount int) (overview QualityOverview, err error) {
+// GetQualityOverview returns the figures of the Check/Act tab.
+func (s *Service) GetQualityOverview(ctx context.Context, actor policy.Actor, request OverviewRequest) (overview QualityOverview, err error) {
 	db := s.DB.WithContext(ctx)
+	dayCount := cmp.Or(request.DayCount, defaultOverviewDayCount)
 	firstDate := actor.ToLocalDate(s.Now()).AddDays(1 - dayCount)
 	since := firstDate.In(actor.Location)
-	inDepartment := database.FilterEqual("department_id", departmentID)
+	inDepartment := database.FilterEqual("department_id", request.DepartmentID)
 
 	if overview.Days, err = listDailyYields(db, actor, inDepartment, firstDate, dayCount); err != nil {
 		return overview, err
@@ -80,7 +92,10 @@ func (s *Service) GetQualityOverview(ctx context.Context, actor policy.Actor, de
 	if overview.AwaitingReview, err = findPendingActions(db, awaitingReview, database.PageRequest{Limit: new(previewLength)}); err != nil {
 		return overview, err
 	}
-	overview.ViolatingFields, err = controlchart.ListViolatingFields(db, actor.OrgID, departmentID, since)
+	overview.ViolatingFields, err = controlchart.ListViolatingFields(db, actor.OrgID, request.DepartmentID, since, cmp.Or(request.ViolatingFieldLimit, defaultViolatingFieldLimit))
+	if len(overview.ViolatingFields) > 0 {
+		overview.ViolatingFieldCount = overview.ViolatingFields[0].TotalCount
+	}
 	return overview, err
 }
 

@@ -1,4 +1,4 @@
--- The trigger would update the counts once per interval and department.
+-- The trigger would update the summaries once per record. The template versions have marked the charts stale.
 ALTER TABLE quality_records DISABLE TRIGGER USER;
 
 -- A lot has 20 records. 2% are out of spec, and await review for a week. 0.2% are voided.
@@ -25,3 +25,6 @@ ALTER TABLE quality_records ENABLE TRIGGER USER;
 INSERT INTO quality_record_counts (org_id, department_id, interval_start, record_count, out_of_spec_count)
 SELECT get_org_id(), department_id, date_bin('15 minutes', entered_at, 'epoch'), count(*), count(*) FILTER (WHERE out_of_spec)
 FROM quality_records WHERE org_id = get_org_id() AND voided_at IS NULL GROUP BY 2, 3 ORDER BY 3;
+
+INSERT INTO record_lots
+SELECT DISTINCT output_id, date_bin('1 day', entered_at, 'epoch'), lot FROM quality_records WHERE org_id = get_org_id() ORDER BY 2;

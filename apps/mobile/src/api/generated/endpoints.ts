@@ -642,6 +642,7 @@ const injectedRtkApi = api
           params: {
             departmentId: queryArg.departmentId,
             dayCount: queryArg.dayCount,
+            violatingFieldLimit: queryArg.violatingFieldLimit,
           },
         }),
         providesTags: ["Monitoring", "Records", "Outputs", "ControlCharts", "Users"],
@@ -1720,6 +1721,8 @@ export type GetQualityOverviewApiArg = {
   departmentId?: string;
   /** The length of the period, which ends today. Defaults to 30. */
   dayCount?: number;
+  /** The greatest length of `violatingFields`. Defaults to 10. */
+  violatingFieldLimit?: number;
 };
 export type ListMrpRunsApiResponse = /** status 200 Every retained run, newest first. */ MrpRunPage;
 export type ListMrpRunsApiArg = void;
@@ -3028,6 +3031,8 @@ export type QualityOverview = {
   awaitingReviewCount: number;
   /** The newest five, whatever the period. */
   awaitingReview: PendingAction[];
+  violatingFieldCount: number;
+  /** Latest violation first, up to `violatingFieldLimit`. */
   violatingFields: ViolatingField[];
 };
 export type MrpStaleReason = "superseded" | "plan" | "bom" | "material" | "stock" | "week";

@@ -1,0 +1,37 @@
+package database
+
+import "gorm.io/gorm"
+
+// ProbePage looks for a page of the rows that match condition among the next probeRowCount rows of
+// query, on table. isFinal is false when later rows could add to the page.
+func (keyset Keyset[Row, Key]) ProbePage(query *gorm.DB, table string, condition any, request PageRequest) (page Page[Row], isFinal bool, err error) {
+	following, err := keyset.selectFollowingRows(query.Table(table), request)
+	if err != nil {
+		return page, false, err
+	}
+	following = following.Order(keyset.buildOrder()).Session(&gorm.Session{})
+	db := query.Session(&gorm.Session{NewDB: true})
+	page, err = keyset.readPage(db.Table("(?) AS "+table, following.Limit(probeRowCount)).Where(condition), request)
+	if err != nil || page.NextCursor != nil {
+		return page, true, err
+	}
+	hasLaterRows, err := Exists(following.Offset(probeRowCount))
+	return page, !hasLaterRows, err
+}
+
+// FindBucketedPage is FindPage for a descending keyset and a query that joins each row to a bucket.
+// Buckets are disjoint ranges of Column that start at bucketColumn, so PostgreSQL sorts the rows of
+// one bucket at a time and stops at the bucket that fills the page.
+func (keyset Keyset[Row, Key]) FindBucketedPage(query *gorm.DB, bucketColumn string, request PageRequest) (Page[Row], error) {
+	query, err := keyset.selectFollowingRows(query, request)
+	if err != nil {
+		return Page[Row]{}, err
+	}
+	if request.Cursor != nil {
+		// selectFollowingRows has validated the cursor.
+		after, _ := decodeCursor[Key](*request.Cursor)
+		query = query.Where(bucketColumn+" <= ?", after.Key)
+	}
+	keyset.Column = bucketColumn + " DESC, " + keyset.Column
+	return keyset.readPage(query, request)
+}
