@@ -1,6 +1,7 @@
 package report
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -66,10 +67,9 @@ type interval struct {
 	from, to *time.Time
 }
 
-// split divides the data of a source. after is nil until a corrective task is done.
+// split divides the data of a source at correctedAt, and ends it at closedAt. Either may be nil.
 type split struct {
-	before interval
-	after  *interval
+	correctedAt, closedAt *time.Time
 }
 
 // GetTopicEffect returns the evidence for a topic. A closed topic shows no data entered after it closed.
@@ -89,11 +89,7 @@ func (s *Service) GetTopicEffect(ctx context.Context, actor policy.Actor, topicI
 	if topic.SourceType == nil || topic.SourceID == nil {
 		return effect, nil
 	}
-	sides := split{before: interval{to: topic.ClosedAt}}
-	if effect.CorrectedAt != nil {
-		// PostgreSQL stores microseconds, so the two intervals are adjacent.
-		sides = split{before: interval{to: effect.CorrectedAt}, after: &interval{from: new(effect.CorrectedAt.Add(time.Microsecond)), to: topic.ClosedAt}}
-	}
+	sides := split{correctedAt: effect.CorrectedAt, closedAt: topic.ClosedAt}
 	switch *topic.SourceType {
 	case model.SourceRecord:
 		effect.Comparison, err = compareRecordSource(db, *topic.SourceID, topic.SourceKey, sides)
@@ -145,9 +141,10 @@ func (comparison Comparison) IsImproved() *bool {
 }
 
 func (comparison *Comparison) loadSamples(sides split, load func(interval) (EffectSample, error)) (err error) {
-	if comparison.Before, err = load(sides.before); err != nil || sides.after == nil {
+	if comparison.Before, err = load(interval{to: cmp.Or(sides.correctedAt, sides.closedAt)}); err != nil || sides.correctedAt == nil {
 		return err
 	}
-	comparison.After, err = load(*sides.after)
+	// PostgreSQL stores microseconds, so the two intervals are adjacent.
+	comparison.After, err = load(interval{from: new(sides.correctedAt.Add(time.Microsecond)), to: sides.closedAt})
 	return err
 }

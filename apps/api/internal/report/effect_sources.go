@@ -32,8 +32,8 @@ func compareRecordSource(db *gorm.DB, recordID uuid.UUID, fieldKey *string, side
 	return compareTemplate(db, record.OutputID, fieldKey, sides)
 }
 
-// compareTemplate compares the readings of a number field, and otherwise the verdicts of the
-// template's records.
+// compareTemplate compares the readings of a number field, the verdicts of another field's values, or
+// without a field the verdicts of the template's records.
 func compareTemplate(db *gorm.DB, outputID uuid.UUID, fieldKey *string, sides split) (*Comparison, error) {
 	fields, err := controlchart.ListFields(db, outputID)
 	if err != nil {
@@ -44,8 +44,10 @@ func compareTemplate(db *gorm.DB, outputID uuid.UUID, fieldKey *string, sides sp
 		return compareNumberField(db, fields[fieldIndex], sides)
 	}
 	comparison := &Comparison{Metric: MetricPassPercent, Direction: model.DirectionHigher}
+	records := db.Table("quality_records").Where("output_id = ? AND voided_at IS NULL", outputID)
 	isPassing := gorm.Expr("NOT out_of_spec")
 	if fieldIndex >= 0 {
+		records = records.Where("jsonb_exists(field_values, ?)", *fieldKey)
 		comparison.Label, isPassing = fields[fieldIndex].Label, gorm.Expr("NOT jsonb_exists(out_of_spec_keys, ?)", *fieldKey)
 	} else {
 		output, err := database.FindByID[model.Output](db, outputID)
@@ -54,10 +56,8 @@ func compareTemplate(db *gorm.DB, outputID uuid.UUID, fieldKey *string, sides sp
 		}
 		comparison.Label = output.Title
 	}
-	return comparison, comparison.loadSamples(sides, func(bounds interval) (EffectSample, error) {
-		return findSample(db.Table("quality_records").Where("output_id = ? AND voided_at IS NULL", outputID).
-			Select("id AS record_id, entered_at, ? AS is_passing, CAST(? AS integer) AS value", isPassing, isPassing), bounds)
-	})
+	points := records.Select("id AS record_id, entered_at, ? AS is_passing, CAST(? AS integer) AS value", isPassing, isPassing).Session(&gorm.Session{})
+	return comparison, comparison.loadSamples(sides, func(bounds interval) (EffectSample, error) { return findSample(points, bounds) })
 }
 
 // compareNumberField falls back from Ppk to the pass percentage when the readings give no Ppk.
@@ -98,21 +98,25 @@ func compareIndicator(db *gorm.DB, actor policy.Actor, indicatorID uuid.UUID, si
 		return nil, err
 	}
 	query := db.Table("indicator_actuals").Select("entered_at, value, is_target_met AS is_passing, period_key").
-		Where("indicator_id = ? AND replaced_at IS NULL", indicatorID).Order("period_key")
-	overall, firstAfterKey := sides.before, ""
-	if sides.after != nil {
-		overall = interval{to: sides.after.to}
-		firstAfterKey = period.FromDate(period.Kind(indicator.Period), actor.ToLocalDate(*sides.after.from)).String()
+		Where("indicator_id = ?", indicatorID).Order("period_key")
+	if sides.closedAt == nil {
+		query = query.Where("replaced_at IS NULL")
+	} else {
+		query = query.Where("received_at <= ? AND (replaced_at IS NULL OR replaced_at > ?)", sides.closedAt, sides.closedAt)
 	}
 	var points []EffectPoint
-	if err := query.Scopes(overall.filterEntries).Find(&points).Error; err != nil {
+	if err := query.Find(&points).Error; err != nil {
 		return nil, fmt.Errorf("find actuals of indicator %s: %w", indicatorID, err)
 	}
-	beforeCount := slices.IndexFunc(points, func(point EffectPoint) bool {
-		return sides.after != nil && *point.PeriodKey >= firstAfterKey && !point.EnteredAt.Before(*sides.after.from)
-	})
-	if beforeCount < 0 {
-		beforeCount = len(points)
+	beforeCount := len(points)
+	if sides.correctedAt != nil {
+		correctionKey := period.FromDate(period.Kind(indicator.Period), actor.ToLocalDate(*sides.correctedAt)).String()
+		isAfter := func(point EffectPoint) bool {
+			return *point.PeriodKey >= correctionKey && point.EnteredAt.After(*sides.correctedAt)
+		}
+		if index := slices.IndexFunc(points, isAfter); index >= 0 {
+			beforeCount = index
+		}
 	}
 	return &Comparison{
 		Label: indicator.Name, Unit: &indicator.Unit, Metric: MetricMean, Direction: indicator.Direction, Target: new(indicator.Target.InexactFloat64()),

@@ -133,3 +133,30 @@ func TestGetTopicEffect_HasNoComparisonForADeletedSource(t *testing.T) {
 
 	assert.Nil(t, getEffect(plant, insertSourcedTopic(plant, model.SourceBoard, uuid.New(), nil)).Comparison)
 }
+
+func TestGetTopicEffect_DoesNotCountABlankAnswerAsPassing(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	output := plant.InsertTemplate(apitest.BoreField, burrField)
+	topic := insertSourcedTopic(plant, model.SourceRecord, plant.InsertRecord(output, addHours(-2), apitest.JSON{"burrs": false}, "burrs").ID, nil)
+	insertDoneTask(plant, topic, model.TaskCorrective, addHours(-1))
+	plant.InsertRecord(output, apitest.StartTime, apitest.JSON{"bore": 12})
+
+	actual := getEffect(plant, topic).Comparison
+
+	assert.Empty(t, actual.After.Points)
+	assert.Nil(t, actual.IsImproved)
+}
+
+func TestGetTopicEffect_KeepsAnActualThatWasReplacedAfterClosing(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	indicator := insertIndicator(plant, plant.Department, model.PeriodMonth)
+	topic := insertSourcedTopic(plant, model.SourceIndicator, indicator.ID, new("2027-02"))
+	insertActual(plant, indicator, "2027-02", 8, addHours(-48))
+	require.NoError(t, plant.DB.Model(&topic).Update("closed_at", addHours(-1)).Error)
+	replacement := apitest.JSON{"clientId": uuid.New(), "periodKey": "2027-02", "value": 4, "replaceExisting": true}
+	require.Equal(t, http.StatusCreated, plant.Member.Post("/indicators/"+indicator.ID.String()+"/actuals", replacement).Status)
+
+	actual := getEffect(plant, topic).Comparison
+
+	assert.Equal(t, new(8.0), actual.Before.Value)
+}
