@@ -7597,8 +7597,8 @@ components:
           type: integer
         headline:
           type: string
-          description: The first out-of-spec value, or else the first value, as "Bore
-            diameter 12.08 mm".
+          description: The first out-of-spec value, or else the first number, or else the
+            first value, as "Bore diameter 12.08 mm".
         lot:
           type: string
         material:

@@ -159,7 +159,7 @@ components:
         templateVersion: { type: integer }
         headline:
           type: string
-          description: The first out-of-spec value, or else the first value, as "Bore diameter 12.08 mm".
+          description: The first out-of-spec value, or else the first number, or else the first value, as "Bore diameter 12.08 mm".
         lot: { type: string }
         material: { $ref: "#/components/schemas/QualityRecordMaterial" }
         outOfSpec: { type: boolean }

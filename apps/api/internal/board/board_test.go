@@ -78,7 +78,13 @@ func TestBoards_HideAnotherOrganisation(t *testing.T) {
 	for _, response := range []apitest.Response{plant.Admin.Get(path), plant.Admin.Get(path + "/values"), plant.Admin.Delete(path), postValue(plant.Admin, path, 1)} {
 		assert.Equal(t, http.StatusNotFound, response.Status)
 	}
-	refusal := plant.Admin.Post("/boards", apitest.JSON{"name": "Line 1", "departmentId": foreignPlant.Department.ID}).DecodeRefusal()
+}
+
+func TestCreateBoard_RejectsDepartmentOfAnotherOrganisation(t *testing.T) {
+	plant := apitest.NewPlant(t)
+
+	refusal := plant.Admin.Post("/boards", apitest.JSON{"name": "Line 1", "departmentId": plant.AddOrganisation().Department.ID}).DecodeRefusal()
+
 	assert.Contains(t, refusal.Fields, "departmentId")
 }
 

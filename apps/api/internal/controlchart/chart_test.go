@@ -166,7 +166,7 @@ func TestGetControlChart_KeepsPrecisionNearOneMillion(t *testing.T) {
 	assert.InEpsilon(t, 0.001, *actual.Capability.SigmaOverall, 1e-6)
 }
 
-func TestGetControlChart_ShowsTheLatest100PointsByDefaultAnd500AtMost(t *testing.T) {
+func TestGetControlChart_ShowsTheLatest100PointsByDefault(t *testing.T) {
 	plant, output, _ := createChart(t, apitest.BoreField)
 	plant.InsertRecordHistory(output, 600)
 
@@ -174,6 +174,12 @@ func TestGetControlChart_ShowsTheLatest100PointsByDefaultAnd500AtMost(t *testing
 
 	require.Len(t, actual, 100)
 	assert.Equal(t, apitest.StartTime, actual[99].EnteredAt)
+}
+
+func TestGetControlChart_Shows500PointsAtMost(t *testing.T) {
+	plant, output, _ := createChart(t, apitest.BoreField)
+	plant.InsertRecordHistory(output, 600)
+
 	assert.Len(t, apitest.Decode[openapi.ControlChart](plant.Member.Get(buildChartPath(output)+"?limit=500")).Points, 500)
 	assert.Equal(t, http.StatusBadRequest, plant.Member.Get(buildChartPath(output)+"?limit=501").Status)
 }

@@ -1,9 +1,8 @@
-// Package period parses, formats, steps and compares the keys 2027-03, 2027-Q1 and 2027-W09.
+// Package period parses, formats, steps and subtracts the keys 2027-03, 2027-Q1 and 2027-W09.
 // Keys of one kind sort as text in calendar order.
 package period
 
 import (
-	"cmp"
 	"fmt"
 	"regexp"
 	"strconv"
@@ -81,8 +80,17 @@ func ParseAs(kind Kind, key string) (Period, error) {
 	return parsed, err
 }
 
-// Kind returns the length of the period.
-func (p Period) Kind() Kind { return p.kind }
+// DescribeFormat returns the message that tells a user how to write a key of the kind.
+func DescribeFormat(kind Kind) string {
+	switch kind {
+	case Week:
+		return "Enter a week, such as 2027-W09."
+	case Quarter:
+		return "Enter a quarter, such as 2027-Q1."
+	default:
+		return "Enter a month, such as 2027-03."
+	}
+}
 
 // Start returns the first day.
 func (p Period) Start() civil.Date { return p.start }
@@ -128,6 +136,3 @@ func (p Period) Sub(other Period) int {
 		return monthCount
 	}
 }
-
-// Compare returns -1, 0 or 1 as p is before, equal to or after other, which has the same kind.
-func (p Period) Compare(other Period) int { return cmp.Compare(p.Sub(other), 0) }

@@ -18,18 +18,6 @@ func GetPlanKind(planType model.PlanType) Kind {
 	return Month
 }
 
-// DescribeFormat returns the message that tells a user how to write a key of the kind.
-func DescribeFormat(kind Kind) string {
-	switch kind {
-	case Week:
-		return "Enter a week, such as 2027-W09."
-	case Quarter:
-		return "Enter a quarter, such as 2027-Q1."
-	default:
-		return "Enter a month, such as 2027-03."
-	}
-}
-
 // ValidatePlanLine refuses a period, or a completed quantity, that the line's plan type cannot have.
 func ValidatePlanLine(line model.PlanLine, currentWeek Period) error {
 	kind := GetPlanKind(line.Type)

@@ -233,3 +233,15 @@ func TestCreateOutput_TellsHeadToChooseOwnReviewDepartment(t *testing.T) {
 	assert.Equal(t, http.StatusForbidden, response.Status)
 	assert.Contains(t, response.DecodeRefusal().Fields, "reviewDepartmentId")
 }
+
+func TestListOutputs_SearchContinuesAfterCursor(t *testing.T) {
+	f := newFixture(t)
+	for _, title := range []string{"Valve drawing", "Shaft drawing", "Control plan"} {
+		f.createOutput(apitest.JSON{"title": title})
+	}
+
+	firstPage := apitest.Decode[openapi.OutputPage](f.Member.Get("/outputs?query=drawing&limit=1"))
+
+	require.NotNil(t, firstPage.NextCursor)
+	assert.Equal(t, []string{"Valve drawing"}, listOutputTitles(f.Member, "/outputs?query=drawing&cursor="+*firstPage.NextCursor))
+}

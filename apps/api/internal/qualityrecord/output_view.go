@@ -3,6 +3,7 @@ package qualityrecord
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -64,20 +65,42 @@ func (s *Service) ListOutputs(ctx context.Context, actor policy.Actor, filter Ou
 			return database.Page[OutputView]{}, err
 		}
 	}
-	query := selectOutputViews(db, actor).Scopes(
-		database.FilterEqual("outputs.project_id", filter.ProjectID),
-		database.FilterEqual("outputs.kind", filter.Kind),
-		database.FilterEqual("outputs.archived", filter.Archived),
-		database.Search(filter.Query, "outputs.title"),
-	)
-	if filter.TemplatesOnly {
-		query = query.Where(currentFieldsQuery + " <> '[]'")
-	}
-	page, err := outputKeyset.FindPage(query, request)
-	if err != nil {
+	page, err := findOutputPage(db, actor, filter, request)
+	if err != nil || len(page.Items) == 0 {
 		return page, err
 	}
 	return page, completeOutputViews(db, actor, page.Items)
+}
+
+// findOutputPage selects the page of a search before joining, because titles that contain a word
+// often sort together, far from the first page.
+func findOutputPage(db *gorm.DB, actor policy.Actor, filter OutputFilter, request database.PageRequest) (database.Page[OutputView], error) {
+	if filter.Query == nil || strings.TrimSpace(*filter.Query) == "" {
+		return outputKeyset.FindPage(selectOutputViews(db, actor).Scopes(filter.applyWithoutQuery), request)
+	}
+	titles := selectOutputs(db, actor).Select("id", "title").Scopes(filter.applyWithoutQuery)
+	page, err := outputKeyset.FindMatches(titles, "outputs", database.Search(filter.Query, "outputs.title")(db), request)
+	if err != nil || len(page.Items) == 0 {
+		return page, err
+	}
+	ids := make([]uuid.UUID, len(page.Items))
+	for index, output := range page.Items {
+		ids[index] = output.ID
+	}
+	if err := selectOutputViews(db, actor).Where("outputs.id IN ?", ids).Order("outputs.title, outputs.id").Find(&page.Items).Error; err != nil {
+		return page, fmt.Errorf("find outputs of the page: %w", err)
+	}
+	return page, nil
+}
+
+func (filter OutputFilter) applyWithoutQuery(db *gorm.DB) *gorm.DB {
+	db = database.FilterEqual("outputs.project_id", filter.ProjectID)(db)
+	db = database.FilterEqual("outputs.kind", filter.Kind)(db)
+	db = database.FilterEqual("outputs.archived", filter.Archived)(db)
+	if filter.TemplatesOnly {
+		db = db.Where(currentFieldsQuery + " <> '[]'")
+	}
+	return db
 }
 
 // GetOutput returns one output.

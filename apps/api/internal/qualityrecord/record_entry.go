@@ -81,7 +81,7 @@ func (s *Service) insertRecord(ctx context.Context, actor policy.Actor, view *Re
 		if err := database.InsertEntry(tx, &view.QualityRecord); err != nil {
 			return err
 		}
-		if err := s.requestReview(tx, actor, view); err != nil {
+		if err := s.requestReview(tx, actor, view); err != nil || !hasBaseline {
 			return err
 		}
 		return controlchart.NotifyViolations(tx, s.Events, actor, view.QualityRecord, view.Fields)

@@ -38,3 +38,21 @@ func TestListQualityRecords_SearchPagesThroughOldAndRecentMatchesInOrder(t *test
 		assert.Equal(t, expectedIDs, actualIDs, text)
 	}
 }
+
+func TestListQualityRecords_SearchFindsALateRecordBehindAThousandNewerOnes(t *testing.T) {
+	f := newFixture(t)
+	template := f.createTemplate(buildBoreField(10))
+	enterBore(f.Member, template, 1, apitest.JSON{"lot": "2501-A", "enteredAt": apitest.StartTime.AddDate(-2, 0, 0)})
+	f.InsertRecordHistory(f.InsertTemplate(apitest.BoreField), 1100)
+
+	assert.Equal(t, []string{"Bore 1 mm"}, listHeadlines(f.Member, "query=501-a"))
+}
+
+func TestListQualityRecords_SearchFindsTheOldRecordsOfATemplateByItsTitle(t *testing.T) {
+	f := newFixture(t)
+	template := f.createOutput(apitest.JSON{"title": "Leak test", "templateFields": []apitest.JSON{buildBoreField(10)}})
+	enterBore(f.Member, template, 1, apitest.JSON{"enteredAt": apitest.StartTime.AddDate(-2, 0, 0)})
+	f.InsertRecordHistory(f.InsertTemplate(apitest.BoreField), 1100)
+
+	assert.Equal(t, []string{"Bore 1 mm"}, listHeadlines(f.Member, "query=leak"))
+}

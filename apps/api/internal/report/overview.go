@@ -128,10 +128,10 @@ func listDailyYields(db *gorm.DB, actor policy.Actor, inDepartment database.Scop
 }
 
 func listParetoItems(db *gorm.DB, actor policy.Actor, inDepartment database.Scope, since time.Time) ([]ParetoItem, error) {
-	counts := db.Table("quality_records").Select("output_id, field_key, count(*) AS out_of_spec_count").
-		Joins("CROSS JOIN jsonb_array_elements_text(out_of_spec_keys) field_key").
-		Scopes(database.InOrganisation(actor.OrgID), inDepartment).
-		Where("out_of_spec AND voided_at IS NULL AND entered_at >= ?", since).Group("output_id, field_key")
+	// In the select list, the function costs less per record than as a join.
+	failedFields := db.Table("quality_records").Select("output_id, jsonb_array_elements_text(out_of_spec_keys) AS field_key").
+		Scopes(database.InOrganisation(actor.OrgID), inDepartment).Where("out_of_spec AND voided_at IS NULL AND entered_at >= ?", since)
+	counts := db.Table("(?) failed_fields", failedFields).Select("output_id, field_key, count(*) AS out_of_spec_count").Group("output_id, field_key")
 	var items []ParetoItem
 	err := db.Raw(`
 		SELECT ranked.*, outputs.title AS output_title, field ->> 'label' AS field_label, field ->> 'type' = 'number' AS has_control_chart

@@ -80,7 +80,17 @@ func TestGetQualityOverview_RanksOutOfSpecFieldsOfThePeriod(t *testing.T) {
 		{OutputID: output.ID, OutputTitle: output.Title, FieldKey: "bore", FieldLabel: "Bore diameter", HasControlChart: true, OutOfSpecCount: 3, CumulativePercent: 75},
 		{OutputID: output.ID, OutputTitle: output.Title, FieldKey: "burrs", FieldLabel: "Free of burrs", OutOfSpecCount: 1, CumulativePercent: 100},
 	}, actual.Pareto)
-	assert.Equal(t, 4, actual.AwaitingReviewCount)
+}
+
+func TestGetQualityOverview_ListsRecordsAwaitingReviewWhateverThePeriod(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	output := plant.InsertTemplate(apitest.BoreField, burrField)
+	insertFailedRecord(plant, output, addHours(-24*30))
+	plant.InsertRecord(output, apitest.StartTime, apitest.JSON{"bore": 13, "burrs": false}, "burrs", "bore")
+
+	actual := getOverview(plant.Member, "")
+
+	assert.Equal(t, 2, actual.AwaitingReviewCount)
 	assert.Equal(t, &openapi.PendingActionField{Key: "burrs", Label: "Free of burrs", Readings: []float64{}}, actual.AwaitingReview[0].FailedField)
 }
 

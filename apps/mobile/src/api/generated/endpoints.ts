@@ -3422,7 +3422,7 @@ export type QualityRecordSummary = {
   outputId: string;
   outputTitle: string;
   templateVersion: number;
-  /** The first out-of-spec value, or else the first value, as "Bore diameter 12.08 mm". */
+  /** The first out-of-spec value, or else the first number, or else the first value, as "Bore diameter 12.08 mm". */
   headline: string;
   lot?: string;
   material?: QualityRecordMaterial;
