@@ -3,6 +3,8 @@ package requests
 import "github.com/google/uuid"
 
 var qualityEntries = map[string]Entry{
+	"getTemplateCatalogueRevision": buildBareEntry(member),
+
 	"listOutputs":        buildBareEntry(member),
 	"listProjectOutputs": buildRowEntry(member, "projects"),
 	"getOutput":          buildRowEntry(member, "outputs"),

@@ -48,7 +48,7 @@ var operationIDsByLevel = map[accessLevel]string{
 		getProject listQualityRecords createQualityRecord getQualityRecord voidQualityRecord listSalesOrders
 		getSalesOrder exportSpreadsheet listStockMoves createStockMove getTopicEffect listTopics createTopic
 		getTopicDefaults getTopic updateTopic transitionTopic listTopicTasks createTopicTask updateTopicTask
-		deleteTopicTask listUsers getUser`,
+		deleteTopicTask listUsers getUser getTemplateCatalogueRevision`,
 	leadLevel: `
 		createBomLine updateBomLine deleteBomLine fixControlChartBaseline releaseControlChartBaseline
 		setControlChartRules createMaterial updateMaterial createMilestone updateMilestone deleteMilestone

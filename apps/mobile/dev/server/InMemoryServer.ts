@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import type { z } from "zod";
 import type { api, Me } from "../../src/api/generated/endpoints";
 import * as generatedSchemas from "../../src/api/generated/zod.gen";
@@ -96,6 +97,9 @@ export class InMemoryServer {
     switch (route.operationId) {
       case "getHealth":
         return { status: "ok" };
+      case "getTemplateCatalogueRevision":
+        // A new revision each time, because a test may have replaced the listOutputs fixture.
+        return { revision: randomUUID() };
       case "getMe":
         return user;
       case "login":

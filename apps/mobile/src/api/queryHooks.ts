@@ -1,6 +1,5 @@
 import { skipToken, type SkipToken } from "@reduxjs/toolkit/query";
 import { useMemo } from "react";
-import { getCacheKey } from "@/offline/responseCacheSlice";
 import { useAppSelector } from "@/store/hooks";
 import { isAccessError, toApiError, type ApiError } from "./apiError";
 import type {
@@ -11,7 +10,7 @@ import type {
   ReadOperationId,
   ResponseOf,
 } from "./operationTypes";
-import { readApi, type ReadRequest } from "./readApi";
+import { getCacheKey, readApi, type CompleteListRequest, type ReadRequest } from "./readApi";
 
 /** With neither data nor error, the query is loading. With both, data is the last known answer. */
 export type Query<Data> = {
@@ -73,10 +72,12 @@ export function usePagedList<Id extends ListOperationId>(
 export function useCompleteList<Id extends ListOperationId>(
   operationId: Id,
   args: ArgsOf<Id> | SkipToken,
-  ignoredTags?: string[],
+  options?: Pick<CompleteListRequest, "revisionOperationId">,
 ): Query<ItemOf<Id>[]> {
-  const request = createRequest(operationId, args, ignoredTags);
-  const result = readApi.useReadAllPagesQuery(request);
+  const request = createRequest(operationId, args);
+  const result = readApi.useReadAllPagesQuery(
+    request === skipToken ? request : { ...request, ...options },
+  );
   const query = useStoredFallback("readAllPages", request, result, result.currentData);
   return { ...query, data: (query.data as Page<ItemOf<Id>> | undefined)?.items };
 }
@@ -84,11 +85,8 @@ export function useCompleteList<Id extends ListOperationId>(
 function createRequest<Id extends ReadOperationId>(
   operationId: Id,
   args: unknown,
-  ignoredTags?: string[],
 ): ReadRequest<Id> | SkipToken {
-  return args === skipToken
-    ? skipToken
-    : { operationId, args: args as object | undefined, ignoredTags };
+  return args === skipToken ? skipToken : { operationId, args: args as object | undefined };
 }
 
 function useStoredFallback(

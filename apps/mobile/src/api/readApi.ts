@@ -8,9 +8,18 @@ const maxPageSize = 500;
 export type ReadRequest<Id extends ReadOperationId = ReadOperationId> = {
   operationId: Id;
   args: object | undefined;
-  /** Tags of the operation that do not cause a refetch. */
-  ignoredTags?: string[];
 };
+
+export type CompleteListRequest = ReadRequest<ListOperationId> & {
+  /** Names the list's revision. While that is unchanged, the stored copy is not downloaded again. */
+  revisionOperationId?: "getTemplateCatalogueRevision";
+};
+
+type CompleteList = Page & { revision?: string };
+
+export function getCacheKey(endpointName: string, { operationId, args = {} }: ReadRequest): string {
+  return `${endpointName}/${operationId}/${JSON.stringify(args, Object.keys(args).sort())}`;
+}
 
 /** Returns the path and the query parameters of an operation. */
 export function buildRequest(operationId: keyof typeof operations, args: object = {}) {
@@ -23,9 +32,13 @@ export function buildRequest(operationId: keyof typeof operations, args: object 
   return { operationId, url, params };
 }
 
-function getTags(_result: unknown, _error: unknown, { operationId, ignoredTags }: ReadRequest) {
-  const tags: readonly string[] = operations[operationId].tags;
-  return tags.filter((tag) => !ignoredTags?.includes(tag));
+function getTags(_result: unknown, _error: unknown, { operationId }: ReadRequest) {
+  return operations[operationId].tags;
+}
+
+function findStoredList(state: unknown, request: CompleteListRequest): CompleteList | undefined {
+  const { responseCache } = state as { responseCache: Record<string, { data: CompleteList }> };
+  return responseCache[getCacheKey("readAllPages", request)]?.data;
 }
 
 /** Three ways to read any operation: one response, page by page, or every page at once. */
@@ -43,8 +56,19 @@ export const readApi = baseApi.injectEndpoints({
       providesTags: getTags,
     }),
 
-    readAllPages: build.query<Page, ReadRequest<ListOperationId>>({
-      async queryFn({ operationId, args }, _queryApi, _extraOptions, baseQuery) {
+    readAllPages: build.query<CompleteList, CompleteListRequest>({
+      async queryFn(listRequest, queryApi, _extraOptions, baseQuery) {
+        const { operationId, args, revisionOperationId } = listRequest;
+        // The revision is read first, so that a change during the download causes another one.
+        let revision: string | undefined;
+        if (revisionOperationId) {
+          const { data, error } = await baseQuery(buildRequest(revisionOperationId));
+          if (error) return { error };
+          ({ revision } = data as { revision: string });
+          const storedList = findStoredList(queryApi.getState(), listRequest);
+          if (storedList?.revision === revision) return { data: storedList };
+        }
+
         const items: unknown[] = [];
         let cursor: string | undefined;
         do {
@@ -55,7 +79,7 @@ export const readApi = baseApi.injectEndpoints({
           items.push(...page.items);
           cursor = page.nextCursor;
         } while (cursor);
-        return { data: { items } };
+        return { data: { items, revision } };
       },
       providesTags: getTags,
     }),

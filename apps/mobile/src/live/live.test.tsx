@@ -1,5 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { createFakePushGateway } from "@dev/services/fakePushGateway";
-import { buildUser, passTime, renderApp } from "@dev/testing";
+import { buildUser, createInMemoryServer, passTime, renderApp } from "@dev/testing";
 import { FakeWebSocket } from "@dev/testing/FakeWebSocket";
 import { act, screen } from "@testing-library/react-native";
 import { AppState, type AppStateStatus } from "react-native";
@@ -12,8 +13,8 @@ function getLastSocket(): FakeWebSocket {
   return socket;
 }
 
-async function renderSubscribedApp() {
-  const rendered = await renderApp({ path, user: buildUser() });
+async function renderSubscribedApp(server = createInMemoryServer()) {
+  const rendered = await renderApp({ path, user: buildUser(), server });
   getLastSocket().receiveTags([]);
   await passTime(3000);
   return rendered;
@@ -48,16 +49,6 @@ describe("live updates", () => {
     expect(server.listRequests("listDepartments")).toHaveLength(countBefore + 1);
   });
 
-  it("keeps the template catalogue when a file is uploaded", async () => {
-    const { server } = await renderSubscribedApp();
-    const countBefore = server.listRequests("listOutputs").length;
-
-    getLastSocket().receiveTags(["Files"]);
-    await passTime(3000);
-
-    expect(server.listRequests("listOutputs")).toHaveLength(countBefore);
-  });
-
   it("reconnects after the connection closes", async () => {
     await renderSubscribedApp();
 
@@ -84,6 +75,43 @@ describe("live updates", () => {
     await passTime(100);
 
     expect(server.listRequests("listDepartments")).toHaveLength(countBefore + 1);
+  });
+});
+
+describe("the template catalogue", () => {
+  async function renderWithRevision() {
+    const server = createInMemoryServer();
+    server.respond("getTemplateCatalogueRevision", { revision: randomUUID() });
+    return renderSubscribedApp(server);
+  }
+
+  it("is not downloaded again while its revision is unchanged", async () => {
+    const { server } = await renderWithRevision();
+
+    getLastSocket().receiveTags(["Projects", "Files"]);
+    await passTime(3000);
+
+    expect(server.listRequests("listOutputs")).toHaveLength(1);
+  });
+
+  it("is not downloaded again after a restart", async () => {
+    const { phone, server } = await renderWithRevision();
+    screen.unmount();
+
+    await renderApp({ path, phone });
+    await passTime(3000);
+
+    expect(server.listRequests("listOutputs")).toHaveLength(1);
+  });
+
+  it("is downloaded again when its revision changes", async () => {
+    const { server } = await renderWithRevision();
+
+    server.respond("getTemplateCatalogueRevision", { revision: randomUUID() });
+    getLastSocket().receiveTags(["Outputs"]);
+    await passTime(3000);
+
+    expect(server.listRequests("listOutputs")).toHaveLength(2);
   });
 });
 

@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 import { isAccessError, toApiError } from "@/api/apiError";
-import { readApi, type ReadRequest } from "@/api/readApi";
+import { getCacheKey, readApi, type ReadRequest } from "@/api/readApi";
 import { sessionEnded, sessionStarted } from "@/session/sessionSlice";
 
 const maxEntryCount = 150;
@@ -21,10 +21,6 @@ type ResponseCache = Record<string, CachedResponse>;
 
 const initialState: ResponseCache = {};
 const { read, readPages, readAllPages } = readApi.endpoints;
-
-export function getCacheKey(endpointName: string, { operationId, args = {} }: ReadRequest): string {
-  return `${endpointName}/${operationId}/${JSON.stringify(args, Object.keys(args).sort())}`;
-}
 
 type FulfilledMeta = {
   arg: { endpointName: string; originalArgs: ReadRequest };

@@ -3,8 +3,11 @@ import { useMaterialCatalogue } from "./materials/materialHooks";
 
 /** Each catalogue is one shared query, so a screen that uses its hook reads the phone's copy. */
 export function useTemplateCatalogue() {
-  // Entry forms show no files, and each upload would make every phone download every template.
-  return useCompleteList("listOutputs", { templatesOnly: true }, ["Files"]);
+  return useCompleteList(
+    "listOutputs",
+    { templatesOnly: true },
+    { revisionOperationId: "getTemplateCatalogueRevision" },
+  );
 }
 
 export function useBoardCatalogue() {
