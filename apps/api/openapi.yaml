@@ -3564,6 +3564,29 @@ paths:
                 $ref: "#/components/schemas/StockCount"
         default:
           $ref: "#/components/responses/Error"
+  /template-catalogue/revision:
+    get:
+      operationId: getTemplateCatalogueRevision
+      summary: Get a value that changes whenever the list of templates does
+      description: A phone downloads the templates only when this differs from its
+        stored copy's.
+      tags:
+        - Outputs
+        - Files
+        - Projects
+        - Departments
+        - Users
+      x-roles:
+        - everyRole
+      responses:
+        "200":
+          description: The current revision.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CatalogueRevision"
+        default:
+          $ref: "#/components/responses/Error"
   /topics/{id}/effect:
     get:
       operationId: getTopicEffect
@@ -8423,6 +8446,14 @@ components:
             version_conflict.
         comment:
           $ref: "#/components/schemas/LongText"
+    CatalogueRevision:
+      type: object
+      required:
+        - revision
+      properties:
+        revision:
+          type: string
+          format: uuid
     TopicEffect:
       type: object
       properties:

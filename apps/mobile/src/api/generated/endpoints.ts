@@ -1193,6 +1193,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["StockMoves"],
       }),
+      getTemplateCatalogueRevision: build.query<
+        GetTemplateCatalogueRevisionApiResponse,
+        GetTemplateCatalogueRevisionApiArg
+      >({
+        query: () => ({ url: `/template-catalogue/revision` }),
+        providesTags: ["Outputs", "Files", "Projects", "Departments", "Users"],
+      }),
       getTopicEffect: build.query<GetTopicEffectApiResponse, GetTopicEffectApiArg>({
         query: (queryArg) => ({ url: `/topics/${encodeURIComponent(String(queryArg.id))}/effect` }),
         providesTags: ["TopicEffects", "Topics", "Records", "Outputs", "Indicators", "Boards"],
@@ -2116,6 +2123,9 @@ export type CreateStockCountApiArg = {
   id: string;
   stockCountInput: StockCountInput;
 };
+export type GetTemplateCatalogueRevisionApiResponse =
+  /** status 200 The current revision. */ CatalogueRevision;
+export type GetTemplateCatalogueRevisionApiArg = void;
 export type GetTopicEffectApiResponse =
   /** status 200 The evidence. `comparison` is absent when the topic has no source with data. */ TopicEffect;
 export type GetTopicEffectApiArg = {
@@ -3744,6 +3754,9 @@ export type StockCountInput = {
   /** The stock shown to the user. Any other current stock is a version_conflict. */
   onHand: number;
   comment?: LongText;
+};
+export type CatalogueRevision = {
+  revision: string;
 };
 export type EffectMetric = "ppk" | "mean" | "pass_percent";
 export type EffectPoint = {
