@@ -36,6 +36,10 @@ func (queryLogger) ParamsFilter(_ context.Context, sql string, _ ...any) (string
 // Trace omits the errors that a request's input or cancellation causes. They are still returned,
 // and the HTTP layer logs any that no service turns into a refusal.
 func (l queryLogger) Trace(ctx context.Context, begin time.Time, getStatement func() (string, int64), err error) {
+	// GORM's slog logger renders the statement even when it logs nothing.
+	if err == nil && time.Since(begin) < slowQueryThreshold {
+		return
+	}
 	if !isCausedByRequest(err) {
 		l.Interface.Trace(ctx, begin, getStatement, err)
 	}
