@@ -11,6 +11,7 @@ import (
 	"github.com/google/uuid"
 
 	"rondel/internal/account"
+	"rondel/internal/controlchart"
 	"rondel/internal/core"
 	"rondel/internal/reminder"
 )
@@ -32,6 +33,7 @@ func RunJobs(ctx context.Context, dependencies core.Dependencies) error {
 	}
 	reminders := &reminder.Service{Dependencies: dependencies}
 	accounts := &account.Service{Dependencies: dependencies}
+	charts := &controlchart.Service{Dependencies: dependencies}
 	jobs := []struct {
 		name, crontab string
 		run           func(context.Context) error
@@ -39,6 +41,7 @@ func RunJobs(ctx context.Context, dependencies core.Dependencies) error {
 		// gocron replays no missed run, and the organisation's time zone can change, so the job
 		// checks every minute whether today's run is due.
 		{"daily reminders", "* * * * *", reminders.RunDueJobs},
+		{"refresh violating fields", "* * * * *", charts.RefreshViolatingFields},
 		{"delete expired rows", "0 * * * *", accounts.DeleteExpiredRows},
 	}
 	for _, job := range jobs {

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"rondel/internal/apitest"
+	"rondel/internal/database"
 	"rondel/internal/model"
 	"rondel/internal/server"
 )
@@ -56,4 +57,16 @@ func TestRunJobs_DeletesExpiredSessions(t *testing.T) {
 	startJobs(t, plant)
 
 	require.Eventually(t, func() bool { return plant.CountRows(&model.Session{}) == 1 }, jobTimeout, pollInterval)
+}
+
+func TestRunJobs_RefreshesStaleCharts(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	require.NoError(t, plant.DB.Exec("INSERT INTO stale_charts VALUES (?)", model.NewID()).Error)
+
+	startJobs(t, plant)
+
+	require.Eventually(t, func() bool {
+		isStale, err := database.Exists(plant.DB.Table("stale_charts"))
+		return err == nil && !isStale
+	}, jobTimeout, pollInterval)
 }
