@@ -14,10 +14,7 @@ import (
 	"rondel/internal/apperror"
 )
 
-const (
-	defaultPageSize = 30
-	probeRowCount   = 1000
-)
+const defaultPageSize = 30
 
 // PageRequest holds the parameters that every list takes.
 type PageRequest struct {
@@ -57,25 +54,6 @@ func (keyset Keyset[Row, Key]) FindPage(query *gorm.DB, request PageRequest) (Pa
 		return Page[Row]{}, err
 	}
 	return keyset.readPage(query, request)
-}
-
-// FindMatches is FindPage for the rows of query, on table, that match an indexed condition. It reads
-// the next probeRowCount rows in order, and if they do not fill the page, sorts all matches. The
-// planner alone assumes that matches are spread evenly, and reads most of the table to reach old ones.
-func (keyset Keyset[Row, Key]) FindMatches(query *gorm.DB, table string, condition any, request PageRequest) (Page[Row], error) {
-	following, err := keyset.selectFollowingRows(query.Table(table), request)
-	if err != nil {
-		return Page[Row]{}, err
-	}
-	following = following.Session(&gorm.Session{})
-	db := query.Session(&gorm.Session{NewDB: true})
-	probe := following.Order(keyset.buildOrder()).Limit(probeRowCount)
-	page, err := keyset.readPage(db.Table("(?) AS "+table, probe).Where(condition), request)
-	if err != nil || page.NextCursor != nil {
-		return page, err
-	}
-	// OFFSET 0 hides the order from the subquery's plan.
-	return keyset.readPage(db.Table("(? OFFSET 0) AS "+table, following.Where(condition)), request)
 }
 
 func (keyset Keyset[Row, Key]) selectFollowingRows(query *gorm.DB, request PageRequest) (*gorm.DB, error) {

@@ -2,6 +2,26 @@ package database
 
 import "gorm.io/gorm"
 
+const probeRowCount = 1000
+
+// FindMatches is FindPage for the rows of query, on table, that match an indexed condition. When
+// ProbePage does not settle the page, it sorts all matches. The planner alone assumes that matches
+// are spread evenly, and reads most of the table to reach clustered ones.
+func (keyset Keyset[Row, Key]) FindMatches(query *gorm.DB, table string, condition any, request PageRequest) (Page[Row], error) {
+	query = query.Session(&gorm.Session{})
+	page, isFinal, err := keyset.ProbePage(query, table, condition, request)
+	if err != nil || isFinal {
+		return page, err
+	}
+	following, err := keyset.selectFollowingRows(query.Table(table), request)
+	if err != nil {
+		return Page[Row]{}, err
+	}
+	// OFFSET 0 hides the order from the subquery's plan.
+	matches := query.Session(&gorm.Session{NewDB: true}).Table("(? OFFSET 0) AS "+table, following.Where(condition))
+	return keyset.readPage(matches, request)
+}
+
 // ProbePage looks for a page of the rows that match condition among the next probeRowCount rows of
 // query, on table. isFinal is false when later rows could add to the page.
 func (keyset Keyset[Row, Key]) ProbePage(query *gorm.DB, table string, condition any, request PageRequest) (page Page[Row], isFinal bool, err error) {
