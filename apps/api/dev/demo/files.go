@@ -55,7 +55,7 @@ func seedFiles(ctx context.Context, p *plant) error {
 		return err
 	}
 	for _, output := range outputs {
-		file := textFile{strings.ReplaceAll(strings.ToLower(output.Title), " ", "-") + ".txt", "text/plain", fmt.Sprintf(outputFileFormat, output.Title)}
+		file := textFile{output.Title + ".txt", "text/plain", fmt.Sprintf(outputFileFormat, output.Title)}
 		if err := uploadFiles(ctx, p.Dependencies, p.manager, model.Ref{Type: model.RefOutput, ID: output.ID}, file); err != nil {
 			return err
 		}
