@@ -1,7 +1,6 @@
 package qualityrecord
 
 import (
-	"bytes"
 	"encoding/json"
 	"fmt"
 	"slices"
@@ -30,30 +29,26 @@ func (value fieldValue) isBlank() bool {
 // decodeValue reports isValid false when encoded does not have the field's type. An absent value,
 // blank text and an empty array are blank for every type.
 func decodeValue(field model.TemplateField, encoded json.RawMessage) (value fieldValue, isValid bool) {
-	if encoded == nil {
+	if len(encoded) == 0 {
 		return fieldValue{}, true
 	}
-	// Decoding straight into a decimal would accept the text "007" as 7.
-	decoder := json.NewDecoder(bytes.NewReader(encoded))
-	decoder.UseNumber()
-	var decoded any
-	if decoder.Decode(&decoded) != nil {
-		return fieldValue{}, false
-	}
-	switch typed := decoded.(type) {
-	case string:
-		text := strings.TrimSpace(typed)
-		return fieldValue{text: text}, text == "" || field.Type == model.FieldText
-	case bool:
-		return fieldValue{answer: &typed}, field.Type == model.FieldBool
-	case json.Number:
-		reading, err := decimal.NewFromString(typed.String())
-		return fieldValue{readings: []decimal.Decimal{reading}}, err == nil && field.Type == model.FieldNumber && field.SubgroupSize == nil
-	case []any:
+	// The first byte gives the JSON type. Decoding straight into a decimal would accept the text "007" as 7.
+	switch encoded[0] {
+	case '"':
+		err := json.Unmarshal(encoded, &value.text)
+		value.text = strings.TrimSpace(value.text)
+		return value, err == nil && (value.text == "" || field.Type == model.FieldText)
+	case 't', 'f':
+		return fieldValue{answer: new(encoded[0] == 't')}, field.Type == model.FieldBool
+	case '[':
 		err := json.Unmarshal(encoded, &value.readings)
-		return value, err == nil && (len(typed) == 0 || field.SubgroupSize != nil && len(typed) == *field.SubgroupSize)
+		return value, err == nil && (len(value.readings) == 0 || field.SubgroupSize != nil && len(value.readings) == *field.SubgroupSize)
 	default:
-		return fieldValue{}, false
+		reading, err := decimal.NewFromString(string(encoded))
+		if err != nil {
+			return fieldValue{}, false
+		}
+		return fieldValue{readings: []decimal.Decimal{reading}}, field.Type == model.FieldNumber && field.SubgroupSize == nil
 	}
 }
 

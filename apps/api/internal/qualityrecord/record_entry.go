@@ -116,9 +116,10 @@ func (s *Service) buildRecord(actor policy.Actor, input RecordInput, entry entry
 
 func loadEntryContext(db *gorm.DB, actor policy.Actor, input RecordInput) (entryContext, error) {
 	var entry entryContext
+	// Scan would format the statement with its values on every call.
 	result := db.Raw(entryContextQuery, map[string]any{
 		"orgID": actor.OrgID, "outputID": input.OutputID, "templateVersion": input.TemplateVersion, "materialID": input.MaterialID,
-	}).Scan(&entry)
+	}).Find(&entry)
 	switch {
 	case result.Error != nil:
 		return entry, fmt.Errorf("load template of output %s: %w", input.OutputID, result.Error)
