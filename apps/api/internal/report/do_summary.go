@@ -38,7 +38,7 @@ func (s *Service) GetDoSummary(ctx context.Context, actor policy.Actor) (DoSumma
 			(SELECT count(*) FROM changes WHERE org_id = @orgID AND state = 'under_review') AS change_under_review_count,
 			(SELECT count(*) FROM sales_orders WHERE org_id = @orgID AND status = 'open') AS open_order_count
 		FROM (@indicatorCounts) indicator_counts`,
-		map[string]any{"orgID": actor.OrgID, "midnight": today.In(actor.Location), "indicatorCounts": indicatorCounts}).Scan(&summary).Error
+		map[string]any{"orgID": actor.OrgID, "midnight": today.In(actor.Location), "indicatorCounts": indicatorCounts}).Find(&summary).Error
 	if err != nil {
 		return DoSummary{}, fmt.Errorf("compute Do summary: %w", err)
 	}

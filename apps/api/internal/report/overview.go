@@ -102,50 +102,50 @@ func (s *Service) GetQualityOverview(ctx context.Context, actor policy.Actor, re
 // listDailyYields reads the trigger-maintained counts, so its cost depends on dayCount and not on
 // the number of records.
 func listDailyYields(db *gorm.DB, actor policy.Actor, inDepartment database.Scope, firstDate civil.Date, dayCount int) ([]DailyYield, error) {
-	days := make([]DailyYield, dayCount)
-	midnights := make([]string, dayCount)
-	for index := range days {
-		days[index].Date = firstDate.AddDays(index)
-		midnights[index] = days[index].Date.In(actor.Location).Format(time.RFC3339)
+	midnights := make([]string, dayCount+1)
+	for index := range midnights {
+		midnights[index] = firstDate.AddDays(index).In(actor.Location).Format(time.RFC3339)
 	}
-	var rows []struct {
-		DayIndex int
-		Yield
-	}
-	// The subquery makes PostgreSQL parse the midnights once instead of once per row.
-	err := db.Table("quality_record_counts").
-		Select(`width_bucket(interval_start, (SELECT CAST(string_to_array(?, ',') AS timestamptz[]))) - 1 AS day_index,
-			sum(record_count) AS record_count, sum(out_of_spec_count) AS out_of_spec_count`, strings.Join(midnights, ",")).
-		Scopes(database.InOrganisation(actor.OrgID), inDepartment).Where("interval_start >= ?", firstDate.In(actor.Location)).
-		Group("day_index").Find(&rows).Error
+	sums := db.Table("quality_record_counts").
+		Select("coalesce(sum(record_count), 0) AS record_count, coalesce(sum(out_of_spec_count), 0) AS out_of_spec_count").
+		Scopes(database.InOrganisation(actor.OrgID), inDepartment).Where("interval_start >= day_start AND interval_start < day_end")
+	var yields []Yield
+	err := db.Raw(`
+		SELECT sums.* FROM unnest(CAST(string_to_array(?, ',') AS timestamptz[]), CAST(string_to_array(?, ',') AS timestamptz[])) days(day_start, day_end)
+		CROSS JOIN LATERAL (?) sums ORDER BY day_start`,
+		strings.Join(midnights[:dayCount], ","), strings.Join(midnights[1:], ","), sums).Find(&yields).Error
 	if err != nil {
 		return nil, fmt.Errorf("sum record counts since %s: %w", firstDate, err)
 	}
-	for _, row := range rows {
-		days[row.DayIndex].Yield = row.Yield
+	days := make([]DailyYield, len(yields))
+	for index, yield := range yields {
+		days[index] = DailyYield{Date: firstDate.AddDays(index), Yield: yield}
 	}
 	return days, nil
 }
 
 func listParetoItems(db *gorm.DB, actor policy.Actor, inDepartment database.Scope, since time.Time) ([]ParetoItem, error) {
-	// In the select list, the function costs less per record than as a join.
-	failedFields := db.Table("quality_records").Select("output_id, jsonb_array_elements_text(out_of_spec_keys) AS field_key").
-		Scopes(database.InOrganisation(actor.OrgID), inDepartment).Where("out_of_spec AND voided_at IS NULL AND entered_at >= ?", since)
-	counts := db.Table("(?) failed_fields", failedFields).Select("output_id, field_key, count(*) AS out_of_spec_count").Group("output_id, field_key")
+	// Grouping first expands each distinct array of keys once, instead of once per record.
+	keyCounts := db.Table("quality_records").Select("output_id, jsonb_array_elements_text(out_of_spec_keys) AS field_key, count(*) AS record_count").
+		Scopes(database.InOrganisation(actor.OrgID), inDepartment).
+		Where("out_of_spec AND voided_at IS NULL AND entered_at >= ?", since).Group("output_id, out_of_spec_keys")
+	counts := db.Table("(?) key_counts", keyCounts).
+		Select("output_id, field_key, CAST(sum(record_count) AS integer) AS out_of_spec_count").Group("output_id, field_key")
 	var items []ParetoItem
 	err := db.Raw(`
-		SELECT ranked.*, outputs.title AS output_title, field ->> 'label' AS field_label, field ->> 'type' = 'number' AS has_control_chart
+		SELECT ranked.*, outputs.title AS output_title,
+			100.0 * sum(out_of_spec_count) OVER (ORDER BY out_of_spec_count DESC, output_id, field_key) / total_count AS cumulative_percent,
+			field ->> 'label' AS field_label, field ->> 'type' = 'number' AS has_control_chart
 		FROM (
-			SELECT *, 100.0 * sum(out_of_spec_count) OVER ranking / sum(out_of_spec_count) OVER () AS cumulative_percent
-			FROM (?) counts WINDOW ranking AS (ORDER BY out_of_spec_count DESC, output_id, field_key)
-			ORDER BY cumulative_percent LIMIT ?
+			SELECT *, sum(out_of_spec_count) OVER () AS total_count FROM (?) counts
+			ORDER BY out_of_spec_count DESC, output_id, field_key LIMIT ?
 		) ranked
 		JOIN outputs ON outputs.id = ranked.output_id
 		CROSS JOIN LATERAL (
 			SELECT field FROM template_versions, jsonb_array_elements(fields) field
 			WHERE output_id = ranked.output_id AND field ->> 'key' = ranked.field_key ORDER BY number DESC LIMIT 1
 		) definition
-		ORDER BY cumulative_percent`, counts, maxParetoLength).Scan(&items).Error
+		ORDER BY cumulative_percent`, counts, maxParetoLength).Find(&items).Error
 	if err != nil {
 		return nil, fmt.Errorf("rank out-of-spec fields since %s: %w", since, err)
 	}
