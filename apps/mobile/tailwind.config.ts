@@ -21,7 +21,6 @@ export default {
       body: ["14px", "20px"],
       control: ["16px", "22px"],
       title: ["18px", "24px"],
-      reading: ["22px", "28px"],
       figure: ["28px", "34px"],
       brand: ["36px", "44px"],
     },

@@ -1,5 +1,5 @@
 import "@expo/metro-runtime";
-import "./coveredScreens.css";
+import "./browser.css";
 import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { App } from "@/App";

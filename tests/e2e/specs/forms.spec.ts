@@ -1,6 +1,7 @@
 import type { DepartmentPage } from "@/api/generated/endpoints";
 import { expect, test } from "../support/fixtures";
 import { findField, findText, pressButton, pressMenuAction } from "../support/phone";
+import { createTemplate } from "../support/records";
 
 test("a list shows a new item after its form is saved", async ({ plant, openPhone }) => {
   const page = await openPhone(plant.admin, "/admin/departments");
@@ -24,6 +25,21 @@ test("a refused form shows the message, keeps its values and stores nothing", as
   await expect(findText(page, "A department with this name already exists.")).toBeVisible();
   await expect(findField(page, "Name")).toHaveValue("machining");
   expect((await plant.admin.get<DepartmentPage>("/departments")).items).toHaveLength(1);
+});
+
+test("a failed submit scrolls to an unanswered choice", async ({ plant, openPhone }) => {
+  const notes = Array.from({ length: 12 }, (_, index) => ({
+    label: `Note ${index}`,
+    type: "text" as const,
+  }));
+  const { id } = await createTemplate(plant, {
+    templateFields: [...notes, { label: "Sealed", type: "bool", required: true }],
+  });
+  const page = await openPhone(plant.member, `/outputs/${id}/record`);
+
+  await pressButton(page, "Save record");
+
+  await expect(page.getByRole("radiogroup", { name: "Sealed" })).toBeInViewport();
 });
 
 test("leaving a form asks before it discards typed text", async ({ plant, openPhone }) => {

@@ -2,7 +2,6 @@ export { Chart } from "./Chart";
 export { ChartCaption } from "./ChartCaption";
 export { useChart } from "./ChartContext";
 export { ChartText } from "./ChartText";
-
 export { Legend } from "./Legend";
 export { Bars, LineSeries } from "./marks";
 export { getBarWidthRatio, type Plot } from "./plot";

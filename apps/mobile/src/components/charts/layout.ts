@@ -96,3 +96,16 @@ export function spreadLabels(positions: readonly number[], maxY: number): number
     return previousY;
   });
 }
+
+/** Returns the lines from top to bottom, each with a labelY that overlaps no other label. */
+export function positionLabels<Line extends { value: number }>(
+  lines: readonly Line[],
+  { getY, bottom }: Pick<ChartLayout, "getY" | "bottom">,
+) {
+  const sortedLines = [...lines].sort((first, second) => second.value - first.value);
+  const positions = spreadLabels(
+    sortedLines.map((line) => getY(line.value)),
+    bottom,
+  );
+  return sortedLines.map((line, index) => ({ ...line, labelY: positions[index] ?? 0 }));
+}

@@ -1,6 +1,6 @@
 import { formatNumber, html, type Html } from "@/formatting";
 import { colors, type ColorName } from "@/theme/tokens";
-import { createLayout, labelGap, spreadLabels, type ChartLayout } from "./layout";
+import { createLayout, labelGap, positionLabels, type ChartLayout } from "./layout";
 import { getBarWidthRatio, type Plot } from "./plot";
 import type { ReferenceLine } from "./references";
 
@@ -59,13 +59,8 @@ function renderAxes({ axisLabels }: Plot, { ticks, left, right, bottom, getY }: 
 }
 
 function renderReferences(plot: Plot, { left, right, top, bottom, getX, getY }: ChartLayout) {
-  const lines = [...plot.referenceLines].sort((first, second) => second.value - first.value);
-  const labelPositions = spreadLabels(
-    lines.map((line) => getY(line.value)),
-    bottom,
-  );
   return [
-    lines.map((line, index) => [
+    positionLabels(plot.referenceLines, { getY, bottom }).map((line) => [
       renderLine(
         [
           [left, getY(line.value)],
@@ -73,12 +68,7 @@ function renderReferences(plot: Plot, { left, right, top, bottom, getX, getY }: 
         ],
         line,
       ),
-      renderText(
-        [right + labelGap, labelPositions[index] ?? 0],
-        line.label,
-        "start",
-        line.labelColor,
-      ),
+      renderText([right + labelGap, line.labelY], line.label, "start", line.labelColor),
     ]),
     plot.verticalLines.map((line) => [
       renderLine(
@@ -99,8 +89,8 @@ function renderMarks(plot: Plot, { slotWidth, getX, getY }: ChartLayout) {
   );
   if (plot.mark === "bars") {
     const halfWidth = (slotWidth * getBarWidthRatio(plot)) / 2;
-    return marks.map(({ x, y }) =>
-      renderRectangle([x - halfWidth, y], [x + halfWidth, getY(0)], "primary"),
+    return marks.map(({ x, y, color }) =>
+      renderRectangle([x - halfWidth, y], [x + halfWidth, getY(0)], color ?? "primary"),
     );
   }
   return [

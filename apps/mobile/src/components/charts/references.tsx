@@ -2,7 +2,7 @@ import { G, Line, Rect } from "react-native-svg";
 import { colors, type ColorName } from "@/theme/tokens";
 import { useChart } from "./ChartContext";
 import { ChartText } from "./ChartText";
-import { labelGap, labelHeight, measureLabels, spreadLabels } from "./layout";
+import { labelGap, labelHeight, measureLabels, positionLabels } from "./layout";
 
 type LineStyle = { label: string; color?: ColorName; isDashed?: boolean };
 
@@ -15,15 +15,10 @@ function getStroke({ color = "faint", isDashed }: LineStyle) {
 
 export function ReferenceLines({ lines }: { lines: readonly ReferenceLine[] }) {
   const { left, right, bottom, getY } = useChart();
-  const sortedLines = [...lines].sort((a, b) => b.value - a.value);
-  const labelPositions = spreadLabels(
-    sortedLines.map((line) => getY(line.value)),
-    bottom,
-  );
-  return sortedLines.map((line, index) => (
+  return positionLabels(lines, { getY, bottom }).map((line, index) => (
     <G key={index}>
       <Line x1={left} x2={right} y1={getY(line.value)} y2={getY(line.value)} {...getStroke(line)} />
-      <ChartText x={right + labelGap} y={labelPositions[index] ?? 0} color={line.labelColor}>
+      <ChartText x={right + labelGap} y={line.labelY} color={line.labelColor}>
         {line.label}
       </ChartText>
     </G>

@@ -24,6 +24,7 @@ export function DateField<Values extends FieldValues, Output>({
         icon={Calendar}
         valueLabel={date ? dates.formatWeekdayDate(date) : undefined}
         errorMessage={fieldState.error?.message}
+        focusRef={field.ref}
         onPress={() => setIsOpen(true)}
         onClear={() => field.onChange(null)}
       />

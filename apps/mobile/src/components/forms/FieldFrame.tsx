@@ -1,9 +1,10 @@
-import type { PropsWithChildren } from "react";
+import { use, useImperativeHandle, useRef, type PropsWithChildren, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import type { Control, FieldPathByValue, FieldValues } from "react-hook-form";
 import { View } from "react-native";
 import { InlineMessage } from "../InlineMessage";
 import { Text } from "../Text";
+import { ScrollToFieldContext } from "./KeyboardForm";
 
 export type FieldFrameProps = {
   label: string;
@@ -19,6 +20,12 @@ export type FieldProps<Values extends FieldValues, Output, Value> = FieldFramePr
   name: FieldPathByValue<Values, Value>;
 };
 
+export type FieldStateProps = {
+  errorMessage?: string;
+  /** The controller's `ref` of a field without a text input, so that a failed submit scrolls to it. */
+  focusRef?: Ref<{ focus: () => void }>;
+};
+
 /** The label, hint and error that every type of field shares. */
 export function FieldFrame({
   label,
@@ -26,12 +33,18 @@ export function FieldFrame({
   hint,
   isOptional,
   errorMessage,
+  focusRef,
   children,
-}: PropsWithChildren<FieldFrameProps & { errorMessage?: string }>) {
+}: PropsWithChildren<FieldFrameProps & FieldStateProps>) {
   const { t } = useTranslation();
+  const frame = useRef<View>(null);
+  const scrollToField = use(ScrollToFieldContext);
+  useImperativeHandle(focusRef, () => ({
+    focus: () => frame.current && scrollToField(frame.current),
+  }));
   const asideText = aside ?? (isOptional ? t("form.optional") : undefined);
   return (
-    <View className="gap-1.5">
+    <View ref={frame} className="gap-1.5">
       <View className="flex-row items-center gap-3">
         <Text weight="medium" className="flex-1">
           {label}

@@ -11,6 +11,9 @@ export type InputProps = TextInputProps & {
   status?: keyof typeof borderClasses;
   /** The 56-point size for the shop floor. */
   isLarge?: boolean;
+  /** Starts a multiline box at the height of one line. It grows with its text. */
+  isCompact?: boolean;
+  leading?: ReactNode;
   /** A unit, icon or IconButton inside the box. */
   trailing?: ReactNode;
 };
@@ -19,6 +22,8 @@ export type InputProps = TextInputProps & {
 export function Input({
   status,
   isLarge,
+  isCompact,
+  leading,
   trailing,
   className,
   onFocus,
@@ -42,6 +47,7 @@ export function Input({
         status ? borderClasses[status] : restingBorderClass,
       )}
     >
+      {leading}
       <TextInput
         placeholderTextColor={colors.secondary}
         maxFontSizeMultiplier={2}
@@ -49,7 +55,8 @@ export function Input({
         className={clsx(
           "min-w-0 flex-1 px-3 text-text outline-none",
           isLarge ? "min-h-14 font-semibold text-[22px]" : "font-regular text-[16px]",
-          props.multiline ? "min-h-24 py-3" : !isLarge && "min-h-12",
+          props.multiline && "py-3",
+          !isLarge && (props.multiline && !isCompact ? "min-h-24" : "min-h-12"),
           className,
         )}
         onFocus={(event) => {

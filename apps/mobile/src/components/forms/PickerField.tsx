@@ -27,6 +27,7 @@ export function PickerField<Values extends FieldValues, Output, Item>({
         {...frame}
         valueLabel={picked?.label}
         errorMessage={fieldState.error?.message}
+        focusRef={field.ref}
         onPress={() => setIsOpen(true)}
         onClear={() => field.onChange(null)}
       />

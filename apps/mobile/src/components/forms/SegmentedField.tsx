@@ -18,7 +18,7 @@ export function SegmentedField<Values extends FieldValues, Output, Value>({
 }: SegmentedFieldProps<Values, Output, Value>) {
   const { field, fieldState } = useController({ control, name });
   return (
-    <FieldFrame {...frame} errorMessage={fieldState.error?.message}>
+    <FieldFrame {...frame} errorMessage={fieldState.error?.message} focusRef={field.ref}>
       <SegmentedControl<Value>
         label={frame.label}
         options={options}

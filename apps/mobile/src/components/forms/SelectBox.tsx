@@ -6,16 +6,16 @@ import { Keyboard, Pressable, View } from "react-native";
 import { Icon, type IconComponent } from "../Icon";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
-import { FieldFrame, type FieldFrameProps } from "./FieldFrame";
+import { FieldFrame, type FieldFrameProps, type FieldStateProps } from "./FieldFrame";
 
-type SelectBoxProps = FieldFrameProps & {
-  valueLabel: string | undefined;
-  errorMessage?: string;
-  icon?: IconComponent;
-  onPress: () => void;
-  /** Offered when the field is optional and has a value. */
-  onClear?: () => void;
-};
+type SelectBoxProps = FieldFrameProps &
+  FieldStateProps & {
+    valueLabel: string | undefined;
+    icon?: IconComponent;
+    onPress: () => void;
+    /** Offered when the field is optional and has a value. */
+    onClear?: () => void;
+  };
 
 /** A field whose value is picked, never typed. */
 export function SelectBox({

@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { OptionSheet, type DescribedOption } from "../overlays/OptionSheet";
-import type { FieldFrameProps, FieldProps } from "./FieldFrame";
+import type { FieldFrameProps, FieldProps, FieldStateProps } from "./FieldFrame";
 import { SelectBox } from "./SelectBox";
 
 type SelectOptions<Value> = { options: readonly DescribedOption<Value>[] };
 
 type SelectProps<Value> = FieldFrameProps &
+  FieldStateProps &
   SelectOptions<Value> & {
     value: Value | null;
-    errorMessage?: string;
     onChange: (value: Value | null) => void;
   };
 
@@ -50,6 +50,7 @@ export function SelectField<Values extends FieldValues, Output, Value>({
       {...select}
       value={field.value}
       errorMessage={fieldState.error?.message}
+      focusRef={field.ref}
       onChange={field.onChange}
     />
   );

@@ -6,6 +6,7 @@ import { useController, type FieldValues } from "react-hook-form";
 import { z } from "zod";
 import { Button } from "../Button";
 import { IconButton } from "../IconButton";
+import { Text } from "../Text";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
 import { Input } from "./Input";
 
@@ -24,6 +25,7 @@ type TextListFieldProps<Values extends FieldValues, Output> = FieldProps<
   addLabel: string;
   maxItemCount: number;
   maxLength: number;
+  /** Each item is a numbered paragraph. */
   multiline?: boolean;
 };
 
@@ -45,7 +47,7 @@ export function TextListField<Values extends FieldValues, Output>(
   }
 
   return (
-    <FieldFrame {...frame} errorMessage={fieldState.error?.message}>
+    <FieldFrame {...frame} focusRef={field.ref} errorMessage={fieldState.error?.message}>
       {texts.map((text, index) => (
         <Input
           key={index}
@@ -55,6 +57,20 @@ export function TextListField<Values extends FieldValues, Output>(
           maxLength={maxLength}
           autoFocus={index === addedIndex}
           multiline={multiline}
+          isCompact
+          leading={
+            multiline && (
+              <Text
+                aria-hidden
+                variant="control"
+                weight="semibold"
+                color="primary"
+                className="self-start pl-3 pt-2.5"
+              >
+                {index + 1}
+              </Text>
+            )
+          }
           onChangeText={(typedText) =>
             field.onChange(texts.map((old, oldIndex) => (oldIndex === index ? typedText : old)))
           }

@@ -22,9 +22,10 @@ export function SearchBox({ search, autoFocus }: { search: Search; autoFocus?: b
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={2}
         maxLength={200}
         returnKeyType="search"
-        className="min-h-11 min-w-0 flex-1 font-regular text-control text-text outline-none"
+        className="min-h-11 min-w-0 flex-1 font-regular text-[16px] text-text outline-none"
       />
       {search.text !== "" && (
         <IconButton icon={X} label={t("clearSearch")} onPress={() => search.setText("")} />

@@ -5,6 +5,7 @@ import { Button } from "../Button";
 import { TextField } from "../forms/TextField";
 import { useAppForm } from "../forms/useAppForm";
 import { InlineMessage } from "../InlineMessage";
+import { Text } from "../Text";
 import { Sheet } from "./Sheet";
 
 const requiredSchema = z.object({ comment: zLongText.trim().min(1) });
@@ -12,6 +13,8 @@ const optionalSchema = z.object({ comment: zLongText.trim() });
 
 type CommentSheetProps = {
   title: string;
+  /** Says what submitting does, above the field. */
+  message?: string;
   fieldLabel: string;
   submitLabel: string;
   isDestructive?: boolean;
@@ -24,6 +27,7 @@ type CommentSheetProps = {
 /** Asks for the comment that a rejection, return or void needs. */
 export function CommentSheet({
   title,
+  message,
   fieldLabel,
   submitLabel,
   isDestructive,
@@ -40,6 +44,7 @@ export function CommentSheet({
   return (
     <Sheet title={title} isDirty={form.isDirty} onClose={onClose}>
       <View className="gap-3 px-4">
+        {message ? <Text color="neutral">{message}</Text> : null}
         <TextField
           control={form.control}
           name="comment"

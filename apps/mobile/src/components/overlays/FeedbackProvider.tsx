@@ -15,8 +15,11 @@ export function FeedbackProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<ToastMessage>();
   const feedback = useMemo<Feedback>(
     () => ({
-      confirm: (confirmation) =>
-        new Promise((resolve) => setQuestion({ ...confirmation, resolve })),
+      confirm: (confirmation) => {
+        // A toast would cover the question.
+        setToast(undefined);
+        return new Promise((resolve) => setQuestion({ ...confirmation, resolve }));
+      },
       showToast: (text) => setToast({ text }),
       showErrorToast: (text) => setToast({ text, isError: true }),
     }),

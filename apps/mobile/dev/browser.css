@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role="switch"]) {
+  background-color: white !important;
+}
