@@ -1,4 +1,4 @@
-import type { IssuedInvitation, Me } from "@/api/generated/endpoints";
+import type { Department, IssuedInvitation, Me } from "@/api/generated/endpoints";
 import { codePattern, register, submitInvitationCode, waitForCode } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
 import {
@@ -10,7 +10,7 @@ import {
   pressMenuAction,
   signIn,
 } from "../support/phone";
-import { createProject } from "../support/planning";
+import { createProject, deactivateUser } from "../support/planning";
 import { password } from "../support/plant";
 
 test("acceptance 1: the first user creates the organisation and becomes Administrator", async ({
@@ -205,10 +205,36 @@ test("deactivation signs the user out and lists their unassigned work", async ({
   await expect(findText(leadPage, /deactivated/)).toBeVisible();
   await expect(findText(adminPage, "Unassigned work")).toBeVisible();
   await expect(findButton(adminPage, /^Valve housing/)).toBeVisible();
+});
+
+test("a reactivated user can sign in again", async ({ plant, openPhone }) => {
+  await deactivateUser(plant.admin, plant.lead);
+  const adminPage = await openPhone(plant.admin, `/admin/users/${plant.lead.id}`);
 
   await pressButton(adminPage, "Reactivate user");
+
   await expect(findText(adminPage, "Lena Tran can sign in again")).toBeVisible();
-  await signIn(leadPage, plant.lead);
+  await expect(findText(await openPhone(plant.lead), /^Good \w+, Lena$/)).toBeVisible();
+});
+
+test("an invitation that starts from a department is for that department", async ({
+  plant,
+  openPhone,
+}) => {
+  const { id } = await plant.admin.post<Department>("/departments", { name: "Paint shop" });
+  const page = await openPhone(plant.admin, `/admin/departments/${id}`);
+
+  await pressButton(page, "Invite someone");
+
+  await expect(findButton(page, "Department: Paint shop")).toBeVisible();
+});
+
+test("a finished set-up step opens its list", async ({ plant, openPhone }) => {
+  const page = await openPhone(plant.admin);
+
+  await pressButton(page, /^Add a department/);
+
+  await expect(findButton(page, /^Machining/)).toBeVisible();
 });
 
 test("an administrator changes a user's role", async ({ plant, openPhone }) => {
@@ -221,18 +247,22 @@ test("an administrator changes a user's role", async ({ plant, openPhone }) => {
   await expect.poll(async () => (await plant.member.get<Me>("/me")).role).toBe("lead");
 });
 
-test("Change server refuses an address that does not serve the API", async ({
-  server,
-  openPhone,
-}) => {
+test("Change server refuses an address that does not serve the API", async ({ openPhone }) => {
   const page = await openPhone();
   await pressButton(page, "Change server");
 
   await findField(page, "Server address").fill(new URL(page.url()).origin);
   await pressButton(page, "Connect");
+
   await expect(findText(page, "This address answered, but not as a Rondel server.")).toBeVisible();
+});
+
+test("Change server accepts an address with a trailing slash", async ({ server, openPhone }) => {
+  const page = await openPhone();
+  await pressButton(page, "Change server");
 
   await findField(page, "Server address").fill(`${server.url}/`);
   await pressButton(page, "Connect");
+
   await expect(findText(page, `${server.url} ·`)).toBeVisible();
 });

@@ -17,6 +17,7 @@ import {
   zPickedItem,
 } from "@/components";
 import { toPickedUser, UserField } from "@/features/directory";
+import { DepartmentMemberSection } from "./DepartmentMemberSection";
 
 const schema = z.object({ name: zTitle, headUserId: zPickedItem.nullable() });
 
@@ -67,11 +68,12 @@ function DepartmentForm({ department }: { department: Department }) {
           control={form.control}
           name="headUserId"
           label={t("departments.head")}
-          hint={t("departments.headHint")}
+          hint={t(head ? "departments.headHint" : "departments.noHeadHint")}
           filter={{ departmentId: id, role: "head" }}
           isOptional
         />
       </FieldGroup>
+      <DepartmentMemberSection departmentId={id} />
     </FormScreen>
   );
 }

@@ -16,12 +16,19 @@ export function NewDepartmentScreen() {
   });
 
   return (
-    <FormScreen title={t("departments.new")} form={form} submitLabel={t("departments.create")}>
+    <FormScreen
+      title={t("departments.new")}
+      subtitle={t("title")}
+      form={form}
+      submitLabel={t("departments.create")}
+    >
       <FieldGroup>
         <TextField
           control={form.control}
           name="name"
           label={t("departments.name")}
+          placeholder={t("departments.namePlaceholder")}
+          autoFocus
           onSubmitEditing={form.submit}
         />
       </FieldGroup>

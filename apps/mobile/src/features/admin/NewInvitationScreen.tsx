@@ -1,10 +1,10 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import Building from "lucide-react-native/icons/building";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { useCreateInvitationMutation, usePagedList, zRole, type IssuedInvitation } from "@/api";
+import { useCreateInvitationMutation, useCompleteList, zRole, type IssuedInvitation } from "@/api";
 import {
   Callout,
   EmailField,
@@ -28,11 +28,14 @@ function createSchema(hasDepartments: boolean) {
 export function NewInvitationScreen() {
   const { t } = useTranslation("admin");
   const user = useCurrentUser();
-  const departments = usePagedList("listDepartments", {}).data;
+  const { departmentId } = useLocalSearchParams<{ departmentId?: string }>();
+  const departments = useCompleteList("listDepartments", {}).data;
   const hasDepartments = departments?.length !== 0;
-  const onlyDepartment = departments?.length === 1 ? departments[0] : undefined;
-  const defaultDepartment = onlyDepartment
-    ? { id: onlyDepartment.id, label: onlyDepartment.name }
+  const presetDepartment = departments?.find(
+    ({ id }) => id === departmentId || departments.length === 1,
+  );
+  const defaultDepartment = presetDepartment
+    ? { id: presetDepartment.id, label: presetDepartment.name }
     : toPickedDepartment(user);
 
   const [createInvitation] = useCreateInvitationMutation();
@@ -40,7 +43,7 @@ export function NewInvitationScreen() {
   const form = useAppForm({
     schema: createSchema(hasDepartments),
     defaultValues: { email: "", role: "member", departmentId: defaultDepartment },
-    draftKey: "newInvitation",
+    draftKey: departmentId ? `newInvitation/${departmentId}` : "newInvitation",
     save: (values, { id }) =>
       createInvitation({
         invitationInput: { ...values, id, departmentId: values.departmentId?.id },
@@ -73,7 +76,13 @@ export function NewInvitationScreen() {
         />
       )}
       <FieldGroup>
-        <EmailField control={form.control} name="email" label={t("email")} autoComplete="off" />
+        <EmailField
+          control={form.control}
+          name="email"
+          label={t("email")}
+          autoComplete="off"
+          autoFocus
+        />
         <RoleField control={form.control} name="role" />
         {hasDepartments && (
           <DepartmentField control={form.control} name="departmentId" label={t("department")} />

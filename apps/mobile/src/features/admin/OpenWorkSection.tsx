@@ -65,11 +65,7 @@ export function OpenWorkSection({ user }: { user: User }) {
         }
       </QueryContent>
       {query.hasNextPage && (
-        <TextButton
-          label={t("openWork.showMore")}
-          className="self-center"
-          onPress={query.fetchNextPage}
-        />
+        <TextButton label={t("showMore")} className="self-center" onPress={query.fetchNextPage} />
       )}
     </Section>
   );

@@ -3,9 +3,9 @@ import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { usePagedList } from "@/api";
-import { Avatar, Chip, ListScreen, Pills, Row, useSearch } from "@/components";
-import { joinDetails } from "@/formatting";
+import { ListScreen, Pills, useSearch } from "@/components";
 import { useIsAllowed } from "@/session";
+import { UserRow } from "./UserRow";
 
 export function UserListScreen() {
   const { t } = useTranslation(["admin", "common"]);
@@ -39,15 +39,7 @@ export function UserListScreen() {
         }
       }
       empty={{ icon: Users, title: t("users.emptyTitle"), message: t("users.emptyMessage") }}
-      renderItem={(user) => (
-        <Row
-          leading={<Avatar user={user} />}
-          title={user.displayName}
-          subtitle={joinDetails(t(`common:roles.${user.role}`), user.departmentName)}
-          trailing={!user.active && <Chip label={t("users.deactivated")} />}
-          onPress={() => router.push(`/admin/users/${user.id}`)}
-        />
-      )}
+      renderItem={(user) => <UserRow user={user} />}
     />
   );
 }

@@ -100,6 +100,7 @@ function UserDetail({ user, query }: { user: User; query: Query<User> }) {
             time: dates.formatTime(passwordReset.expiresAt),
           })}
           code={passwordReset.code}
+          shareText={t("users.resetCodeShareText", { code: passwordReset.code })}
           onClose={() => setPasswordReset(undefined)}
         />
       )}

@@ -12,8 +12,12 @@ export const adminStrings = {
     headedBy: "Head: {{name}}",
     noHead: "No head",
     name: "Name",
+    namePlaceholder: "Such as Machining",
     head: "Head",
     headHint: "The head reviews this department's out-of-spec records.",
+    noHeadHint: "Give a member the role Department head, and they become its head.",
+    members: "Members",
+    noMembers: "Nobody has joined this department yet.",
     delete: "Delete department",
     deleteQuestion: "Delete {{name}}?",
     deleteMessage: "Only a department without members or data can be deleted.",
@@ -36,6 +40,7 @@ export const adminStrings = {
     digestCount_other: "{{count}} digests sent",
     nothingSent: "No new reminders were due",
   },
+  showMore: "Show more",
   role: "Role",
   department: "Department",
   email: "E-mail",
@@ -46,7 +51,12 @@ export const adminStrings = {
     manager: "Sees all departments and approves changes",
     admin: "Manages users, departments and settings",
   },
-  code: { copy: "Copy code", copied: "Copied", shownOnce: "This code is shown only once." },
+  code: {
+    copy: "Copy code",
+    copied: "Copied",
+    share: "Share",
+    shownOnce: "This code is shown only once.",
+  },
   users: {
     title: "Users",
     user: "User",
@@ -67,6 +77,8 @@ export const adminStrings = {
     reactivate: "Reactivate user",
     reactivated: "{{name}} can sign in again",
     issueResetCode: "Issue password reset code",
+    resetCodeShareText:
+      "Your Rondel password reset code is {{code}}. Enter it under “Forgot password?”, then “I have a code”.",
     resetCodeTitle: "Password reset code",
     resetCodeMessage:
       "Give this code to {{name}}. They enter it under “Forgot password?”, then “I have a code”. It works once, until {{time}}.",
@@ -76,7 +88,6 @@ export const adminStrings = {
     unassignedTitle: "Unassigned work",
     empty: "No open work.",
     hint: "Open an item to give it a new owner.",
-    showMore: "Show more",
     types: {
       project: "Project PR-{{number}}",
       node: "Node in PR-{{number}}",
@@ -101,6 +112,8 @@ export const adminStrings = {
     revokeMessage: "The code for {{email}} stops working.",
     revokeConfirm: "Revoke",
     revoked: "Invitation revoked",
+    shareText:
+      "You are invited to Rondel. Connect the app to {{server}}, tap “I have an invitation code” and enter {{code}}.",
     sentTitle: "Invitation sent",
     sentMessage: "This code was e-mailed to {{email}}. It works once, until {{date}}.",
     notSentTitle: "Invitation created",
