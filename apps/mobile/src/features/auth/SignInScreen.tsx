@@ -26,7 +26,8 @@ export function SignInScreen() {
     defaultValues: { email: "", password: "" },
     save: async (credentials) => dispatch(startSession(await login({ credentials }).unwrap())),
   });
-  const errorMessage = form.errorMessage ?? endReason;
+  const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
+  const errorMessage = hasFieldErrors ? undefined : (form.errorMessage ?? endReason);
 
   const openPasswordReset = () =>
     router.push({ pathname: "/forgot-password", params: { email: form.getValues("email") } });

@@ -5,7 +5,7 @@ export const authStrings = {
   email: "E-mail",
   password: "Password",
   newPassword: "New password",
-  passwordHint: "At least 10 characters. A few words make a good password.",
+  passwordHint: "At least 10 characters. A few words work well.",
   codePlaceholder: "XXXX-XXXX-XXXX",
   signIn: "Sign in",
   forgotPassword: "Forgot password?",
@@ -21,7 +21,7 @@ export const authStrings = {
   invitation: {
     title: "Join your organisation",
     code: "Invitation code",
-    codeHint: "It is in your invitation e-mail, or your administrator gave it to you.",
+    codeHint: "From your e-mail or your administrator.",
     submit: "Join organisation",
   },
   reset: {

@@ -5,9 +5,11 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import LogOut from "lucide-react-native/icons/log-out";
 import Settings from "lucide-react-native/icons/settings";
 import { useTranslation } from "react-i18next";
-import { Avatar, IconTile, Row, ScrollScreen, Section, Text, ValueRow } from "@/components";
+import { View } from "react-native";
+import type { Me } from "@/api";
+import { IconTile, Row, ScrollScreen, Section, Text, ValueRow } from "@/components";
 import { formatServerUrl, useSignOut } from "@/features/auth";
-import { joinDetails } from "@/formatting";
+import { getInitials, joinDetails } from "@/formatting";
 import { useQueueEntries } from "@/offline";
 import { useCurrentUser, useIsAllowed } from "@/session";
 import { useAppSelector } from "@/store/hooks";
@@ -24,7 +26,7 @@ export function ProfileScreen() {
 
   return (
     <ScrollScreen title={t("title")} subtitle={user.organisation?.name}>
-      <Row leading={<Avatar user={user} />} title={user.displayName} subtitle={user.email} />
+      <Identity user={user} />
       {user.role && <ValueRow label={t("role")} value={t(`common:roles.${user.role}`)} />}
       <ValueRow label={t("department")} value={user.departmentName ?? t("noDepartment")} />
       <SupportSection supportContact={user.organisation?.supportContact} />
@@ -59,5 +61,26 @@ export function ProfileScreen() {
         {joinDetails(version && t("version", { version }), formatServerUrl(serverUrl))}
       </Text>
     </ScrollScreen>
+  );
+}
+
+function Identity({ user }: { user: Me }) {
+  return (
+    <View className="items-center border-b border-separator bg-surface px-4 py-5">
+      <View
+        aria-hidden
+        className="mb-2 h-[72px] w-[72px] items-center justify-center rounded-full bg-info-soft"
+      >
+        <Text variant="figure" weight="semibold" color="primary" maxFontSizeMultiplier={1}>
+          {getInitials(user.displayName)}
+        </Text>
+      </View>
+      <Text variant="title" className="text-center">
+        {user.displayName}
+      </Text>
+      <Text selectable color="secondary" className="text-center">
+        {user.email}
+      </Text>
+    </View>
   );
 }

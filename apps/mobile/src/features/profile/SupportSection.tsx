@@ -1,22 +1,21 @@
 import * as Linking from "expo-linking";
 import { router } from "expo-router";
 import Mail from "lucide-react-native/icons/mail";
+import Phone from "lucide-react-native/icons/phone";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Section, Text, useFeedback } from "@/components";
 import { useIsAllowed } from "@/session";
+import { findContactLinks, type ContactLink } from "./findContactLinks";
 
-const emailAddressPattern = /[\w.+-]{1,64}@[\w-]+(\.[\w-]+)+/;
+const iconsByChannel = { email: Mail, phone: Phone };
 
 export function SupportSection({ supportContact }: { supportContact: string | undefined }) {
   const { t } = useTranslation(["profile", "common"]);
   const { showErrorToast } = useFeedback();
   const canEdit = useIsAllowed("updateOrganisation");
-  const emailAddress = supportContact?.match(emailAddressPattern)?.[0];
 
-  const composeEmail = (address: string) =>
-    Linking.openURL(`mailto:${address}`).catch(() =>
-      showErrorToast(t("support.noEmailApp", { address })),
-    );
+  const openLink = ({ channel, address, url }: ContactLink) =>
+    Linking.openURL(url).catch(() => showErrorToast(t(`support.${channel}.failure`, { address })));
 
   return (
     <Section
@@ -31,16 +30,17 @@ export function SupportSection({ supportContact }: { supportContact: string | un
     >
       <Card className="gap-3">
         <Text selectable color={supportContact ? "text" : "secondary"}>
-          {supportContact || t("support.empty")}
+          {supportContact || t(canEdit ? "support.emptyEditable" : "support.empty")}
         </Text>
-        {emailAddress ? (
+        {findContactLinks(supportContact).map((link) => (
           <Button
+            key={link.channel}
             variant="secondary"
-            icon={Mail}
-            label={t("support.sendEmail")}
-            onPress={() => void composeEmail(emailAddress)}
+            icon={iconsByChannel[link.channel]}
+            label={t(`support.${link.channel}.label`)}
+            onPress={() => void openLink(link)}
           />
-        ) : null}
+        ))}
       </Card>
     </Section>
   );

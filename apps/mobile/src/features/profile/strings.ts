@@ -6,9 +6,13 @@ export const profileStrings = {
   support: {
     title: "Support",
     empty: "No support contact has been added yet. Ask your administrator for help.",
+    emptyEditable: "Tell your colleagues who helps them with Rondel, and how to reach them.",
     edit: "Edit support contact",
-    sendEmail: "E-mail support",
-    noEmailApp: "No e-mail app could be opened. Write to {{address}}.",
+    email: {
+      label: "E-mail support",
+      failure: "No e-mail app could be opened. Write to {{address}}.",
+    },
+    phone: { label: "Call support", failure: "This device cannot make calls. Dial {{address}}." },
   },
   account: "Account",
   admin: "Admin",
