@@ -46,13 +46,21 @@ test("a message opens its item and becomes read", async ({ plant, openPhone }) =
   await expect(findText(page, "You are up to date")).toBeVisible();
 });
 
-test("marking one and then all messages read lowers the count", async ({ plant, openPhone }) => {
+test("marking one message read lowers the count", async ({ plant, openPhone }) => {
   await assignNode(plant);
   await assignNode(plant);
   const page = await openPhone(plant.member, "/messages");
 
   await pressButton(page, "Mark as read");
+
   await expect(findText(page, "1 unread")).toBeVisible();
+});
+
+test("marking all messages read clears the count", async ({ plant, openPhone }) => {
+  await assignNode(plant);
+  await assignNode(plant);
+  const page = await openPhone(plant.member, "/messages");
+
   await pressButton(page, "Mark all as read");
 
   await expect(findText(page, "You are up to date")).toBeVisible();
@@ -66,4 +74,16 @@ test("a Home tile shows its count and opens its module", async ({ plant, openPho
   await pressButton(page, "Act: 1 unread");
 
   await expect(page).toHaveURL(/\/messages$/);
+});
+
+test("Home lists the open nodes of a user who has no decision to make", async ({
+  plant,
+  openPhone,
+}) => {
+  await assignNode(plant);
+  const page = await openPhone(plant.member);
+
+  await pressButton(page, /^Gauge study/);
+
+  await expect(findButton(page, "Start work")).toBeVisible();
 });

@@ -1,17 +1,25 @@
 import { clsx } from "clsx";
 import Activity from "lucide-react-native/icons/activity";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
-import Check from "lucide-react-native/icons/check";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import GitPullRequestArrow from "lucide-react-native/icons/git-pull-request-arrow";
 import Info from "lucide-react-native/icons/info";
 import ListTodo from "lucide-react-native/icons/list-todo";
+import MailOpen from "lucide-react-native/icons/mail-open";
 import UserCheck from "lucide-react-native/icons/user-check";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useMarkMessagesReadMutation, type Message, type MessageKind } from "@/api";
-import { IconButton, IconTile, Text, useAction, type IconComponent, type Tone } from "@/components";
-import { joinDetails, useDates } from "@/formatting";
+import {
+  IconButton,
+  IconTile,
+  Text,
+  tones,
+  useAction,
+  type IconComponent,
+  type Tone,
+} from "@/components";
+import { useDates } from "@/formatting";
 import { useServices } from "@/services/ServicesContext";
 import type { DeepLink } from "@/services/types";
 import { getMessageLink } from "./messageLinks";
@@ -26,7 +34,13 @@ const tilesByKind: Record<MessageKind, { icon: IconComponent; tone: Tone }> = {
   rule_violation: { icon: Activity, tone: "danger" },
 };
 
-export function MessageRow({ message }: { message: Message }) {
+type MessageRowProps = {
+  message: Message;
+  /** Set where a heading already names the message's kind. */
+  hidesCaption?: boolean;
+};
+
+export function MessageRow({ message, hidesCaption }: MessageRowProps) {
   const { t } = useTranslation("messages");
   const dates = useDates();
   const { openDeepLink } = useServices();
@@ -64,22 +78,29 @@ export function MessageRow({ message }: { message: Message }) {
             />
           )}
         </View>
-        <View className="flex-1 gap-0.5">
+        <View className="flex-1 justify-center gap-0.5">
           <Text
-            weight={isRead ? "regular" : "semibold"}
+            weight={isRead ? "regular" : "medium"}
             color={isRead ? "neutral" : "text"}
             numberOfLines={link ? 3 : undefined}
           >
             {title}
           </Text>
           {detailLines.map((line) => (
-            <Text key={line} color="neutral" className="my-1">
-              {line}
-            </Text>
+            <DigestLine key={line} line={line} />
           ))}
-          <Text variant="caption">
-            {joinDetails(t(`kinds.${kind}`), dates.formatAge(message.createdAt))}
-          </Text>
+          {!hidesCaption && (
+            <Text variant="caption">
+              <Text
+                variant="caption"
+                weight="medium"
+                color={isRead ? "secondary" : tones[tone].color}
+              >
+                {t(`kinds.${kind}`)}
+              </Text>
+              {` · ${dates.formatTime(message.createdAt)}`}
+            </Text>
+          )}
           {message.isItemDeleted && (
             <Text variant="caption" weight="medium" color="warning">
               {t("itemDeleted")}
@@ -88,8 +109,24 @@ export function MessageRow({ message }: { message: Message }) {
         </View>
       </Pressable>
       {!isRead && (
-        <IconButton icon={Check} label={t("markRead")} className="mx-1 mt-2" onPress={markRead} />
+        <IconButton
+          icon={MailOpen}
+          label={t("markRead")}
+          className="mx-1 mt-2"
+          onPress={markRead}
+        />
       )}
+    </View>
+  );
+}
+
+/** Shows "2 nodes: Gauge study, Burst test" as the count above the titles. */
+function DigestLine({ line }: { line: string }) {
+  const [countText, ...titleParts] = line.split(": ");
+  return (
+    <View className="my-0.5 rounded-control bg-screen px-3 py-2">
+      <Text weight="semibold">{countText}</Text>
+      <Text variant="caption">{titleParts.join(": ")}</Text>
     </View>
   );
 }

@@ -7,15 +7,18 @@ import {
   useMarkMessagesReadMutation,
   usePagedList,
   zMessageModule,
+  type Message,
   type MessageModule,
 } from "@/api";
-import { HeaderButton, ListScreen, Pills, useAction } from "@/components";
+import { HeaderButton, ListScreen, Pills, Section, useAction } from "@/components";
+import { useDates } from "@/formatting";
 import { MessageRow } from "./MessageRow";
 
 type InboxFilter = "all" | "unread" | MessageModule;
 
 export function MessagesScreen() {
   const { t } = useTranslation(["messages", "common"]);
+  const dates = useDates();
   const [filter, setFilter] = useState<InboxFilter>("all");
   const module = filter === "all" || filter === "unread" ? undefined : filter;
   const messages = usePagedList("listMessages", {
@@ -43,6 +46,18 @@ export function MessagesScreen() {
     }
     const message = module ? t("empty.moduleMessage", { module: moduleLabel }) : t("empty.message");
     return { icon: Bell, title: t("empty.title"), message };
+  }
+
+  function renderMessage(message: Message, index: number) {
+    const date = dates.toLocalDate(message.createdAt);
+    const previous = messages.data?.[index - 1];
+    const startsDay = !previous || dates.toLocalDate(previous.createdAt) !== date;
+    return (
+      <>
+        {startsDay && <Section title={dates.formatRelativeDate(date)} />}
+        <MessageRow message={message} />
+      </>
+    );
   }
 
   return (
@@ -76,7 +91,7 @@ export function MessagesScreen() {
       }
       query={messages}
       empty={getEmptyState()}
-      renderItem={(message) => <MessageRow message={message} />}
+      renderItem={renderMessage}
     />
   );
 }

@@ -32,7 +32,7 @@ export function ReminderStrip({ module }: { module: MessageModule }) {
         }
       >
         {visibleReminders.map((reminder) => (
-          <MessageRow key={reminder.id} message={reminder} />
+          <MessageRow key={reminder.id} message={reminder} hidesCaption />
         ))}
       </Section>
     </View>
