@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { useApiQuery, type Home } from "@/api";
 import { HeaderButton, NoteRow, QueryPlaceholder, ScrollScreen, Section, Text } from "@/components";
+import { MyNodesSection } from "@/features/planHub";
 import { getFirstName, getInitials, joinDetails, useDates } from "@/formatting";
 import { useCurrentUser } from "@/session";
 import { IndicatorSection } from "./IndicatorSection";
@@ -40,7 +41,11 @@ export function HomeScreen() {
         <>
           <ModuleTiles home={home} />
           {home.setupChecklist && <SetupChecklist steps={home.setupChecklist} />}
-          <YourTurnSection home={home} />
+          {home.pendingActionCount === 0 && home.openNodeCount > 0 ? (
+            <MyNodesSection />
+          ) : (
+            <YourTurnSection home={home} />
+          )}
           <IndicatorSection />
         </>
       ) : (

@@ -3,6 +3,7 @@ import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import GitPullRequestArrow from "lucide-react-native/icons/git-pull-request-arrow";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import UserX from "lucide-react-native/icons/user-x";
 import type { PendingAction } from "@/api";
 import { IconTile, Row } from "@/components";
 import { joinDetails, useDates } from "@/formatting";
@@ -19,11 +20,12 @@ export function PendingActionRow({ action }: { action: PendingAction }) {
   const dates = useDates();
   const { icon, tone, listPath } = presentationsByRefType[action.refType];
   const { title, details } = describePendingAction(action);
+  const { needsNewOwner } = action;
   return (
     <Row
-      leading={<IconTile icon={icon} tone={tone} />}
+      leading={<IconTile icon={needsNewOwner ? UserX : icon} tone={tone} />}
       title={title}
-      subtitle={joinDetails(details, dates.formatAge(action.waitingSince))}
+      subtitle={joinDetails(details, !needsNewOwner && dates.formatAge(action.waitingSince))}
       onPress={() => router.push(`${listPath}/${action.refId}`)}
     />
   );

@@ -8,16 +8,19 @@ import { Icon, ProgressBar, Row, Section, Text } from "@/components";
 
 export function SetupChecklist({ steps }: { steps: SetupStep[] }) {
   const { t } = useTranslation("home");
-  const projectId = usePagedList("listProjects", { scope: "mine", limit: 1 }).data?.[0]?.id;
+  const projectId = usePagedList("listProjects", { scope: "team", limit: 1 }).data?.[0]?.id;
   const doneCount = steps.filter((step) => step.isDone).length;
   const progressText = t("setup.progress", { doneCount, stepCount: steps.length });
 
-  const pathsByStep: Record<SetupStepKey, string> = {
-    create_department: "/admin/departments/new",
-    invite_people: "/admin/invitations/new",
-    set_support_contact: "/admin/organisation",
-    create_project: "/projects/new",
-    create_template: projectId ? `/outputs/new?projectId=${projectId}` : "/projects",
+  const pathsByStep: Record<SetupStepKey, { create: string; list: string }> = {
+    create_department: { create: "/admin/departments/new", list: "/admin/departments" },
+    invite_people: { create: "/admin/invitations/new", list: "/admin/invitations" },
+    set_support_contact: { create: "/admin/organisation", list: "/admin/organisation" },
+    create_project: { create: "/projects/new", list: "/projects?scope=team" },
+    create_template: {
+      create: projectId ? `/outputs/new?projectId=${projectId}` : "/projects/new",
+      list: "/outputs",
+    },
   };
 
   return (
@@ -38,7 +41,7 @@ export function SetupChecklist({ steps }: { steps: SetupStep[] }) {
           }
           title={t(`setup.steps.${key}.title`)}
           subtitle={t(isDone ? "setup.done" : `setup.steps.${key}.hint`)}
-          onPress={isDone ? undefined : () => router.push(pathsByStep[key])}
+          onPress={() => router.push(pathsByStep[key][isDone ? "list" : "create"])}
         />
       ))}
     </Section>

@@ -45,7 +45,10 @@ export const homeStrings = {
       invite_people: { title: "Invite your colleagues", hint: "Each gets a code by e-mail" },
       set_support_contact: { title: "Add a support contact", hint: "Everyone sees it in Profile" },
       create_project: { title: "Create a project", hint: "Plan its milestones and nodes" },
-      create_template: { title: "Publish a record template", hint: "Add it to a project" },
+      create_template: {
+        title: "Publish a record template",
+        hint: "An inspection form in a project",
+      },
     },
   },
 } as const;

@@ -3,7 +3,7 @@ import { usePagedList } from "@/api";
 import { NoteRow, QueryContent, Section } from "@/components";
 import { NodeRow, openNodeList } from "@/features/projects";
 import { useCurrentUser } from "@/session";
-import { useSeeAllLabel } from "./useSeeAllLabel";
+import { useSeeAllAction } from "./useSeeAllAction";
 
 const shownNodeCount = 3;
 
@@ -11,19 +11,12 @@ export function MyNodesSection() {
   const { t } = useTranslation("planHub");
   const ownerId = useCurrentUser().id;
   const query = usePagedList("listNodes", { ownerId, open: true });
-  const seeAllLabel = useSeeAllLabel(query);
+  const seeAllAction = useSeeAllAction(query, t("allMyNodes"), () =>
+    openNodeList({ ownerId }, "open"),
+  );
 
   return (
-    <Section
-      title={t("myNodes")}
-      action={
-        seeAllLabel !== false && {
-          label: seeAllLabel,
-          accessibleLabel: t("allMyNodes"),
-          onPress: () => openNodeList({ ownerId }, "open"),
-        }
-      }
-    >
+    <Section title={t("myNodes")} action={seeAllAction}>
       <QueryContent query={query}>
         {(nodes) =>
           nodes.length === 0 ? (

@@ -1,1 +1,2 @@
+export { MyNodesSection } from "./MyNodesSection";
 export { PlanScreen } from "./PlanScreen";

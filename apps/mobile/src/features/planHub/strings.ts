@@ -1,12 +1,15 @@
 export const planHubStrings = {
   searchProjects: "Search projects",
-  myProjects: "My projects",
-  allMyProjects: "See all my projects",
+  newProject: "New project",
+  projects: {
+    mine: { title: "My projects", seeAll: "See all my projects" },
+    team: { title: "Team projects", seeAll: "See all team projects" },
+  },
   noProjects: "You are not in a project yet.",
   firstProject: "Plan a new project",
   myNodes: "My open nodes",
   allMyNodes: "See all my open nodes",
-  noNodes: "Nothing is waiting for you.",
+  noNodes: "No open node is assigned to you.",
   unassigned: "Some nodes need a new owner",
   planning: "Planning",
   links: {

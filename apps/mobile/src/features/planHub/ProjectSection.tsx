@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { ListQuery, Project } from "@/api";
+import type { ListQuery, Project, ProjectScope } from "@/api";
 import { Callout, NoteRow, QueryContent, Section } from "@/components";
 import { isProjectFinished, ProjectCard } from "@/features/projects";
 import { useIsAllowed } from "@/session";
-import { useSeeAllLabel } from "./useSeeAllLabel";
+import { useSeeAllAction } from "./useSeeAllAction";
 
 const shownProjectCount = 2;
 
@@ -17,10 +17,14 @@ function selectShownProjects(projects: Project[]): Project[] {
     .slice(0, shownProjectCount);
 }
 
-export function MyProjectsSection({ query }: { query: ListQuery<Project> }) {
+type ProjectSectionProps = { scope: ProjectScope; query: ListQuery<Project> };
+
+export function ProjectSection({ scope, query }: ProjectSectionProps) {
   const { t } = useTranslation("planHub");
   const canCreate = useIsAllowed("createProject");
-  const seeAllLabel = useSeeAllLabel(query);
+  const seeAllAction = useSeeAllAction(query, t(`projects.${scope}.seeAll`), () =>
+    router.push(`/projects?scope=${scope}`),
+  );
   const emptyContent = canCreate ? (
     <Callout icon={Plus} label={t("firstProject")} onPress={() => router.push("/projects/new")} />
   ) : (
@@ -28,16 +32,7 @@ export function MyProjectsSection({ query }: { query: ListQuery<Project> }) {
   );
 
   return (
-    <Section
-      title={t("myProjects")}
-      action={
-        seeAllLabel !== false && {
-          label: seeAllLabel,
-          accessibleLabel: t("allMyProjects"),
-          onPress: () => router.push("/projects"),
-        }
-      }
-    >
+    <Section title={t(`projects.${scope}.title`)} action={seeAllAction}>
       <QueryContent query={query}>
         {(projects) =>
           projects.length === 0 ? (
