@@ -37,7 +37,7 @@ test("a department's performance opens its due nodes", async ({ plant, openPhone
   await createMemberNodes(plant);
   const page = await openPhone(plant.manager, "/monitoring");
 
-  await pressButton(page, /^Performance 0 of 1 due nodes/);
+  await pressButton(page, /^Performance 0 of 1 due node/);
 
   await expect(findText(page, "Control plan")).toBeVisible();
   await expect(findText(page, "Run at rate")).toBeHidden();

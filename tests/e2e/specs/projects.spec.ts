@@ -3,8 +3,8 @@ import { expect, test } from "../support/fixtures";
 import {
   findButton,
   findField,
+  findStep,
   findText,
-  openPath,
   pickDate,
   pickOption,
   pressButton,
@@ -37,7 +37,7 @@ test("acceptance 3: a project with one of four nodes accepted shows 25%", async 
   await pressButton(page, "Start work");
   await pressButton(page, "Submit for review");
   await pressButton(page, "Accept as done");
-  await expect(page.getByRole("group", { name: "Current step: Done" })).toBeVisible();
+  await expect(findStep(page, "Done")).toBeVisible();
   await pressButton(page, "Back");
 
   await expect(findText(page, "1 of 4 nodes done")).toBeVisible();
@@ -131,6 +131,23 @@ test("a node is listed under the milestone that its form chose", async ({ plant,
   await expect(page.getByRole("heading", { name: "Design freeze" })).toBeVisible();
 });
 
+test("Add another keeps the form open for the next milestone", async ({ plant, openPhone }) => {
+  const project = await createProject(plant.lead);
+  const page = await openPhone(plant.lead, `/projects/${project.id}`);
+  await pressButton(page, "Add a milestone");
+  await findField(page, "Title").fill("Design freeze");
+  await pickDate(page, "Due date", getDate(10));
+
+  await pressButton(page, "Add another");
+  await expect(findField(page, "Title")).toHaveValue("");
+  await findField(page, "Title").fill("Start of production");
+  await pickDate(page, "Due date", getDate(50));
+  await pressButton(page, "Create milestone");
+
+  await expect(findText(page, "Design freeze")).toBeVisible();
+  await expect(findText(page, "Start of production")).toBeVisible();
+});
+
 test("deleting a project's only node resets its progress", async ({ plant, openPhone }) => {
   const project = await createProject(plant.lead);
   const node = await createNode(plant.lead, project, { title: "Burst test" });
@@ -162,12 +179,12 @@ test("a project is deleted after a confirmation with its counts", async ({ plant
 });
 
 test("a head reassigns a deactivated user's node", async ({ plant, openPhone }) => {
-  const leaver = await plant.addUser("member", "Ari Silva");
+  const formerOwner = await plant.addUser("member", "Ari Silva");
   const node = await createNode(plant.lead, await createProject(plant.lead), {
     title: "Run at rate",
-    ownerId: leaver.id,
+    ownerId: formerOwner.id,
   });
-  await deactivateUser(plant.admin, leaver);
+  await deactivateUser(plant.admin, formerOwner);
   const page = await openPhone(plant.head, "/plan");
 
   await pressButton(page, "View");
@@ -195,17 +212,32 @@ test("a head reassigns a deactivated user's project to anyone but a member", asy
   expect((await plant.head.get<Project>(`/projects/${id}`)).ownerId).toBe(plant.head.id);
 });
 
-test("a member finds a teammate's project under Team and their node on the team board", async ({
-  plant,
-  openPhone,
-}) => {
-  await createNode(plant.lead, await createProject(plant.lead), { title: "Control plan" });
+test("a member finds a teammate's project under Team", async ({ plant, openPhone }) => {
+  await createProject(plant.lead);
   const page = await openPhone(plant.member, "/projects");
   await expect(findText(page, "No projects yet")).toBeVisible();
 
   await pressTab(page, "Team");
+
   await expect(findText(page, "Valve housing V2")).toBeVisible();
-  await openPath(page, "/team-board");
+});
+
+test("the Plan tab shows the team's projects to a manager who is in none", async ({
+  plant,
+  openPhone,
+}) => {
+  await createProject(plant.lead);
+
+  const page = await openPhone(plant.manager, "/plan");
+
+  await expect(findText(page, "Team projects")).toBeVisible();
+  await expect(findButton(page, /^Valve housing V2/)).toBeVisible();
+});
+
+test("a member opens a teammate's node from the team board", async ({ plant, openPhone }) => {
+  await createNode(plant.lead, await createProject(plant.lead), { title: "Control plan" });
+  const page = await openPhone(plant.member, "/team-board");
+
   await pressButton(page, /^Control plan/);
 
   await expect(findText(page, "Waiting for Lena Tran")).toBeVisible();

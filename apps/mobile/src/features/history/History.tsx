@@ -14,12 +14,19 @@ import { describeEntry } from "./describeEntry";
 
 const collapsedEntryCount = 5;
 
+type HistoryProps = {
+  refType: RefType;
+  refId: string;
+  /** Shows the whole first page, for a screen that holds nothing else. */
+  isInitiallyExpanded?: boolean;
+};
+
 /** The history of one resource, newest first. */
-export function History({ refType, refId }: { refType: RefType; refId: string }) {
+export function History({ refType, refId, isInitiallyExpanded = false }: HistoryProps) {
   const { t } = useTranslation("history");
   const dates = useDates();
   const query = usePagedList("listAuditEntries", { refType, refId });
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const isTruncated = !isExpanded && (query.data?.length ?? 0) > collapsedEntryCount;
 
   function toTimelineItem(entry: AuditEntry, index: number, entries: AuditEntry[]): TimelineItem {

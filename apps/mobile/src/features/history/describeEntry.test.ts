@@ -9,6 +9,7 @@ const dates = createDateFormatter("UTC", Date.parse(anyTime));
 it.each<[Partial<AuditEntry>, string]>([
   [{ action: "created" }, "Created"],
   [{ action: "added", field: "file", after: "plan.pdf" }, "Added file: plan.pdf"],
+  [{ action: "added", field: "passwordReset", after: "Ari" }, "Password reset code issued"],
   [{ field: "state", before: "in_progress", after: "submitted" }, "Submitted for review"],
   [{ field: "state", before: "rejected", after: "in_progress" }, "Resumed"],
   [{ field: "task.done", before: "false", after: "true" }, "Task completed"],

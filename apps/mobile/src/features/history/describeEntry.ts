@@ -27,6 +27,7 @@ export function describeEntry(
   }
 
   if (action === "created" || action === "deleted") return t(action);
+  if (field === "passwordReset") return t("passwordResetIssued");
   if (action === "added" || action === "removed") {
     return t(action, { part: findText("parts", field) ?? "", value: after ?? before ?? "" });
   }

@@ -5,6 +5,7 @@ export const historyStrings = {
   created: "Created",
   deleted: "Deleted",
   added: "Added {{part}}: {{value}}",
+  passwordResetIssued: "Password reset code issued",
   removed: "Removed {{part}}: {{value}}",
   changed: "{{field}} changed",
   changedTo: "{{field}}: {{after}}",
@@ -46,7 +47,6 @@ export const historyStrings = {
     node: "node",
     output: "output",
     participant: "participant",
-    passwordReset: "password reset code",
     task: "task",
   },
   fields: {
@@ -89,7 +89,6 @@ export const historyStrings = {
     reviewerId: "Reviewer",
     role: "Role",
     rootCauseSteps: "Root cause",
-
     safetyStock: "Safety stock",
     startDate: "Start date",
     supportContact: "Support contact",

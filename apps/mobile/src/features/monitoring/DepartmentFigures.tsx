@@ -10,25 +10,28 @@ export function DepartmentFigures({ department }: { department: DepartmentPerfor
   const { t } = useTranslation("monitoring");
   const { departmentId, memberCount, participantCount, dueCount, onTimeCount } = department;
   const { assignedCount, completedCount, overdueCount } = department;
+  const openCount = assignedCount - completedCount;
   const figures = [
     {
       title: t("participation"),
       subtitle:
         memberCount > 0
-          ? t("participationDetail", { participantCount, memberCount })
+          ? t("participationDetail", { participantCount, count: memberCount })
           : t("noMembers"),
       value: formatPercent(department.participationPercent),
       status: "all",
     },
     {
       title: t("performance"),
-      subtitle: dueCount > 0 ? t("performanceDetail", { onTimeCount, dueCount }) : t("nothingDue"),
+      subtitle:
+        dueCount > 0 ? t("performanceDetail", { onTimeCount, count: dueCount }) : t("nothingDue"),
       value: formatPercent(department.performancePercent),
       status: "due",
     },
     {
       title: t("overdueNodes"),
-      subtitle: t("overdueDetail", { completedCount, assignedCount }),
+      subtitle:
+        openCount > 0 ? t("overdueDetail", { overdueCount, count: openCount }) : t("nothingOpen"),
       value: formatNumber(overdueCount),
       status: "overdue",
     },

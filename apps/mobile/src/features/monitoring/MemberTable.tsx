@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import type { MemberWorkload } from "@/api";
-import { Section, Text } from "@/components";
+import { FigureCard, Section, Text } from "@/components";
 import { openNodeList } from "@/features/projects";
 import { formatNumber } from "@/formatting";
 
@@ -10,6 +10,17 @@ const columns = [
   { field: "completedCount", status: "done", color: "primary" },
   { field: "overdueCount", status: "overdue", color: "danger" },
 ] as const;
+
+/** The sum of each column. */
+export function MemberTotals({ members }: { members: MemberWorkload[] }) {
+  const { t } = useTranslation("monitoring");
+  const figures = columns.map(({ field }) => {
+    const total = members.reduce((sum, member) => sum + member[field], 0);
+    const color = field === "overdueCount" && total > 0 ? "danger" : "text";
+    return { label: t(`columns.${field}`), value: formatNumber(total), color } as const;
+  });
+  return <FigureCard className="mt-3" figures={figures} />;
+}
 
 export function MemberTableHeader() {
   const { t } = useTranslation("monitoring");

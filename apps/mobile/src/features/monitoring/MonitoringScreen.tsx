@@ -1,13 +1,13 @@
 import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { skipToken, useCompleteList, usePagedList } from "@/api";
+import { skipToken, useCompleteList } from "@/api";
 import { ListScreen, QueryContent } from "@/components";
 import { ChangeDepartmentButton } from "@/features/projects";
 import { useCurrentUser, useIsAllowed } from "@/session";
 import { DepartmentChart } from "./DepartmentChart";
 import { DepartmentFigures } from "./DepartmentFigures";
-import { MemberRow, MemberTableHeader } from "./MemberTable";
+import { MemberRow, MemberTableHeader, MemberTotals } from "./MemberTable";
 
 export function MonitoringScreen() {
   const { t } = useTranslation("monitoring");
@@ -17,20 +17,25 @@ export function MonitoringScreen() {
   const [pickedId, setPickedId] = useState<string>();
   const departmentId = pickedId ?? user.departmentId ?? departments.data?.[0]?.departmentId;
   const department = departments.data?.find((item) => item.departmentId === departmentId);
-  const members = usePagedList("listMemberWorkloads", { departmentId });
+  // Without departmentId the server would list the whole plant until the departments have loaded.
+  const isResolvingDepartment = canCompare && !departmentId && !departments.data;
+  const members = useCompleteList(
+    "listMemberWorkloads",
+    isResolvingDepartment ? skipToken : { departmentId },
+  );
 
   return (
     <ListScreen
       title={t("title")}
       subtitle={department?.departmentName ?? user.departmentName}
-      query={members}
+      query={isResolvingDepartment ? { ...departments, data: undefined } : members}
       getKey={(member) => member.user.id}
       actions={
         <ChangeDepartmentButton selectedId={departmentId} onPick={({ id }) => setPickedId(id)} />
       }
       listHeader={
         <>
-          {canCompare && members.error === undefined && !departments.data && (
+          {canCompare && members.data && !departments.data && (
             <QueryContent query={departments}>{() => null}</QueryContent>
           )}
           {departments.data && department && (
@@ -43,6 +48,7 @@ export function MonitoringScreen() {
               <DepartmentFigures department={department} />
             </>
           )}
+          {!canCompare && !!members.data?.length && <MemberTotals members={members.data} />}
           {!!members.data?.length && <MemberTableHeader />}
         </>
       }

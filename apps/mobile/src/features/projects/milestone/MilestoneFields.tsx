@@ -11,13 +11,14 @@ export const milestoneSchema = z.object({
 
 type MilestoneFieldsProps = {
   control: Control<z.input<typeof milestoneSchema>, unknown, z.output<typeof milestoneSchema>>;
+  isNew?: boolean;
 };
 
-export function MilestoneFields({ control }: MilestoneFieldsProps) {
+export function MilestoneFields({ control, isNew }: MilestoneFieldsProps) {
   const { t } = useTranslation("projects");
   return (
     <FieldGroup>
-      <TextField control={control} name="title" label={t("fields.title")} />
+      <TextField control={control} name="title" label={t("fields.title")} autoFocus={isNew} />
       <DateField control={control} name="dueDate" label={t("fields.dueDate")} />
     </FieldGroup>
   );

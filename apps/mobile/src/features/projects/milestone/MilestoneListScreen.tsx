@@ -1,9 +1,14 @@
 import { router, useLocalSearchParams } from "expo-router";
 import Flag from "lucide-react-native/icons/flag";
 import { useTranslation } from "react-i18next";
-import { useApiQuery, useCompleteList } from "@/api";
-import { IconTile, ListScreen, Row } from "@/components";
+import { useApiQuery, useCompleteList, type Milestone } from "@/api";
+import { IconTile, ListScreen, Row, type Tone } from "@/components";
 import { useMilestoneSummary } from "./useMilestoneSummary";
+
+function getTone({ done, overdue }: Milestone): Tone {
+  if (done) return "success";
+  return overdue ? "danger" : "info";
+}
 
 export function MilestoneListScreen() {
   const { t } = useTranslation("projects");
@@ -30,7 +35,7 @@ export function MilestoneListScreen() {
       }}
       renderItem={(milestone) => (
         <Row
-          leading={<IconTile icon={Flag} tone={milestone.done ? "success" : "info"} />}
+          leading={<IconTile icon={Flag} tone={getTone(milestone)} />}
           title={milestone.title}
           subtitle={formatSummary(milestone)}
           onPress={

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useApiQuery, useCreateMilestoneMutation } from "@/api";
-import { FormScreen, goBack, useAppForm } from "@/components";
+import { FormScreen, goBack, useAppForm, useFeedback } from "@/components";
+import { useAddAnother } from "../useAddAnother";
 import { MilestoneFields, milestoneSchema } from "./MilestoneFields";
 
 export function NewMilestoneScreen() {
@@ -9,23 +10,30 @@ export function NewMilestoneScreen() {
   const { id: projectId } = useLocalSearchParams<{ id: string }>();
   const project = useApiQuery("getProject", { id: projectId }).data;
   const [createMilestone] = useCreateMilestoneMutation();
+  const { showToast } = useFeedback();
+  const addAnother = useAddAnother();
   const form = useAppForm({
     schema: milestoneSchema,
     defaultValues: { title: "", dueDate: null },
     draftKey: `newMilestone/${projectId}`,
     save: (values, { id }) =>
       createMilestone({ id: projectId, milestoneInput: { ...values, id } }).unwrap(),
-    onSaved: goBack,
+    onSaved: ({ title }): void => {
+      if (!addAnother.getIsRequested()) return goBack();
+      showToast(t("created", { title }));
+      form.startOver();
+      form.setFocus("title");
+    },
   });
 
   return (
     <FormScreen
       title={t("milestones.new")}
       subtitle={project?.title}
-      form={form}
+      {...addAnother.getScreenProps(form)}
       submitLabel={t("milestones.create")}
     >
-      <MilestoneFields control={form.control} />
+      <MilestoneFields isNew control={form.control} />
     </FormScreen>
   );
 }

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useCreateNodeMutation, type Project } from "@/api";
 import { FormScreen, ResourceGate, useAppForm, useFeedback } from "@/components";
 import { toPickedUser } from "@/features/directory";
 import { useCurrentUser } from "@/session";
+import { useAddAnother } from "../useAddAnother";
 import { NodeFields, nodeSchema } from "./NodeFields";
 
 export function NewNodeScreen() {
@@ -21,7 +21,7 @@ function NewNodeForm({ project }: { project: Project }) {
   const user = useCurrentUser();
   const { showToast } = useFeedback();
   const [createNode] = useCreateNodeMutation();
-  const shouldContinue = useRef(false);
+  const addAnother = useAddAnother();
   const form = useAppForm({
     schema: nodeSchema,
     defaultValues: {
@@ -37,28 +37,19 @@ function NewNodeForm({ project }: { project: Project }) {
         nodeInput: { ...values, id, milestoneId: milestoneId ?? undefined },
       }).unwrap(),
     onSaved: ({ id, title }): void => {
-      if (!shouldContinue.current) return router.replace(`/nodes/${id}`);
-      showToast(t("node.created", { title }));
+      if (!addAnother.getIsRequested()) return router.replace(`/nodes/${id}`);
+      showToast(t("created", { title }));
       form.startOver({ ...form.getValues(), title: "" });
+      form.setFocus("title");
     },
   });
-
-  function submitNode(continuesAfterSave: boolean) {
-    shouldContinue.current = continuesAfterSave;
-    form.submit();
-  }
 
   return (
     <FormScreen
       title={t("node.new")}
       subtitle={project.title}
-      form={{ ...form, submit: () => submitNode(false) }}
+      {...addAnother.getScreenProps(form)}
       submitLabel={t("node.create")}
-      secondaryAction={{
-        label: t("node.createAndContinue"),
-        isDisabled: form.isSubmitting,
-        onPress: () => submitNode(true),
-      }}
     >
       <NodeFields isNew control={form.control} projectId={project.id} />
     </FormScreen>

@@ -55,7 +55,9 @@ function NodeDataForm({ node }: { node: Node }) {
             <TextField
               control={control}
               name={`fields.${index}.name`}
-              label={t("data.name", { number })}
+              label={t("data.name")}
+              aria-label={t("data.numberedName", { number })}
+              placeholder={t("data.namePlaceholder")}
               trailing={
                 <IconButton
                   icon={Trash}
@@ -67,7 +69,9 @@ function NodeDataForm({ node }: { node: Node }) {
             <TextField
               control={control}
               name={`fields.${index}.value`}
-              label={t("data.value", { number })}
+              label={t("data.value")}
+              aria-label={t("data.numberedValue", { number })}
+              placeholder={t("data.valuePlaceholder")}
             />
           </FieldGroup>
         );

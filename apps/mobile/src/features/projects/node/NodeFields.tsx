@@ -19,7 +19,7 @@ export const nodeSchema = z.object({
 type NodeFieldsProps = {
   control: Control<z.input<typeof nodeSchema>, unknown, z.output<typeof nodeSchema>>;
   projectId: string;
-  /** The server gives a new node a default due date. */
+  /** A new node may omit its due date, which the server then derives. */
   isNew?: boolean;
 };
 
@@ -29,7 +29,7 @@ export function NodeFields({ control, projectId, isNew }: NodeFieldsProps) {
   const formatSummary = useMilestoneSummary();
   return (
     <FieldGroup>
-      <TextField control={control} name="title" label={t("fields.title")} />
+      <TextField control={control} name="title" label={t("fields.title")} autoFocus={isNew} />
       <UserField control={control} name="ownerId" label={t("fields.owner")} />
       {milestones.length > 0 && (
         <SelectField

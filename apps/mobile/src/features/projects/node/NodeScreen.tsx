@@ -40,6 +40,7 @@ function NodeDetail({ node, query }: { node: Node; query: Query<Node> }) {
     label: t("node.delete"),
     question: t("node.deleteQuestion", { title }),
     message: t("node.deleteMessage"),
+    successMessage: t("node.deleted"),
     deleteResource: () => deleteNode({ id }).unwrap(),
   });
 

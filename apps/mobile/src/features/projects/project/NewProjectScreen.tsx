@@ -4,12 +4,13 @@ import { useCreateProjectMutation } from "@/api";
 import { FormScreen, useAppForm } from "@/components";
 import { toPickedDepartment, toPickedUser } from "@/features/directory";
 import { useDates } from "@/formatting";
-import { useCurrentUser } from "@/session";
+import { useCurrentUser, useHasPlantWideAccess } from "@/session";
 import { ProjectFields, projectSchema } from "./ProjectFields";
 
 export function NewProjectScreen() {
   const { t } = useTranslation("projects");
   const user = useCurrentUser();
+  const canChooseDepartment = useHasPlantWideAccess();
   const { today } = useDates();
   const [createProject] = useCreateProjectMutation();
   const form = useAppForm({
@@ -27,8 +28,14 @@ export function NewProjectScreen() {
   });
 
   return (
-    <FormScreen title={t("project.new")} form={form} submitLabel={t("project.create")}>
-      <ProjectFields control={form.control} />
+    <FormScreen
+      title={t("project.new")}
+      subtitle={canChooseDepartment ? user.organisation?.name : user.departmentName}
+      form={form}
+      submitLabel={t("project.create")}
+      disabledReason={!canChooseDepartment && !user.departmentId && t("project.needsDepartment")}
+    >
+      <ProjectFields isNew control={form.control} />
     </FormScreen>
   );
 }

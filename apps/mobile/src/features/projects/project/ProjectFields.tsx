@@ -24,15 +24,16 @@ export const projectOwnerFilter = { excludedRole: "member" } as const;
 
 type ProjectFieldsProps = {
   control: Control<z.input<typeof projectSchema>, unknown, z.output<typeof projectSchema>>;
+  isNew?: boolean;
 };
 
-export function ProjectFields({ control }: ProjectFieldsProps) {
+export function ProjectFields({ control, isNew }: ProjectFieldsProps) {
   const { t } = useTranslation("projects");
   const canChooseDepartment = useHasPlantWideAccess();
   return (
     <>
       <FieldGroup>
-        <TextField control={control} name="title" label={t("fields.title")} />
+        <TextField control={control} name="title" label={t("fields.title")} autoFocus={isNew} />
         <UserField
           control={control}
           name="ownerId"

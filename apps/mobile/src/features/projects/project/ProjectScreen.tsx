@@ -101,7 +101,7 @@ function ProjectDetail({ project, query }: { project: Project; query: Query<Proj
       )}
       {tab === "history" && (
         <ScrollScreen {...screen} query={query}>
-          <History refType="project" refId={id} />
+          <History refType="project" refId={id} isInitiallyExpanded />
         </ScrollScreen>
       )}
       {reassignment.sheet}
