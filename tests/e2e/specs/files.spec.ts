@@ -11,7 +11,7 @@ async function createMemberNode({ lead, member }: Plant): Promise<string> {
   return (await createNode(lead, await createProject(lead), input)).id;
 }
 
-test("a file with a non-Latin name is attached, downloaded unchanged and deleted", async ({
+test("a file with a non-Latin name is attached and downloaded unchanged", async ({
   plant,
   openPhone,
 }) => {
@@ -26,9 +26,16 @@ test("a file with a non-Latin name is attached, downloaded unchanged and deleted
   const shared = await receiveSharedFile(page, () => pressButton(page, /^検査報告/));
   expect(shared.name).toBe(name);
   expect(shared.content.equals(content)).toBe(true);
+});
 
-  await pressButton(page, `Delete ${name}`);
+test("a file is deleted after a confirmation", async ({ plant, openPhone }) => {
+  const page = await openPhone(plant.member, `/nodes/${await createMemberNode(plant)}`);
+  await pressButton(page, "Add a file");
+  await chooseFile(page, "notes.txt", "Measured twice.");
+
+  await pressButton(page, "Delete notes.txt");
   await pressButton(page, "Delete");
+
   await expect(findText(page, /^No files yet/)).toBeVisible();
 });
 

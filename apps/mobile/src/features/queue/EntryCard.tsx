@@ -4,7 +4,7 @@ import Ruler from "lucide-react-native/icons/ruler";
 import Target from "lucide-react-native/icons/target";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Button, Card, Chip, IconTile, InlineMessage, Text } from "@/components";
+import { Button, Card, Chip, IconTile, InlineMessage, Text, TextButton } from "@/components";
 import { joinDetails, useDates } from "@/formatting";
 import type { QueueEntry } from "@/offline";
 import { useEntryActions } from "./useEntryActions";
@@ -32,13 +32,25 @@ export function EntryCard({ entry }: { entry: QueueEntry }) {
         </View>
         <Chip label={t(`statuses.${status}`)} tone={isWaiting ? "info" : "danger"} />
       </View>
-      <Text>{entry.summary}</Text>
+      <View className="flex-row items-center gap-3">
+        <Text className="flex-1">{entry.summary}</Text>
+        {isWaiting &&
+          actions.map(({ label, onPress }) => (
+            <TextButton
+              key={label}
+              className="-my-3"
+              color="danger"
+              label={label}
+              onPress={onPress}
+            />
+          ))}
+      </View>
       {status === "refused" && <InlineMessage text={describeRefusal(entry)} />}
       {status === "suspended" && (
         <InlineMessage text={t("suspendedMessage", { name: authorName })} />
       )}
       {entry.isOutcomeUnknown && <Text variant="caption">{t("unknownOutcome")}</Text>}
-      {actions.length > 0 && (
+      {!isWaiting && (
         <View className="flex-row flex-wrap gap-2">
           {actions.map((action) => (
             <Button key={action.label} className="grow" {...action} />

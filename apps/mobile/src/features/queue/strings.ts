@@ -15,5 +15,5 @@ export const queueStrings = {
   sendAsMine: "Send as mine",
   discard: "Discard",
   discardQuestion: "Discard this entry?",
-  discardMessage: "{{title}}: {{summary}}. It has not been saved anywhere else.",
+  discardMessage: "{{title}}\n{{summary}}\n\nIt has not been saved anywhere else.",
 } as const;
