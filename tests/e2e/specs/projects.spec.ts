@@ -67,6 +67,19 @@ test("acceptance 4: a member sees no editing controls on another user's node", a
   }
 });
 
+test("a link to the edit form of another user's node shows no form", async ({
+  plant,
+  openPhone,
+}) => {
+  const node = await createNode(plant.lead, await createProject(plant.lead), {
+    title: "Burst test",
+  });
+
+  const page = await openPhone(plant.member, `/nodes/${node.id}/edit`);
+
+  await expect(findText(page, "Not available")).toBeVisible();
+});
+
 test("a rejected node shows the comment and can be resumed", async ({ plant, openPhone }) => {
   const node = await createNode(plant.lead, await createProject(plant.lead), {
     title: "Packaging trial",

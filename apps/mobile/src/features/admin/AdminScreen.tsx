@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import AlarmClock from "lucide-react-native/icons/alarm-clock";
 import Building from "lucide-react-native/icons/building";
-import EyeOff from "lucide-react-native/icons/eye-off";
 import MailPlus from "lucide-react-native/icons/mail-plus";
 import Settings from "lucide-react-native/icons/settings";
 import Users from "lucide-react-native/icons/users";
@@ -10,8 +9,8 @@ import { useRunDailyJobMutation } from "@/api";
 import {
   Button,
   Card,
-  EmptyState,
   IconTile,
+  PermissionGate,
   Row,
   ScrollScreen,
   Section,
@@ -20,7 +19,7 @@ import {
   useFeedback,
 } from "@/components";
 import { joinDetails } from "@/formatting";
-import { useCurrentUser, useIsAllowed } from "@/session";
+import { useCurrentUser } from "@/session";
 
 const destinations = [
   { name: "users", icon: Users },
@@ -30,21 +29,18 @@ const destinations = [
 ] as const;
 
 export function AdminScreen() {
-  const { t } = useTranslation(["admin", "common"]);
-  const { organisation } = useCurrentUser();
-  const canAdminister = useIsAllowed("updateOrganisation");
+  const { t } = useTranslation("admin");
+  return (
+    <PermissionGate operationId="updateOrganisation" title={t("title")}>
+      <AdminMenu />
+    </PermissionGate>
+  );
+}
 
-  if (!canAdminister) {
-    return (
-      <ScrollScreen title={t("title")}>
-        <EmptyState
-          icon={EyeOff}
-          title={t("common:states.notAvailable")}
-          message={t("hub.notAllowed")}
-        />
-      </ScrollScreen>
-    );
-  }
+function AdminMenu() {
+  const { t } = useTranslation("admin");
+  const { organisation } = useCurrentUser();
+
   return (
     <ScrollScreen title={t("title")} subtitle={organisation?.name}>
       {destinations.map(({ name, icon }) => (

@@ -10,6 +10,7 @@ import {
   FieldGroup,
   FormScreen,
   goBack,
+  PermissionGate,
   ResourceGate,
   TextField,
   useAppForm,
@@ -24,9 +25,11 @@ const schema = z.object({ name: zTitle, headUserId: zPickedItem.nullable() });
 export function EditDepartmentScreen() {
   const { t } = useTranslation("admin");
   return (
-    <ResourceGate operationId="getDepartment" title={t("departments.edit")}>
-      {(department) => <DepartmentForm department={department} />}
-    </ResourceGate>
+    <PermissionGate operationId="updateDepartment" title={t("departments.edit")}>
+      <ResourceGate operationId="getDepartment" title={t("departments.edit")}>
+        {(department) => <DepartmentForm department={department} />}
+      </ResourceGate>
+    </PermissionGate>
   );
 }
 

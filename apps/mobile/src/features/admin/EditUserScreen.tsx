@@ -20,7 +20,7 @@ const schema = z.object({ displayName: zTitle, role: zRole, departmentId: zPicke
 export function EditUserScreen() {
   const { t } = useTranslation("admin");
   return (
-    <ResourceGate operationId="getUser" title={t("users.edit")}>
+    <ResourceGate operationId="getUser" requiredAction="edit" title={t("users.edit")}>
       {(user) => <UserForm user={user} />}
     </ResourceGate>
   );

@@ -1,10 +1,26 @@
 import { useTranslation } from "react-i18next";
 import { useCreateDepartmentMutation, zDepartmentInput } from "@/api";
-import { FieldGroup, FormScreen, goBack, TextField, useAppForm } from "@/components";
+import {
+  FieldGroup,
+  FormScreen,
+  goBack,
+  PermissionGate,
+  TextField,
+  useAppForm,
+} from "@/components";
 
 const schema = zDepartmentInput.pick({ name: true });
 
 export function NewDepartmentScreen() {
+  const { t } = useTranslation("admin");
+  return (
+    <PermissionGate operationId="createDepartment" title={t("departments.new")}>
+      <NewDepartmentForm />
+    </PermissionGate>
+  );
+}
+
+function NewDepartmentForm() {
   const { t } = useTranslation("admin");
   const [createDepartment] = useCreateDepartmentMutation();
   const form = useAppForm({

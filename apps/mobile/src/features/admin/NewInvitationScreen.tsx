@@ -10,12 +10,13 @@ import {
   EmailField,
   FieldGroup,
   FormScreen,
+  PermissionGate,
   useAppForm,
   zEmailText,
   zPickedItem,
   zRequiredPick,
 } from "@/components";
-import { DepartmentField, toPickedDepartment } from "@/features/directory";
+import { DepartmentField, useDefaultDepartment } from "@/features/directory";
 import { useCurrentUser } from "@/session";
 import { InvitationCodeSheet } from "./InvitationCodeSheet";
 import { RoleField } from "./RoleField";
@@ -27,16 +28,24 @@ function createSchema(hasDepartments: boolean) {
 
 export function NewInvitationScreen() {
   const { t } = useTranslation("admin");
+  return (
+    <PermissionGate operationId="createInvitation" title={t("invitations.new")}>
+      <NewInvitationForm />
+    </PermissionGate>
+  );
+}
+
+function NewInvitationForm() {
+  const { t } = useTranslation("admin");
   const user = useCurrentUser();
   const { departmentId } = useLocalSearchParams<{ departmentId?: string }>();
   const departments = useCompleteList("listDepartments", {}).data;
   const hasDepartments = departments?.length !== 0;
-  const presetDepartment = departments?.find(
-    ({ id }) => id === departmentId || departments.length === 1,
-  );
-  const defaultDepartment = presetDepartment
-    ? { id: presetDepartment.id, label: presetDepartment.name }
-    : toPickedDepartment(user);
+  const ownDepartment = useDefaultDepartment();
+  const linkedDepartment = departments?.find(({ id }) => id === departmentId);
+  const defaultDepartment = linkedDepartment
+    ? { id: linkedDepartment.id, label: linkedDepartment.name }
+    : ownDepartment;
 
   const [createInvitation] = useCreateInvitationMutation();
   const [invitation, setInvitation] = useState<IssuedInvitation>();

@@ -11,6 +11,7 @@ import {
   FieldGroup,
   FormScreen,
   goBack,
+  PermissionGate,
   QueryGate,
   TextField,
   useAppForm,
@@ -26,9 +27,11 @@ export function OrganisationScreen() {
   const { t } = useTranslation("admin");
   const query = useApiQuery("getOrganisation", undefined);
   return (
-    <QueryGate query={query} title={t("organisation.title")}>
-      {(organisation) => <OrganisationForm organisation={organisation} />}
-    </QueryGate>
+    <PermissionGate operationId="updateOrganisation" title={t("organisation.title")}>
+      <QueryGate query={query} title={t("organisation.title")}>
+        {(organisation) => <OrganisationForm organisation={organisation} />}
+      </QueryGate>
+    </PermissionGate>
   );
 }
 

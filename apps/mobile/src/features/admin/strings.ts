@@ -23,10 +23,9 @@ export const adminStrings = {
     deleteMessage: "Only a department without members or data can be deleted.",
   },
   hub: {
-    notAllowed: "Only administrators manage the organisation.",
     users: "Roles, departments and access",
     invitations: "Invite people and follow open invitations",
-    departments: "Names and heads",
+    departments: "Members and heads",
     organisation: "Name, time zone and support contact",
   },
   reminders: {

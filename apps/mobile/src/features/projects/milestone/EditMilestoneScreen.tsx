@@ -6,7 +6,7 @@ import { MilestoneFields, milestoneSchema } from "./MilestoneFields";
 export function EditMilestoneScreen() {
   const { t } = useTranslation("projects");
   return (
-    <ResourceGate operationId="getMilestone" title={t("milestones.edit")}>
+    <ResourceGate operationId="getMilestone" requiredAction="edit" title={t("milestones.edit")}>
       {(milestone) => <MilestoneForm milestone={milestone} />}
     </ResourceGate>
   );

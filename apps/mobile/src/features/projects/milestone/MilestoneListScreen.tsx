@@ -3,7 +3,7 @@ import Flag from "lucide-react-native/icons/flag";
 import { useTranslation } from "react-i18next";
 import { useApiQuery, useCompleteList, type Milestone } from "@/api";
 import { IconTile, ListScreen, Row, type Tone } from "@/components";
-import { useMilestoneSummary } from "./useMilestoneSummary";
+import { MilestoneSummary } from "./MilestoneSummary";
 
 function getTone({ done, overdue }: Milestone): Tone {
   if (done) return "success";
@@ -15,7 +15,6 @@ export function MilestoneListScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const project = useApiQuery("getProject", { id }).data;
   const milestones = useCompleteList("listMilestones", { id });
-  const formatSummary = useMilestoneSummary();
 
   return (
     <ListScreen
@@ -37,7 +36,7 @@ export function MilestoneListScreen() {
         <Row
           leading={<IconTile icon={Flag} tone={getTone(milestone)} />}
           title={milestone.title}
-          subtitle={formatSummary(milestone)}
+          subtitle={<MilestoneSummary milestone={milestone} />}
           onPress={
             milestone.allowedActions.includes("edit")
               ? () => router.push(`/milestones/${milestone.id}`)

@@ -3,13 +3,12 @@ import Flag from "lucide-react-native/icons/flag";
 import { useTranslation } from "react-i18next";
 import type { Milestone, Project } from "@/api";
 import { Callout, Section, Timeline } from "@/components";
-import { useMilestoneSummary } from "./useMilestoneSummary";
+import { MilestoneSummary } from "./MilestoneSummary";
 
 type MilestoneTimelineProps = { project: Project; milestones: Milestone[] };
 
 export function MilestoneTimeline({ project, milestones }: MilestoneTimelineProps) {
   const { t } = useTranslation(["projects", "common"]);
-  const formatSummary = useMilestoneSummary();
   const canManage = project.allowedActions.includes("createMilestone");
   const listPath = `/projects/${project.id}/milestones`;
 
@@ -47,7 +46,7 @@ export function MilestoneTimeline({ project, milestones }: MilestoneTimelineProp
           id: milestone.id,
           marker: getMarker(milestone),
           title: milestone.title,
-          subtitle: formatSummary(milestone),
+          subtitle: <MilestoneSummary milestone={milestone} />,
         }))}
       />
     </Section>

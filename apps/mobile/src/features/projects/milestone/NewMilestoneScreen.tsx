@@ -1,23 +1,33 @@
-import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useApiQuery, useCreateMilestoneMutation } from "@/api";
-import { FormScreen, goBack, useAppForm, useFeedback } from "@/components";
+import { useCreateMilestoneMutation, type Project } from "@/api";
+import { FormScreen, goBack, ResourceGate, useAppForm, useFeedback } from "@/components";
 import { useAddAnother } from "../useAddAnother";
 import { MilestoneFields, milestoneSchema } from "./MilestoneFields";
 
 export function NewMilestoneScreen() {
   const { t } = useTranslation("projects");
-  const { id: projectId } = useLocalSearchParams<{ id: string }>();
-  const project = useApiQuery("getProject", { id: projectId }).data;
+  return (
+    <ResourceGate
+      operationId="getProject"
+      requiredAction="createMilestone"
+      title={t("milestones.new")}
+    >
+      {(project) => <NewMilestoneForm project={project} />}
+    </ResourceGate>
+  );
+}
+
+function NewMilestoneForm({ project }: { project: Project }) {
+  const { t } = useTranslation("projects");
   const [createMilestone] = useCreateMilestoneMutation();
   const { showToast } = useFeedback();
   const addAnother = useAddAnother();
   const form = useAppForm({
     schema: milestoneSchema,
     defaultValues: { title: "", dueDate: null },
-    draftKey: `newMilestone/${projectId}`,
+    draftKey: `newMilestone/${project.id}`,
     save: (values, { id }) =>
-      createMilestone({ id: projectId, milestoneInput: { ...values, id } }).unwrap(),
+      createMilestone({ id: project.id, milestoneInput: { ...values, id } }).unwrap(),
     onSaved: ({ title }): void => {
       if (!addAnother.getIsRequested()) return goBack();
       showToast(t("created", { title }));
@@ -29,7 +39,7 @@ export function NewMilestoneScreen() {
   return (
     <FormScreen
       title={t("milestones.new")}
-      subtitle={project?.title}
+      subtitle={project.title}
       {...addAnother.getScreenProps(form)}
       submitLabel={t("milestones.create")}
     >

@@ -6,12 +6,11 @@ import { joinDetails, useDates } from "@/formatting";
 export function useMilestoneSummary(): (milestone: Milestone) => string {
   const { t } = useTranslation("projects");
   const dates = useDates();
-  return ({ dueDate, overdue, nodeCount, doneNodeCount }) =>
+  return ({ dueDate, nodeCount, doneNodeCount }) =>
     joinDetails(
       dates.formatDate(dueDate),
       nodeCount === 0
         ? t("noNodes")
         : t("milestones.progress", { count: nodeCount, doneCount: doneNodeCount }),
-      overdue && dates.formatDueDate(dueDate),
     );
 }

@@ -7,7 +7,7 @@ import { NodeFields, nodeSchema } from "./NodeFields";
 export function EditNodeScreen() {
   const { t } = useTranslation("projects");
   return (
-    <ResourceGate operationId="getNode" title={t("node.edit")}>
+    <ResourceGate operationId="getNode" requiredAction="edit" title={t("node.edit")}>
       {(node) => <NodeForm node={node} />}
     </ResourceGate>
   );

@@ -10,7 +10,7 @@ import { NodeFields, nodeSchema } from "./NodeFields";
 export function NewNodeScreen() {
   const { t } = useTranslation("projects");
   return (
-    <ResourceGate operationId="getProject" title={t("node.new")}>
+    <ResourceGate operationId="getProject" requiredAction="createNode" title={t("node.new")}>
       {(project) => <NewNodeForm project={project} />}
     </ResourceGate>
   );

@@ -20,7 +20,7 @@ const blankField = { name: "", value: "" };
 export function NodeDataScreen() {
   const { t } = useTranslation("projects");
   return (
-    <ResourceGate operationId="getNode" title={t("data.edit")}>
+    <ResourceGate operationId="getNode" requiredAction="editData" title={t("data.edit")}>
       {(node) => <NodeDataForm node={node} />}
     </ResourceGate>
   );

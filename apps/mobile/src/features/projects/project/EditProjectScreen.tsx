@@ -7,7 +7,7 @@ import { ProjectFields, projectSchema } from "./ProjectFields";
 export function EditProjectScreen() {
   const { t } = useTranslation("projects");
   return (
-    <ResourceGate operationId="getProject" title={t("project.edit")}>
+    <ResourceGate operationId="getProject" requiredAction="edit" title={t("project.edit")}>
       {(project) => <ProjectForm project={project} />}
     </ResourceGate>
   );

@@ -1,16 +1,26 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useCreateProjectMutation } from "@/api";
-import { FormScreen, useAppForm } from "@/components";
-import { toPickedDepartment, toPickedUser } from "@/features/directory";
+import { FormScreen, PermissionGate, useAppForm } from "@/components";
+import { toPickedUser, useDefaultDepartment } from "@/features/directory";
 import { useDates } from "@/formatting";
 import { useCurrentUser, useHasPlantWideAccess } from "@/session";
 import { ProjectFields, projectSchema } from "./ProjectFields";
 
 export function NewProjectScreen() {
   const { t } = useTranslation("projects");
+  return (
+    <PermissionGate operationId="createProject" title={t("project.new")}>
+      <NewProjectForm />
+    </PermissionGate>
+  );
+}
+
+function NewProjectForm() {
+  const { t } = useTranslation("projects");
   const user = useCurrentUser();
   const canChooseDepartment = useHasPlantWideAccess();
+  const defaultDepartment = useDefaultDepartment();
   const { today } = useDates();
   const [createProject] = useCreateProjectMutation();
   const form = useAppForm({
@@ -18,7 +28,7 @@ export function NewProjectScreen() {
     defaultValues: {
       title: "",
       ownerId: toPickedUser(user),
-      departmentId: toPickedDepartment(user),
+      departmentId: defaultDepartment,
       startDate: today,
       dueDate: null,
     },
