@@ -1,5 +1,13 @@
-import { expect } from "@playwright/test";
-import { findButton, findField, findText, pressButton, pressMenuAction } from "../support/phone";
+import type { Department } from "@/api/generated/endpoints";
+import { expect, test as emptyPlantTest } from "../support/fixtures";
+import {
+  findButton,
+  findField,
+  findText,
+  openPath,
+  pressButton,
+  pressMenuAction,
+} from "../support/phone";
 import { capture, captureStates, test } from "../support/screenshots";
 
 test("departments", async ({ openDemo }) => {
@@ -80,4 +88,28 @@ test("invitations", async ({ openDemo }) => {
 
   await pressButton(page, /^rosa/);
   await capture(page, "admin/invitations--actions");
+});
+
+test("hub without the role", async ({ openDemo }) => {
+  await capture(await openDemo("member", "/admin"), "admin/hub--not-allowed");
+});
+
+emptyPlantTest("admin screens with long names", async ({ plant, openPhone }) => {
+  const name = "Surface treatment and final assembly ".repeat(6).slice(0, 200);
+  const department = await plant.admin.post<Department>("/departments", { name });
+  const user = await plant.addUser("member", "Maximiliana-Wilhelmina von Hohenzollern-Sigmaringen");
+  const page = await openPhone(plant.admin);
+  await page.setViewportSize({ width: 320, height: 640 });
+  const pathsByName = {
+    departments: "/admin/departments",
+    department: `/admin/departments/${department.id}`,
+    user: `/admin/users/${user.id}`,
+  };
+  for (const [screenName, path] of Object.entries(pathsByName)) {
+    await openPath(page, path);
+    await capture(page, `admin/${screenName}--long`);
+  }
+  await pressMenuAction(page, "Issue password reset code");
+  await expect(findButton(page, "Copy code")).toBeVisible();
+  await capture(page, "admin/user--reset-code-narrow");
 });

@@ -1,4 +1,5 @@
-import type { Page } from "@playwright/test";
+import { enlargeText } from "../support/accessibility";
+import { register } from "../support/accounts";
 import { expect, test as emptyPlantTest } from "../support/fixtures";
 import { findButton, findField, findText, openApp, openPath, pressButton } from "../support/phone";
 import { capture, test } from "../support/screenshots";
@@ -10,6 +11,15 @@ test("sign-in", async ({ page, demoServer }) => {
 
   await pressButton(page, "Sign in");
   await capture(page, "auth/sign-in--invalid");
+
+  await findField(page, "E-mail").fill("nobody@example.com");
+  await findField(page, "Password").fill("not the password");
+  await pressButton(page, "Sign in");
+  await expect(page.getByRole("alert")).toHaveCount(1);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await capture(page, "auth/sign-in--refused");
+  await enlargeText(page);
+  await capture(page, "auth/sign-in--large-text");
 });
 
 test("signed-out forms", async ({ page, demoServer }) => {
@@ -17,6 +27,9 @@ test("signed-out forms", async ({ page, demoServer }) => {
 
   await pressButton(page, "Change server");
   await capture(page, "auth/server");
+  await findField(page, "Server address").fill("two words");
+  await pressButton(page, "Connect");
+  await capture(page, "auth/server--invalid");
   await pressButton(page, "Cancel");
 
   await pressButton(page, "Forgot password?");
@@ -26,21 +39,15 @@ test("signed-out forms", async ({ page, demoServer }) => {
 
   await openPath(page, "/accept-invitation");
   await capture(page, "auth/accept-invitation");
-});
 
-async function register(page: Page) {
-  await pressButton(page, "Create an account");
-  await findField(page, "Your name").fill("Rosa Lindqvist");
-  await findField(page, "E-mail").fill("rosa@example.com");
-  await findField(page, "Password").fill("correct horse battery");
+  await openPath(page, "/register");
   await capture(page, "auth/register");
-  await pressButton(page, "Create account");
-  await expect(findButton(page, "Sign out")).toBeVisible();
-}
+});
 
 test("account outside the organisation", async ({ page, demoServer }) => {
   await openApp(page, demoServer.url);
-  await register(page);
+  await register(page, "Rosa Lindqvist", "rosa@example.com");
+  await expect(findButton(page, "Sign out")).toBeVisible();
   await capture(page, "auth/welcome--ask-administrator");
 
   await pressButton(page, "Enter invitation code");
@@ -49,13 +56,24 @@ test("account outside the organisation", async ({ page, demoServer }) => {
 
 emptyPlantTest("first account", async ({ openPhone }) => {
   const page = await openPhone();
-  await register(page);
+  await register(page, "Rosa Lindqvist", "rosa@example.com");
   await findField(page, "Organisation name").fill("Northgate Valves");
   await capture(page, "auth/welcome--create-organisation");
 
   await pressButton(page, "Create organisation");
   await expect(findButton(page, "Profile")).toBeVisible();
   await capture(page, "home/home--new-organisation");
+
+  const pathsByName = {
+    "admin/departments--empty": "/admin/departments",
+    "admin/invitation-new--no-department": "/admin/invitations/new",
+    "plan/monitoring--new-organisation": "/monitoring",
+    "profile/profile--no-support-contact": "/profile",
+  };
+  for (const [name, path] of Object.entries(pathsByName)) {
+    await openPath(page, path);
+    await capture(page, name);
+  }
 });
 
 test("profile", async ({ openDemo }) => {
@@ -70,4 +88,7 @@ test("profile", async ({ openDemo }) => {
   await expect(findText(page, /^Offline/)).toBeVisible({ timeout: 45_000 });
   await pressButton(page, "Sign out");
   await capture(page, "profile/profile--sign-out-offline");
+  await pressButton(page, "Cancel");
+  await enlargeText(page);
+  await capture(page, "profile/profile--large-text");
 });

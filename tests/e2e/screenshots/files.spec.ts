@@ -1,17 +1,12 @@
+import { enlargeText } from "../support/accessibility";
 import { chooseFile } from "../support/files";
-import { findButton, pressButton } from "../support/phone";
-import { getDate } from "../support/plant";
 import { test } from "../support/fixtures";
+import { findButton, pressButton } from "../support/phone";
+import { createNode, createProject } from "../support/planning";
 import { capture } from "../support/screenshots";
 
 test("attachments", async ({ plant: { lead }, openPhone }) => {
-  const project = await lead.post<{ id: string }>("/projects", {
-    title: "Valve housing V2",
-    dueDate: getDate(30),
-  });
-  const node = await lead.post<{ id: string }>(`/projects/${project.id}/nodes`, {
-    title: "Gauge R&R study",
-  });
+  const node = await createNode(lead, await createProject(lead), { title: "Gauge R&R study" });
   const page = await openPhone(lead, `/nodes/${node.id}`);
   await pressButton(page, "Add a file");
   await capture(page, "files/sources");
@@ -27,4 +22,7 @@ test("attachments", async ({ plant: { lead }, openPhone }) => {
   await chooseFile(page, "bore.jpg", "content");
   await findButton(page, "Retry bore.jpg").waitFor();
   await capture(page, "files/attachments");
+  await enlargeText(page);
+  await findButton(page, "Retry bore.jpg").scrollIntoViewIfNeeded();
+  await capture(page, "files/attachments--large-text");
 });

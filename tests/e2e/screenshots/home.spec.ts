@@ -1,11 +1,15 @@
-import type { Project } from "@/api/generated/endpoints";
 import { test as emptyPlantTest } from "../support/fixtures";
 import { openPath, pressTab } from "../support/phone";
+import { createNode, createProject } from "../support/planning";
 import { getDate } from "../support/plant";
 import { capture, captureStates, test } from "../support/screenshots";
 
 test("home", async ({ openDemo }) => {
   await captureStates(await openDemo("head"), "home/home");
+});
+
+test("home of a member", async ({ openDemo }) => {
+  await capture(await openDemo("member"), "home/home--member");
 });
 
 test("your turn", async ({ openDemo }) => {
@@ -28,16 +32,11 @@ emptyPlantTest("empty and long content", async ({ plant, openPhone }) => {
   await openPath(page, "/messages");
   await capture(page, "messages/inbox--empty");
 
-  const dueDate = getDate(1);
-  const project = await plant.lead.post<Project>("/projects", {
-    title: longTitle,
-    startDate: getDate(0),
-    dueDate,
-  });
-  await plant.lead.post(`/projects/${project.id}/nodes`, {
+  const project = await createProject(plant.lead, longTitle);
+  await createNode(plant.lead, project, {
     title: longTitle,
     ownerId: user.id,
-    dueDate,
+    dueDate: getDate(1),
   });
   await page.setViewportSize({ width: 320, height: 640 });
   await page.getByRole("button", { name: "Mark as read" }).waitFor();

@@ -9,6 +9,10 @@ test("plan tab", async ({ openDemo }) => {
   await captureStates(page, "plan/tab");
 });
 
+test("plan tab of a user without projects", async ({ openDemo }) => {
+  await capture(await openDemo("admin", "/plan"), "plan/tab--team-projects");
+});
+
 test("project list", async ({ openDemo }) => {
   const page = await openDemo("head", "/projects");
   await captureStates(page, "plan/projects");
@@ -103,12 +107,29 @@ test("monitoring of one department", async ({ openDemo }) => {
 
 emptyPlantTest("empty planning screens", async ({ plant, openPhone }) => {
   const page = await openPhone(plant.lead);
-  for (const name of ["plan", "projects", "nodes", "team-board"]) {
+  await openPath(page, "/plan");
+  await capture(page, "plan/tab--empty");
+  for (const name of ["projects", "nodes", "team-board"]) {
     await openPath(page, `/${name}`);
     await capture(page, `plan/${name}--empty`);
   }
-  await openPath(page, `/projects/${(await createProject(plant.lead)).id}`);
+  const { id } = await createProject(plant.lead);
+  await openPath(page, `/projects/${id}`);
   await capture(page, "plan/project--empty");
+  await pressTab(page, "Team");
+  await capture(page, "plan/project--team-empty");
+  await openPath(page, `/projects/${id}/milestones`);
+  await capture(page, "plan/milestones--empty");
+  await openPath(page, "/nodes?overdue=true");
+  await capture(page, "plan/nodes--no-match");
+});
+
+emptyPlantTest("monitoring of many departments", async ({ plant, openPhone }) => {
+  for (let number = 1; number <= 20; number++) {
+    await plant.admin.post("/departments", { name: `Assembly line ${number}` });
+  }
+  await createNode(plant.lead, await createProject(plant.lead), { title: "Control plan" });
+  await capture(await openPhone(plant.manager, "/monitoring"), "plan/monitoring--many-departments");
 });
 
 emptyPlantTest("planning screens with long titles", async ({ plant, openPhone }) => {
@@ -132,6 +153,8 @@ emptyPlantTest("planning screens with long titles", async ({ plant, openPhone })
     node: `/nodes/${node.id}`,
     "new-node": `/projects/${project.id}/nodes/new`,
     "team-board": "/team-board",
+    milestones: `/projects/${project.id}/milestones`,
+    nodes: "/nodes",
   };
   for (const [name, path] of Object.entries(pathsByName)) {
     await openPath(page, path);

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { enlargeText } from "../support/accessibility";
 import { expect, test } from "../support/fixtures";
 import { findText, pressButton } from "../support/phone";
 import { capture } from "../support/screenshots";
@@ -24,6 +25,7 @@ test("waiting and refused entries", async ({ plant, openPhone }) => {
   await bookStock(page, "In", 2);
   await expect(findText(page, /2 entries waiting/)).toBeVisible();
   await pressButton(page, "View");
+  await expect(findText(page, /^Saved on this phone/)).toBeHidden();
   await capture(page, "queue/queue--waiting");
 
   await page.context().setOffline(false);
@@ -32,6 +34,10 @@ test("waiting and refused entries", async ({ plant, openPhone }) => {
 
   await pressButton(page, "Discard");
   await capture(page, "queue/queue--discard");
+  await pressButton(page, "Cancel");
+  await page.setViewportSize({ width: 320, height: 640 });
+  await enlargeText(page);
+  await capture(page, "queue/queue--large-text");
 });
 
 test("unknown link", async ({ plant, openPhone }) => {
