@@ -240,6 +240,9 @@ components:
           { type: string, description: "Present from a rejection until the next submission." }
         completedAt: { type: string, format: date-time }
         waitingFor: { $ref: "#/components/schemas/UserSummary" }
+        needsProjectOwner:
+          type: boolean
+          description: Present while the node waits for a lead and its project has none.
         isYourTurn: { type: boolean }
         allowedActions: { type: array, items: { $ref: "#/components/schemas/NodeAction" } }
         version: { type: integer }

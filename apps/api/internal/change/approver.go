@@ -19,11 +19,11 @@ type approver struct {
 }
 
 // findApproverCandidates returns every active head and then every active manager, so that one query
-// serves a whole page of changes.
+// serves a whole page of changes. The literal roles let a prepared statement use the partial index.
 func findApproverCandidates(db *gorm.DB, orgID uuid.UUID) ([]approver, error) {
 	var candidates []approver
 	err := db.Select("id, display_name, active, role, department_id").Scopes(database.InOrganisation(orgID)).
-		Where("active AND role IN ?", []model.Role{model.RoleHead, model.RoleManager}).Order("role, display_name, id").Find(&candidates).Error
+		Where("active AND role IN ('head', 'manager')").Order("role, display_name, id").Find(&candidates).Error
 	if err != nil {
 		return nil, fmt.Errorf("find heads and managers of organisation %s: %w", orgID, err)
 	}

@@ -4,12 +4,14 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"rondel/internal/apperror"
 	"rondel/internal/database"
+	"rondel/internal/message"
 	"rondel/internal/model"
 	"rondel/internal/policy"
 	"rondel/internal/topicfilter"
@@ -49,12 +51,12 @@ var topicKeyset = database.Keyset[TopicView, int32]{
 
 // ListTopics returns the topics that the actor may view, newest first.
 func (s *Service) ListTopics(ctx context.Context, actor policy.Actor, filter topicfilter.Filter, request database.PageRequest) (database.Page[TopicView], error) {
-	query := selectTopicViews(s.DB.WithContext(ctx)).Scopes(filter.BuildScope(actor))
-	page, err := topicKeyset.FindPage(query, request)
-	for index := range page.Items {
-		s.deriveValues(actor, &page.Items[index])
+	db := s.DB.WithContext(ctx)
+	page, err := topicKeyset.FindPage(selectTopicViews(db).Scopes(filter.BuildScope(actor)), request)
+	if err != nil {
+		return page, err
 	}
-	return page, err
+	return page, s.deriveValues(db, actor, page.Items)
 }
 
 // GetTopic returns one topic that the actor may view.
@@ -68,8 +70,11 @@ func (s *Service) findDetail(ctx context.Context, actor policy.Actor, id uuid.UU
 	if err != nil {
 		return TopicDetail{}, err
 	}
-	s.deriveValues(actor, &view)
-	detail := TopicDetail{TopicView: view}
+	views := []TopicView{view}
+	if err := s.deriveValues(db, actor, views); err != nil {
+		return TopicDetail{}, err
+	}
+	detail := TopicDetail{TopicView: views[0]}
 	if view.State == model.TopicInProgress {
 		detail.BlockedReason = findSubmissionBlocker(view.TaskCount-view.DoneTaskCount, *view.Reviewer)
 	}
@@ -85,21 +90,31 @@ func (s *Service) findDetail(ctx context.Context, actor policy.Actor, id uuid.UU
 	return detail, err
 }
 
-func (s *Service) deriveValues(actor policy.Actor, view *TopicView) {
-	view.AllowedActions = policy.ListTopicActions(actor, view.Topic)
-	if view.State == model.TopicClosed {
-		return
+func (s *Service) deriveValues(db *gorm.DB, actor policy.Actor, views []TopicView) (err error) {
+	var responsibleDepartmentIDs []uuid.UUID
+	if slices.ContainsFunc(views, TopicView.awaitsInactiveUser) {
+		if responsibleDepartmentIDs, err = message.FindResponsibleDepartmentIDs(db, actor); err != nil {
+			return err
+		}
 	}
-	view.IsOverdue = view.DueDate.Before(actor.ToLocalDate(s.Now()))
-	view.IsUnassigned = !view.Owner.Active
-	view.IsYourTurn = policy.IsTopicTurn(actor, view.Topic)
-	nextUser := view.Owner
-	if view.State == model.TopicInReview {
-		nextUser = view.Reviewer
+	today := actor.ToLocalDate(s.Now())
+	for index := range views {
+		view := &views[index]
+		isUnclosed := view.State != model.TopicClosed
+		view.AllowedActions = policy.ListTopicActions(actor, view.Topic)
+		view.IsOverdue = isUnclosed && view.DueDate.Before(today)
+		view.IsUnassigned = isUnclosed && !view.Owner.Active
+		view.IsYourTurn = policy.IsTopicTurn(actor, view.Topic, slices.Contains(responsibleDepartmentIDs, view.DepartmentID))
+		if !view.awaitsInactiveUser() {
+			view.WaitingFor = view.GetAwaitedUser()
+		}
 	}
-	if nextUser.Active {
-		view.WaitingFor = nextUser
-	}
+	return nil
+}
+
+func (view TopicView) awaitsInactiveUser() bool {
+	user := view.GetAwaitedUser()
+	return user != nil && !user.Active
 }
 
 func selectTopicViews(db *gorm.DB) *gorm.DB {

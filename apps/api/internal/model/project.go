@@ -72,10 +72,32 @@ type Node struct {
 	Owner            *UserSummary `gorm:"foreignKey:OwnerID"`
 }
 
-// SQL conditions that define a department's performance, shared by its figures and the node lists
-// behind them. They take the named arguments today and timeZone of the organisation.
+// AwaitsLead reports whether a lead must accept, reject or reassign the node. Owner must be loaded.
+func (node Node) AwaitsLead() bool {
+	return node.State == NodeSubmitted || node.IsUnassigned()
+}
+
+// IsUnassigned reports whether the node is open and its owner is deactivated. Owner must be loaded.
+func (node Node) IsUnassigned() bool {
+	return node.State != NodeDone && !node.Owner.Active
+}
+
+// InactiveUserIDs is an SQL array, so that PostgreSQL evaluates it once and uses the owner indexes.
+const InactiveUserIDs = "ARRAY(SELECT id FROM users WHERE NOT active)"
+
+// SQL conditions on nodes. They take the named arguments today and timeZone of the organisation.
 const (
-	DueNodeCondition    = "nodes.due_date < @today OR (nodes.due_date = @today AND nodes.state = 'done')"
-	OnTimeNodeCondition = `nodes.due_date <= @today AND nodes.state = 'done'
-		AND CAST(timezone(@timeZone, nodes.completed_at) AS date) <= nodes.due_date`
+	OpenNodeCondition       = "nodes.state <> 'done'"
+	OverdueNodeCondition    = OpenNodeCondition + " AND nodes.due_date < @today"
+	UnassignedNodeCondition = OpenNodeCondition + " AND nodes.owner_id = ANY (" + InactiveUserIDs + ")"
+	DueNodeCondition        = "nodes.due_date < @today OR (nodes.due_date = @today AND nodes.state = 'done')"
+	OnTimeNodeCondition     = "nodes.due_date <= @today AND nodes.state = 'done' AND is_completed_on_time(nodes.completed_at, nodes.due_date, @timeZone)"
+)
+
+// SQL conditions on projects. A member leads no project, so a demoted owner leaves it as unassigned
+// as a deactivated one does. A leaderless project has no lead in its department either.
+const (
+	UnassignedProjectCondition = "projects.owner_id NOT IN (SELECT id FROM users WHERE active AND role <> 'member')"
+	LeaderlessProjectCondition = UnassignedProjectCondition +
+		" AND NOT EXISTS (SELECT FROM users WHERE active AND role = 'lead' AND department_id = projects.department_id)"
 )

@@ -97,6 +97,19 @@ func (topic Topic) IsLocked() bool {
 	return topic.State == TopicInReview || topic.State == TopicClosed
 }
 
+// GetAwaitedUser returns the reviewer during review, nil once closed, and otherwise the owner. That
+// user may be deactivated.
+func (topic Topic) GetAwaitedUser() *UserSummary {
+	switch topic.State {
+	case TopicClosed:
+		return nil
+	case TopicInReview:
+		return topic.Reviewer
+	default:
+		return topic.Owner
+	}
+}
+
 // TopicParticipant adds a user to a topic's team.
 type TopicParticipant struct {
 	TopicID uuid.UUID `gorm:"primaryKey"`

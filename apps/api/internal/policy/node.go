@@ -17,3 +17,12 @@ func CanTransitionNode(actor Actor, node model.Node, project model.Project, targ
 	}
 	return node.OwnerID == actor.UserID
 }
+
+// IsNodeTurn reports whether the node waits for the actor. isEscalated tells whether the project is
+// leaderless and the actor is responsible for its department. node.Owner must be loaded.
+func IsNodeTurn(actor Actor, node model.Node, project model.Project, isEscalated bool) bool {
+	if node.AwaitsLead() {
+		return actor.LeadsProject(project) || isEscalated
+	}
+	return node.State != model.NodeDone && node.OwnerID == actor.UserID
+}

@@ -61,18 +61,18 @@ func CanTransitionTopic(actor Actor, topic model.Topic, target model.TopicState)
 	return CanManageTopic(actor, topic)
 }
 
-// IsTopicTurn reports whether the topic waits for the actor. A manager replaces a deactivated
-// reviewer, and the department's head chooses a new owner. topic.Owner and topic.Reviewer must be loaded.
-func IsTopicTurn(actor Actor, topic model.Topic) bool {
+// IsTopicTurn reports whether the topic waits for the actor. Whoever is responsible for its
+// department replaces a deactivated owner or reviewer, and a manager may review instead of the
+// latter. topic.Owner and topic.Reviewer must be loaded.
+func IsTopicTurn(actor Actor, topic model.Topic, isResponsible bool) bool {
+	awaitedUser := topic.GetAwaitedUser()
 	switch {
-	case topic.State == model.TopicClosed:
+	case awaitedUser == nil:
 		return false
-	case topic.State == model.TopicInReview:
-		return CanReviewTopic(actor, topic) && (topic.ReviewerID == actor.UserID || !topic.Reviewer.Active)
-	case topic.Owner.Active:
-		return topic.OwnerID == actor.UserID
+	case awaitedUser.Active:
+		return awaitedUser.ID == actor.UserID
 	default:
-		return actor.IsHeadOf(topic.DepartmentID)
+		return isResponsible || topic.State == model.TopicInReview && CanReviewTopic(actor, topic)
 	}
 }
 

@@ -145,3 +145,14 @@ func TestGetNode_DoesNotWaitForProjectOwnerWhoBecameMember(t *testing.T) {
 
 	assert.Nil(t, getNode(f.Member, node).WaitingFor)
 }
+
+func TestGetNode_NeedsProjectOwnerOnlyWhileItAwaitsAMissingLead(t *testing.T) {
+	f := newFixture(t)
+	submitted, started := f.createNodeInState(f.Member, model.NodeSubmitted), f.createNodeInState(f.Member, model.NodeInProgress)
+
+	f.Deactivate(f.Lead)
+
+	assert.Nil(t, submitted.NeedsProjectOwner)
+	assert.Equal(t, new(true), getNode(f.Head, submitted).NeedsProjectOwner)
+	assert.Nil(t, getNode(f.Head, started).NeedsProjectOwner)
+}

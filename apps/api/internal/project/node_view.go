@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"rondel/internal/database"
+	"rondel/internal/message"
 	"rondel/internal/model"
 	"rondel/internal/policy"
 	"rondel/internal/visibility"
@@ -20,6 +21,7 @@ type NodeView struct {
 	Project             model.Project `gorm:"foreignKey:ProjectID"`
 	MilestoneTitle      *string       `gorm:"->"`
 	IsProjectUnassigned bool          `gorm:"->"`
+	IsProjectLeaderless bool          `gorm:"->"`
 	Deadline            Deadline      `gorm:"-"`
 	IsYourTurn          bool          `gorm:"-"`
 	AllowedActions      []Action      `gorm:"-"`
@@ -28,9 +30,9 @@ type NodeView struct {
 // TableName implements GORM's Tabler.
 func (NodeView) TableName() string { return "nodes" }
 
-// IsUnassigned reports whether the node is open and its owner is deactivated.
-func (view NodeView) IsUnassigned() bool {
-	return view.State != model.NodeDone && !view.Owner.Active
+// NeedsProjectOwner reports whether the node awaits a lead while its project has none.
+func (view NodeView) NeedsProjectOwner() bool {
+	return view.AwaitsLead() && view.IsProjectLeaderless
 }
 
 // GetAwaitedUser returns the user who must act next, or nil when the node is done or that user can no
@@ -39,7 +41,7 @@ func (view NodeView) GetAwaitedUser() *model.UserSummary {
 	switch {
 	case view.State == model.NodeDone:
 		return nil
-	case view.State != model.NodeSubmitted && !view.IsUnassigned():
+	case !view.AwaitsLead():
 		return view.Owner
 	case view.IsProjectUnassigned:
 		return nil
@@ -54,62 +56,9 @@ type Deadline struct {
 	IsOverdue    bool
 }
 
-// NodeFilter narrows a list of nodes. DepartmentID is the department of the node's owner.
-type NodeFilter struct {
-	SearchText                                    *string
-	OwnerID, DepartmentID, ProjectID, MilestoneID *uuid.UUID
-	State                                         *model.NodeState
-	IsOpen, IsOverdue, IsUnassigned               *bool
-	IsDue, IsOnTime                               *bool
-}
-
-const (
-	openNodeCondition = "nodes.state <> 'done'"
-	// overdueNodeCondition takes the organisation's today.
-	overdueNodeCondition = openNodeCondition + " AND nodes.due_date < ?"
-)
-
-var nodeKeyset = database.Keyset[NodeView, civil.Date]{
-	Column:      "nodes.due_date",
-	GetPosition: func(view NodeView) (civil.Date, uuid.UUID) { return view.DueDate, view.ID },
-}
-
-// ListNodes returns the nodes that the actor may view, by due date.
-func (s *Service) ListNodes(ctx context.Context, actor policy.Actor, filter NodeFilter, request database.PageRequest) (database.Page[NodeView], error) {
-	today := s.getToday(actor)
-	performanceArguments := map[string]any{"today": today, "timeZone": actor.Location.String()}
-	query := selectNodes(s.DB.WithContext(ctx)).Scopes(
-		filterViewableNodes(actor),
-		database.Search(filter.SearchText, "nodes.title"),
-		database.FilterEqual("nodes.owner_id", filter.OwnerID),
-		database.FilterEqual(`"Owner".department_id`, filter.DepartmentID),
-		database.FilterEqual("nodes.project_id", filter.ProjectID),
-		database.FilterEqual("nodes.milestone_id", filter.MilestoneID),
-		database.FilterEqual("nodes.state", filter.State),
-		filterCondition(filter.IsOpen, openNodeCondition),
-		filterCondition(filter.IsOverdue, overdueNodeCondition, today),
-		filterCondition(filter.IsDue, model.DueNodeCondition, performanceArguments),
-		filterCondition(filter.IsOnTime, model.OnTimeNodeCondition, performanceArguments),
-		filterCondition(filter.IsUnassigned, openNodeCondition+` AND NOT "Owner".active`),
-	)
-	page, err := nodeKeyset.FindPage(query, request)
-	for index := range page.Items {
-		s.deriveNodeValues(actor, &page.Items[index])
-	}
-	return page, err
-}
-
-// ListProjectNodes is ListNodes for one project, which must exist and be viewable.
-func (s *Service) ListProjectNodes(ctx context.Context, actor policy.Actor, projectID uuid.UUID, request database.PageRequest) (database.Page[NodeView], error) {
-	if _, err := findProject(s.DB.WithContext(ctx), actor, projectID); err != nil {
-		return database.Page[NodeView]{}, err
-	}
-	return s.ListNodes(ctx, actor, NodeFilter{ProjectID: &projectID}, request)
-}
-
 // GetNode returns a node that the actor may view.
 func (s *Service) GetNode(ctx context.Context, actor policy.Actor, id uuid.UUID) (NodeView, error) {
-	return s.findNodeView(s.DB.WithContext(ctx), actor, id, filterViewableNodes(actor))
+	return s.findNodeView(s.DB.WithContext(ctx), actor, id, visibility.FilterNodes(actor))
 }
 
 // lockNode takes the lock before it reads the view: a locking join would drop a node whose owner a
@@ -118,25 +67,36 @@ func (s *Service) lockNode(tx *gorm.DB, actor policy.Actor, id uuid.UUID) (NodeV
 	if _, err := database.LockByID[model.Node](tx.Select("id"), actor.OrgID, id); err != nil {
 		return NodeView{}, err
 	}
-	return s.findNodeView(tx, actor, id, filterViewableNodes(actor))
+	return s.findNodeView(tx, actor, id, visibility.FilterNodes(actor))
 }
 
 func (s *Service) findNodeView(db *gorm.DB, actor policy.Actor, id uuid.UUID, scope database.Scope) (NodeView, error) {
 	view, err := database.FindByID[NodeView](selectNodes(db).Scopes(scope), id)
-	if err == nil {
-		s.deriveNodeValues(actor, &view)
+	if err != nil {
+		return view, err
 	}
-	return view, err
+	views := []NodeView{view}
+	err = s.deriveNodeValues(db, actor, views)
+	return views[0], err
 }
 
-func (s *Service) deriveNodeValues(actor policy.Actor, view *NodeView) {
-	view.Deadline = calculateDeadline(view.State, view.DueDate, s.getToday(actor))
-	view.DataKeys = orderDataKeys(view.DataKeys, view.Data)
-	view.AllowedActions = listNodeActions(actor, *view)
-	mustReassign := view.IsUnassigned() && actor.LeadsProject(view.Project)
-	view.IsYourTurn = mustReassign || slices.ContainsFunc(model.NodeTransitions[view.State], func(target model.NodeState) bool {
-		return policy.CanTransitionNode(actor, view.Node, view.Project, target)
-	})
+func (s *Service) deriveNodeValues(db *gorm.DB, actor policy.Actor, views []NodeView) (err error) {
+	var responsibleDepartmentIDs []uuid.UUID
+	if slices.ContainsFunc(views, NodeView.NeedsProjectOwner) {
+		if responsibleDepartmentIDs, err = message.FindResponsibleDepartmentIDs(db, actor); err != nil {
+			return err
+		}
+	}
+	today := s.getToday(actor)
+	for index := range views {
+		view := &views[index]
+		isEscalated := view.IsProjectLeaderless && slices.Contains(responsibleDepartmentIDs, view.Project.DepartmentID)
+		view.Deadline = calculateDeadline(view.State, view.DueDate, today)
+		view.DataKeys = orderDataKeys(view.DataKeys, view.Data)
+		view.AllowedActions = listNodeActions(actor, *view)
+		view.IsYourTurn = policy.IsNodeTurn(actor, view.Node, view.Project, isEscalated)
+	}
+	return nil
 }
 
 func calculateDeadline(state model.NodeState, dueDate, today civil.Date) Deadline {
@@ -146,9 +106,6 @@ func calculateDeadline(state model.NodeState, dueDate, today civil.Date) Deadlin
 func selectNodes(db *gorm.DB) *gorm.DB {
 	return db.Joins("Owner").Joins("Project").Joins("Project.Owner").
 		Select(`nodes.*, (SELECT title FROM milestones WHERE id = nodes.milestone_id) AS milestone_title,
-			NOT "Project__Owner".active OR "Project__Owner".role = 'member' AS is_project_unassigned`)
-}
-
-func filterViewableNodes(actor policy.Actor) database.Scope {
-	return visibility.FilterProjectParts(actor, "nodes")
+			(SELECT ` + model.UnassignedProjectCondition + ` FROM projects WHERE id = nodes.project_id) AS is_project_unassigned,
+			(SELECT ` + model.LeaderlessProjectCondition + ` FROM projects WHERE id = nodes.project_id) AS is_project_leaderless`)
 }

@@ -45,14 +45,11 @@ type Filter struct {
 	IsUnassigned          *bool
 }
 
-// A member leads no project, so a demoted owner leaves it as unassigned as a deactivated one does.
-const unassignedProjectCondition = `NOT "Owner".active OR "Owner".role = 'member'`
-
-const projectColumns = `projects.*, (` + unassignedProjectCondition + `) AS is_unassigned,
+const projectColumns = `projects.*, (` + model.UnassignedProjectCondition + `) AS is_unassigned,
 	(SELECT name FROM departments WHERE id = projects.department_id) AS department_name,
 	(SELECT count(*) FROM nodes WHERE project_id = projects.id) AS node_count,
 	(SELECT count(*) FROM nodes WHERE project_id = projects.id AND state = 'done') AS done_node_count,
-	(SELECT count(*) FROM nodes WHERE project_id = projects.id AND ` + overdueNodeCondition + `) AS overdue_node_count,
+	(SELECT count(*) FROM nodes WHERE project_id = projects.id AND ` + model.OverdueNodeCondition + `) AS overdue_node_count,
 	(SELECT count(*) FROM outputs WHERE project_id = projects.id AND deleted_at IS NULL) AS output_count`
 
 // ownerColumns fills Owner, whose columns GORM omits from a Select that has arguments.
@@ -72,7 +69,7 @@ func (s *Service) ListProjects(ctx context.Context, actor policy.Actor, filter F
 		database.Search(filter.SearchText, "projects.title", "'PR-' || projects.number::text"),
 		database.FilterEqual("projects.department_id", filter.DepartmentID),
 		database.FilterEqual("projects.owner_id", filter.OwnerID),
-		filterCondition(filter.IsUnassigned, unassignedProjectCondition),
+		filterCondition(filter.IsUnassigned, model.UnassignedProjectCondition),
 	)
 	if filter.IsMine {
 		query = query.Where("(projects.owner_id = @userID OR projects.id = ANY(ARRAY(SELECT project_id FROM nodes WHERE owner_id = @userID)))",
@@ -101,7 +98,7 @@ func (s *Service) findProjectView(db *gorm.DB, actor policy.Actor, id uuid.UUID,
 }
 
 func (s *Service) selectProjects(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	return db.InnerJoins("Owner").Select(projectColumns+", "+ownerColumns, s.getToday(actor))
+	return db.InnerJoins("Owner").Select(projectColumns+", "+ownerColumns, map[string]any{"today": s.getToday(actor)})
 }
 
 func (s *Service) deriveProjectValues(db *gorm.DB, actor policy.Actor, views []View) error {

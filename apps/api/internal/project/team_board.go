@@ -13,6 +13,7 @@ import (
 	"rondel/internal/database"
 	"rondel/internal/model"
 	"rondel/internal/policy"
+	"rondel/internal/visibility"
 )
 
 const maxNodesPerGroup = 5
@@ -84,14 +85,14 @@ func selectTeamMembers(db *gorm.DB, actor policy.Actor, filter TeamFilter) (*gor
 	if filter.ProjectID != nil {
 		_, err := findProject(db, actor, *filter.ProjectID)
 		return query.Scopes(database.FilterEqual("department_id", filter.DepartmentID)).
-			Where("id IN (SELECT owner_id FROM nodes WHERE project_id = ?)", *filter.ProjectID), err
+			Where("id = ANY(ARRAY(SELECT owner_id FROM nodes WHERE project_id = ?))", *filter.ProjectID), err
 	}
 	departmentID := actor.ResolveDepartmentFilter(filter.DepartmentID)
 	if departmentID != nil && !actor.CanAccessDepartment(*departmentID) {
 		return nil, apperror.ErrNotFound
 	}
 	return query.Scopes(database.FilterEqual("department_id", departmentID)).
-		Where("(active OR EXISTS (SELECT FROM nodes WHERE owner_id = users.id AND " + openNodeCondition + "))"), nil
+		Where("(active OR EXISTS (SELECT FROM nodes WHERE owner_id = users.id AND " + model.OpenNodeCondition + "))"), nil
 }
 
 // findTeamNodes orders open nodes by due date and done nodes by latest completion.
@@ -101,16 +102,16 @@ func (s *Service) findTeamNodes(db *gorm.DB, actor policy.Actor, users []model.U
 		userIDs[index] = user.ID
 	}
 	today := s.getToday(actor)
-	rankedNodes := db.Table("nodes").Where("owner_id IN ?", userIDs).
-		Scopes(filterViewableNodes(actor), database.FilterEqual("project_id", projectID)).
-		Select(`id, owner_id, project_id, title, state, due_date, completed_at,
-			row_number() OVER (PARTITION BY owner_id, state ORDER BY completed_at DESC, due_date, id) AS position,
-			count(*) OVER (PARTITION BY owner_id, state) AS group_node_count,
-			count(*) FILTER (WHERE `+overdueNodeCondition+`) OVER (PARTITION BY owner_id, state) AS group_overdue_node_count`, today)
+	groups := db.Table("nodes").Where("owner_id IN ?", userIDs).Group("owner_id, state").
+		Scopes(visibility.FilterNodes(actor), database.FilterEqual("project_id", projectID)).
+		Select(`count(*) AS group_node_count, count(*) FILTER (WHERE `+model.OverdueNodeCondition+`) AS group_overdue_node_count,
+			array_agg(id ORDER BY completed_at DESC, due_date, id) AS node_ids`, map[string]any{"today": today})
 	var nodes []TeamNode
 	err := db.Raw(`
-		SELECT ranked.*, (SELECT title FROM projects WHERE id = ranked.project_id) AS project_title FROM (?) ranked
-		WHERE position <= ? ORDER BY position`, rankedNodes, maxNodesPerGroup).Scan(&nodes).Error
+		SELECT nodes.id, nodes.owner_id, nodes.project_id, nodes.title, nodes.state, nodes.due_date, nodes.completed_at,
+			(SELECT title FROM projects WHERE id = nodes.project_id) AS project_title, group_node_count, group_overdue_node_count
+		FROM (?) node_groups CROSS JOIN unnest(node_ids[1:?]) WITH ORDINALITY AS shown (id, position) JOIN nodes ON nodes.id = shown.id
+		ORDER BY position`, groups, maxNodesPerGroup).Scan(&nodes).Error
 	if err != nil {
 		return nil, fmt.Errorf("find team board nodes: %w", err)
 	}

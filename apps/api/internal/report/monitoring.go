@@ -37,7 +37,31 @@ type DepartmentPerformance struct {
 
 const nodeCountColumns = `count(*) AS assigned_count,
 	count(*) FILTER (WHERE nodes.state = 'done') AS completed_count,
-	count(*) FILTER (WHERE nodes.state <> 'done' AND nodes.due_date < @today) AS overdue_count`
+	count(*) FILTER (WHERE ` + model.OverdueNodeCondition + `) AS overdue_count`
+
+// departmentCountsSQL starts from the totals in node_counts, and reads only the nodes whose
+// contribution depends on today: overdue nodes are due, and done nodes with a later due date are not.
+const departmentCountsSQL = `
+	SELECT department_id, count(*) FILTER (WHERE active) AS member_count,
+		count(*) FILTER (WHERE active AND assigned_count > 0) AS participant_count,
+		sum(assigned_count) AS assigned_count, sum(completed_count) AS completed_count, sum(overdue_count) AS overdue_count,
+		sum(due_count) AS due_count, sum(on_time_count) AS on_time_count
+	FROM users LEFT JOIN (
+		SELECT owner_id, sum(assigned_count)::integer AS assigned_count, sum(completed_count)::integer AS completed_count,
+			sum(overdue_count)::integer AS overdue_count, sum(due_count)::integer AS due_count, sum(on_time_count)::integer AS on_time_count
+		FROM (
+			SELECT owner_id, assigned_count, completed_count, 0 AS overdue_count, completed_count AS due_count, on_time_count
+			FROM node_counts WHERE org_id = @orgID
+			UNION ALL
+			SELECT owner_id, 0, 0, 1, 1, 0 FROM nodes WHERE org_id = @orgID AND ` + model.OverdueNodeCondition + `
+			UNION ALL
+			SELECT owner_id, 0, 0, 0, -1, -is_completed_on_time(completed_at, due_date, @timeZone)::integer
+			FROM nodes WHERE org_id = @orgID AND state = 'done' AND due_date > @today
+		) contributions
+		GROUP BY owner_id
+	) user_counts ON user_counts.owner_id = users.id
+	WHERE users.org_id = @orgID
+	GROUP BY department_id`
 
 var memberKeyset = database.Keyset[MemberWorkload, string]{
 	Column:      "users.display_name",
@@ -59,7 +83,7 @@ func (s *Service) ListMemberWorkloads(ctx context.Context, actor policy.Actor, d
 	}
 	db := s.DB.WithContext(ctx)
 	counts := db.Table("nodes").Select(nodeCountColumns, map[string]any{"today": actor.ToLocalDate(s.Now())}).
-		Scopes(visibility.FilterProjectParts(actor, "nodes")).Where("nodes.owner_id = users.id")
+		Scopes(visibility.FilterNodes(actor)).Where("nodes.owner_id = users.id")
 	query := db.Table("users").Select("users.id, users.display_name, users.active, users.role, counts.*").
 		Joins("CROSS JOIN LATERAL (?) counts", counts).
 		Scopes(database.InOrganisation(actor.OrgID), database.FilterEqual("users.department_id", departmentID)).
@@ -69,19 +93,9 @@ func (s *Service) ListMemberWorkloads(ctx context.Context, actor policy.Actor, d
 
 // ListDepartmentPerformance returns the departments by name. A node counts for its owner's department.
 func (s *Service) ListDepartmentPerformance(ctx context.Context, actor policy.Actor, request database.PageRequest) (database.Page[DepartmentPerformance], error) {
-	query := s.DB.WithContext(ctx).Table("departments").Select("departments.id, departments.name, counts.*").
-		Joins(`CROSS JOIN LATERAL (
-			SELECT sum(assigned_count) AS assigned_count, sum(completed_count) AS completed_count, sum(overdue_count) AS overdue_count,
-				sum(due_count) AS due_count, sum(on_time_count) AS on_time_count, count(*) FILTER (WHERE active) AS member_count,
-				count(*) FILTER (WHERE active AND assigned_count > 0) AS participant_count
-			FROM users CROSS JOIN LATERAL (
-				SELECT `+nodeCountColumns+`,
-					count(*) FILTER (WHERE `+model.DueNodeCondition+`) AS due_count,
-					count(*) FILTER (WHERE `+model.OnTimeNodeCondition+`) AS on_time_count
-				FROM nodes WHERE nodes.owner_id = users.id
-			) user_counts
-			WHERE users.department_id = departments.id
-		) counts`, map[string]any{"today": actor.ToLocalDate(s.Now()), "timeZone": actor.Location.String()}).
-		Scopes(database.InOrganisation(actor.OrgID))
+	db := s.DB.WithContext(ctx)
+	counts := db.Raw(departmentCountsSQL, map[string]any{"orgID": actor.OrgID, "today": actor.ToLocalDate(s.Now()), "timeZone": actor.Location.String()})
+	query := db.Table("departments").Select("departments.id, departments.name, counts.*").
+		Joins("LEFT JOIN (?) counts ON counts.department_id = departments.id", counts).Scopes(database.InOrganisation(actor.OrgID))
 	return departmentKeyset.FindPage(query, request)
 }

@@ -4,15 +4,12 @@ import (
 	"gorm.io/gorm"
 
 	"rondel/internal/database"
+	"rondel/internal/message"
 	"rondel/internal/model"
 	"rondel/internal/policy"
 )
 
-const (
-	awaitingReviewCondition = "review_requested AND reviewed_at IS NULL AND voided_at IS NULL"
-	// inactiveUserIDs is an array, so that PostgreSQL evaluates it once and uses the owner indexes.
-	inactiveUserIDs = "ARRAY(SELECT id FROM users WHERE NOT active)"
-)
+const awaitingReviewCondition = "review_requested AND reviewed_at IS NULL AND voided_at IS NULL"
 
 // selectRecordsAwaitingReview names the columns that every source of pending actions selects.
 func selectRecordsAwaitingReview(db *gorm.DB, actor policy.Actor) *gorm.DB {
@@ -22,38 +19,24 @@ func selectRecordsAwaitingReview(db *gorm.DB, actor policy.Actor) *gorm.DB {
 			NULL::text AS topic_kind, nullif(lot, '') AS lot, false AS needs_new_owner`)
 }
 
-// selectReviewedDepartments follows the routing of review requests: managers, and without them
-// administrators, stand in only for a department that has no active head.
-func selectReviewedDepartments(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	const hasNoHead = "NOT EXISTS (SELECT 1 FROM users WHERE id = departments.head_user_id AND active)"
-	query := db.Table("departments").Select("id")
-	switch actor.Role {
-	case model.RoleHead:
-		return query.Where("id = ?", actor.DepartmentID)
-	case model.RoleManager:
-		return query.Where(hasNoHead)
-	case model.RoleAdmin:
-		return query.Where(hasNoHead).Where("NOT EXISTS (SELECT 1 FROM users WHERE org_id = ? AND role = 'manager' AND active)", actor.OrgID)
-	default:
-		return query.Where("false")
-	}
-}
-
-// selectLedNodes is the SQL form of policy.Actor.LeadsProject.
-func selectLedNodes(db *gorm.DB, actor policy.Actor) *gorm.DB {
+// selectNodesAwaitingLead is the SQL form of policy.IsNodeTurn for the nodes that await a lead.
+func selectNodesAwaitingLead(db *gorm.DB, actor policy.Actor) *gorm.DB {
+	escalatedProjectIDs := db.Table("projects").Select("id").
+		Where("department_id IN (?)", message.SelectResponsibleDepartments(db, actor)).Where(model.LeaderlessProjectCondition)
 	return db.Table("nodes").Joins("JOIN projects ON projects.id = nodes.project_id").Scopes(database.InOrganisation(actor.OrgID)).
 		Select(`nodes.id, 'node', nodes.title, nodes.updated_at, nodes.owner_id, projects.number, projects.title, NULL, NULL, NULL,
 			nodes.state <> 'submitted'`).
 		Where("?", actor.Role != model.RoleMember).
-		Where("(projects.owner_id = ? OR (? AND projects.department_id = ?))", actor.UserID, actor.Role == model.RoleLead, actor.DepartmentID)
+		Where("(projects.owner_id = ? OR (? AND projects.department_id = ?) OR projects.id = ANY (ARRAY(?)))",
+			actor.UserID, actor.Role == model.RoleLead, actor.DepartmentID, escalatedProjectIDs)
 }
 
 func selectSubmittedNodes(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	return selectLedNodes(db, actor).Where("nodes.state = 'submitted'")
+	return selectNodesAwaitingLead(db, actor).Where("nodes.state = 'submitted'")
 }
 
 func selectUnassignedNodes(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	return selectLedNodes(db, actor).Where("nodes.state IN ('todo', 'in_progress', 'rejected') AND nodes.owner_id = ANY (" + inactiveUserIDs + ")")
+	return selectNodesAwaitingLead(db, actor).Where("nodes.state <> 'submitted'").Where(model.UnassignedNodeCondition)
 }
 
 // selectSubmittedChanges is the SQL form of policy.CanApproveChange.
@@ -70,13 +53,15 @@ func selectSubmittedChanges(db *gorm.DB, actor policy.Actor) *gorm.DB {
 // selectSubmittedTopics and selectUnassignedTopics are the SQL form of policy.IsTopicTurn for the
 // turns that are decisions.
 func selectSubmittedTopics(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	return selectTopics(db, actor).Where("state = 'in_review' AND owner_id <> ?", actor.UserID).
-		Where("(reviewer_id = ? OR (? AND reviewer_id = ANY ("+inactiveUserIDs+")))", actor.UserID, actor.Role == model.RoleManager)
+	replacesReviewer := gorm.Expr("(? AND owner_id <> ?) OR department_id IN (?)",
+		actor.Role == model.RoleManager, actor.UserID, message.SelectResponsibleDepartments(db, actor))
+	return selectTopics(db, actor).Where("state = 'in_review'").
+		Where("(reviewer_id = ? OR (reviewer_id = ANY ("+model.InactiveUserIDs+") AND (?)))", actor.UserID, replacesReviewer)
 }
 
 func selectUnassignedTopics(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	return selectTopics(db, actor).Where("state IN ('open', 'in_progress') AND owner_id = ANY ("+inactiveUserIDs+")").
-		Where("? AND department_id = ?", actor.Role == model.RoleHead, actor.DepartmentID)
+	return selectTopics(db, actor).Where("state IN ('open', 'in_progress') AND owner_id = ANY ("+model.InactiveUserIDs+")").
+		Where("department_id IN (?)", message.SelectResponsibleDepartments(db, actor))
 }
 
 func selectTopics(db *gorm.DB, actor policy.Actor) *gorm.DB {

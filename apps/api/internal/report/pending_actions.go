@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"rondel/internal/database"
+	"rondel/internal/message"
 	"rondel/internal/model"
 	"rondel/internal/policy"
 )
@@ -53,7 +54,7 @@ var pendingActionKeyset = database.Keyset[PendingAction, time.Time]{
 func (s *Service) ListPendingActions(ctx context.Context, actor policy.Actor, request database.PageRequest) (PendingActionPage, error) {
 	db := s.DB.WithContext(ctx)
 	union := db.Raw("(?) UNION ALL (?) UNION ALL (?) UNION ALL (?) UNION ALL (?) UNION ALL (?)",
-		selectRecordsAwaitingReview(db, actor).Where("department_id IN (?)", selectReviewedDepartments(db, actor)),
+		selectRecordsAwaitingReview(db, actor).Where("department_id IN (?)", message.SelectResponsibleDepartments(db, actor)),
 		selectSubmittedNodes(db, actor), selectSubmittedChanges(db, actor), selectSubmittedTopics(db, actor),
 		selectUnassignedNodes(db, actor), selectUnassignedTopics(db, actor))
 	return findPendingActions(db, union, request)

@@ -27,9 +27,16 @@ func FilterProjects(actor policy.Actor) database.Scope {
 	return buildScope(actor, projectCondition)
 }
 
-// FilterProjectParts scopes a query on nodes or milestones, named by table.
-func FilterProjectParts(actor policy.Actor, table string) database.Scope {
-	return buildScope(actor, "EXISTS (SELECT 1 FROM projects WHERE projects.id = "+table+".project_id AND ("+projectCondition+"))")
+// FilterNodes scopes a query on the nodes table. It tests each node's project, which suits a query
+// that another condition has narrowed.
+func FilterNodes(actor policy.Actor) database.Scope {
+	return buildScope(actor, "EXISTS (SELECT FROM projects WHERE projects.id = nodes.project_id AND ("+projectCondition+"))")
+}
+
+// FilterNodesByProjectIDs keeps the same nodes as FilterNodes. It collects the projects first, so
+// that the cost of a list depends on the size of the actor's department and not of the plant.
+func FilterNodesByProjectIDs(actor policy.Actor) database.Scope {
+	return buildScope(actor, "nodes.project_id = ANY(ARRAY(SELECT id FROM projects WHERE "+projectCondition+"))")
 }
 
 // FilterTopics scopes a query on the topics table.
@@ -72,7 +79,7 @@ func selectViewable(db *gorm.DB, actor policy.Actor, refType model.RefType) (que
 	case model.RefProject:
 		return db.Table("projects").Scopes(FilterProjects(actor)), true
 	case model.RefNode:
-		return db.Table("nodes").Scopes(FilterProjectParts(actor, "nodes")), true
+		return db.Table("nodes").Scopes(FilterNodes(actor)), true
 	case model.RefTopic:
 		return db.Table("topics").Scopes(FilterTopics(actor)), true
 	case model.RefIndicator:
