@@ -178,58 +178,30 @@ components:
         underReviewCount:
           { type: integer, description: "In the organisation, whatever the filters." }
     Change:
+      x-go-type: ChangeWithDetail
+      allOf:
+        - $ref: "#/components/schemas/ChangeSummary"
+        - $ref: "#/components/schemas/ChangeDetail"
+    ChangeDetail:
       type: object
       required:
-        - id
-        - number
-        - title
-        - type
-        - productRef
-        - element
         - description
         - firstLot
         - productStatus
-        - state
-        - departmentId
-        - departmentName
-        - createdBy
-        - author
         - checklist
-        - isYourTurn
         - waitingFor
-        - allowedActions
-        - version
-        - createdAt
-        - updatedAt
       properties:
-        id: { type: string, format: uuid }
-        number: { type: integer, description: Shown as CH-14. }
-        title: { type: string }
-        type: { $ref: "#/components/schemas/ChangeType" }
-        productRef: { type: string }
-        element: { type: string }
         description: { type: string }
-        effectiveDate: { type: string, format: date }
         firstLot: { type: string }
         productStatus: { type: string }
-        state: { $ref: "#/components/schemas/ChangeState" }
-        departmentId: { type: string, format: uuid }
-        departmentName: { type: string }
-        createdBy: { type: string, format: uuid }
-        author: { $ref: "#/components/schemas/UserSummary" }
         checklist: { type: array, items: { $ref: "#/components/schemas/ChangeChecklistItem" } }
         decision: { $ref: "#/components/schemas/ChangeDecision" }
-        isYourTurn: { type: boolean }
         waitingFor:
           type: array
           description: Any one of them takes the next step. Empty when closed or nobody is active.
           items: { $ref: "#/components/schemas/UserSummary" }
         blockedReason:
           { type: string, description: Why the change cannot be decided or closed yet. }
-        allowedActions: { type: array, items: { $ref: "#/components/schemas/ChangeAction" } }
-        version: { type: integer }
-        createdAt: { type: string, format: date-time }
-        updatedAt: { type: string, format: date-time }
     ChangeDecision:
       type: object
       description: The approval or rejection. A rejection stays until the change is submitted again.

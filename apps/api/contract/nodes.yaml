@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listNodes
       summary: List nodes across projects by due date
-      tags: [Nodes, Projects, Milestones, Users]
+      tags: [Nodes, Projects, Milestones, Users, Departments]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Limit"
@@ -54,7 +54,7 @@ paths:
     get:
       operationId: listProjectNodes
       summary: List a project's nodes by due date
-      tags: [Nodes, Projects, Milestones, Users]
+      tags: [Nodes, Projects, Milestones, Users, Departments]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Id"
@@ -94,7 +94,7 @@ paths:
     get:
       operationId: getNode
       summary: Read a node
-      tags: [Nodes, Projects, Milestones, Users]
+      tags: [Nodes, Projects, Milestones, Users, Departments]
       x-roles: [everyRole]
       parameters:
         - $ref: "#/components/parameters/Id"

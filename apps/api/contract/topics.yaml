@@ -228,7 +228,7 @@ components:
         reviewer: { $ref: "#/components/schemas/UserSummary" }
         dueDate: { type: string, format: date }
         isOverdue: { type: boolean }
-        isUnassigned: { type: boolean }
+        isUnassigned: { type: boolean, description: It is not closed and its owner is deactivated. }
         isYourTurn: { type: boolean }
         isEffective: { type: boolean }
         taskCount: { type: integer }
@@ -243,70 +243,32 @@ components:
         items: { type: array, items: { $ref: "#/components/schemas/TopicSummary" } }
         nextCursor: { type: string }
     Topic:
+      x-go-type: TopicWithDetail
+      allOf:
+        - $ref: "#/components/schemas/TopicSummary"
+        - $ref: "#/components/schemas/TopicDetail"
+    TopicDetail:
       type: object
       required:
-        - id
-        - number
-        - title
-        - kind
-        - module
-        - state
-        - departmentId
-        - departmentName
-        - ownerId
-        - owner
-        - reviewerId
-        - reviewer
         - participantIds
         - participants
-        - dueDate
-        - isOverdue
-        - isUnassigned
-        - isYourTurn
         - problemStatement
         - rootCauseSteps
         - tasks
-        - taskCount
-        - doneTaskCount
-        - allowedActions
-        - version
         - createdAt
-        - updatedAt
       properties:
-        id: { type: string, format: uuid }
-        number: { type: integer, description: Shown as IT-21. }
-        title: { type: string }
-        kind: { $ref: "#/components/schemas/TopicKind" }
-        module: { $ref: "#/components/schemas/TopicModule" }
-        state: { $ref: "#/components/schemas/TopicState" }
-        departmentId: { type: string, format: uuid }
-        departmentName: { type: string }
-        ownerId: { type: string, format: uuid }
-        owner: { $ref: "#/components/schemas/UserSummary" }
-        reviewerId: { type: string, format: uuid }
-        reviewer: { $ref: "#/components/schemas/UserSummary" }
         participantIds: { type: array, items: { type: string, format: uuid } }
         participants: { type: array, items: { $ref: "#/components/schemas/UserSummary" } }
-        dueDate: { type: string, format: date }
-        isOverdue: { type: boolean }
-        isUnassigned: { type: boolean, description: It is not closed and its owner is deactivated. }
-        isYourTurn: { type: boolean }
         waitingFor: { $ref: "#/components/schemas/UserSummary" }
         blockedReason: { type: string, description: Why the topic cannot be submitted yet. }
         problemStatement: { type: string }
         rootCauseSteps: { type: array, items: { type: string } }
         source: { $ref: "#/components/schemas/TopicSource" }
         tasks: { type: array, items: { $ref: "#/components/schemas/TopicTask" } }
-        taskCount: { type: integer }
-        doneTaskCount: { type: integer }
         reviewComment: { type: string, description: Given when it was last returned or closed. }
-        isEffective: { type: boolean }
         closedBy: { $ref: "#/components/schemas/UserSummary" }
         closedAt: { type: string, format: date-time }
-        allowedActions: { type: array, items: { $ref: "#/components/schemas/TopicAction" } }
-        version: { type: integer }
         createdAt: { type: string, format: date-time }
-        updatedAt: { type: string, format: date-time }
     TopicSource:
       type: object
       description: The source as it read when the topic was raised.

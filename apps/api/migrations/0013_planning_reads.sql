@@ -3,7 +3,7 @@
 DROP INDEX nodes_project_index, nodes_owner_index, nodes_due_index, nodes_open_due_index;
 CREATE INDEX nodes_project_index ON nodes (project_id, due_date, id) INCLUDE (org_id, owner_id, state, title);
 CREATE INDEX nodes_owner_index ON nodes (owner_id, state, completed_at DESC, due_date, id) INCLUDE (org_id, project_id);
-CREATE INDEX nodes_due_index ON nodes (org_id, due_date, id) INCLUDE (project_id, owner_id, state);
+CREATE INDEX nodes_due_index ON nodes (org_id, due_date, id) INCLUDE (project_id, owner_id, state, completed_at);
 CREATE INDEX nodes_open_due_index ON nodes (org_id, due_date, id) INCLUDE (project_id, owner_id) WHERE state <> 'done';
 
 DROP INDEX users_department_index;

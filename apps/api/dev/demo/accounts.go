@@ -43,7 +43,7 @@ func seedAccounts(ctx context.Context, p *plant) error {
 	p.lead = addUser("Lena Tran", model.RoleLead, p.machining)
 	p.member = addUser("Jonas Okafor", model.RoleMember, p.machining)
 	p.inspector = addUser("Ari Silva", model.RoleMember, p.machining)
-	p.leaver = addUser("Paul Renner", model.RoleMember, p.machining)
+	p.formerMember = addUser("Paul Renner", model.RoleMember, p.machining)
 	p.assemblyHead = addUser("Sofia Marin", model.RoleHead, p.assembly)
 	p.planner = addUser("Kenji Watanabe", model.RoleLead, p.assembly)
 	p.assembler = addUser("Tomas Berg", model.RoleMember, p.assembly)
@@ -59,6 +59,6 @@ func seedAccounts(ctx context.Context, p *plant) error {
 	)
 }
 
-func deactivateLeaver(ctx context.Context, p *plant) error {
-	return p.DB.WithContext(ctx).Model(&model.User{ID: p.leaver.UserID}).Update("active", false).Error
+func deactivateFormerMember(ctx context.Context, p *plant) error {
+	return p.DB.WithContext(ctx).Model(&model.User{ID: p.formerMember.UserID}).Update("active", false).Error
 }

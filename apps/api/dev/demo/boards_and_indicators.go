@@ -49,7 +49,7 @@ func seedBoards(ctx context.Context, p *plant) error {
 			fields.AmberThreshold = nullable.NewNullableWithValue(decimal.NewFromInt(row.thresholds[0]))
 			fields.RedThreshold = nullable.NewNullableWithValue(decimal.NewFromInt(row.thresholds[1]))
 		}
-		service := board.Service{Dependencies: p.backdate(30 * 24 * time.Hour)}
+		service := board.Service{Dependencies: p.backdate(30 * day)}
 		created, _, err := service.CreateBoard(ctx, row.head, nil, fields)
 		if err != nil {
 			return err
@@ -88,7 +88,7 @@ func seedIndicators(ctx context.Context, p *plant) error {
 		{p.manager, p.designer, "Drawings right first time", "%", 90, model.DirectionHigher, model.PeriodQuarter, nil},
 	}
 	for _, row := range indicators {
-		service := indicator.Service{Dependencies: p.backdate(4 * 365 * 24 * time.Hour)}
+		service := indicator.Service{Dependencies: p.backdate(4 * 365 * day)}
 		created, _, err := service.CreateIndicator(ctx, row.head, nil, indicator.Fields{
 			Name: &row.name, Unit: &row.unit, Target: new(decimal.NewFromFloat(row.target)), Direction: &row.direction, Period: &row.period,
 		})

@@ -102,9 +102,3 @@ func (p *plant) runChangePlan(ctx context.Context, plan changePlan) error {
 	}
 	return nil
 }
-
-// markOldMessagesRead leaves only the last day's messages about this type of resource unread.
-func (p *plant) markOldMessagesRead(ctx context.Context, refType model.RefType) error {
-	return p.DB.WithContext(ctx).Model(&model.Message{}).
-		Where("ref_type = ? AND created_at < ?", refType, p.Now().Add(-getDayDuration(1))).Update("read", true).Error
-}

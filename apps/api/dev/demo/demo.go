@@ -15,6 +15,8 @@ import (
 	"rondel/internal/policy"
 )
 
+const day = 24 * time.Hour
+
 // plant holds the people and departments that every part of the demo refers to.
 type plant struct {
 	core.Dependencies
@@ -25,8 +27,8 @@ type plant struct {
 	member, inspector, planner policy.Actor
 	assemblyHead, assembler    policy.Actor
 	designer                   policy.Actor
-	// leaver is deactivated once every step has run, which leaves their work unassigned.
-	leaver policy.Actor
+	// formerMember is deactivated once every step has run, which leaves their work unassigned.
+	formerMember policy.Actor
 }
 
 // Seed creates the demo plant through the services, so that it has real history and messages.
@@ -43,7 +45,7 @@ func Seed(ctx context.Context, dependencies core.Dependencies) error {
 		seedTopics,
 		seedManufacturing,
 		seedFiles,
-		deactivateLeaver,
+		deactivateFormerMember,
 		seedReminders,
 	}
 	for index, step := range steps {
@@ -66,4 +68,14 @@ func (p *plant) backdate(age time.Duration) core.Dependencies {
 	dependencies.Clock = clockwork.NewFakeClockAt(instant)
 	dependencies.DB = p.DB.Session(&gorm.Session{NowFunc: func() time.Time { return instant }})
 	return dependencies
+}
+
+// markOldMessagesRead leaves only the last day's messages about this type of resource unread.
+func (p *plant) markOldMessagesRead(ctx context.Context, refType model.RefType) error {
+	return p.DB.WithContext(ctx).Model(&model.Message{}).
+		Where("ref_type = ? AND created_at < ?", refType, p.Now().Add(-getDayDuration(1))).Update("read", true).Error
+}
+
+func getDayDuration(dayCount int) time.Duration {
+	return time.Duration(dayCount) * day
 }

@@ -42,7 +42,7 @@ var stockedMaterials = []struct {
 }
 
 func seedInventory(ctx context.Context, p *plant) error {
-	service := inventory.Service{Dependencies: p.backdate(60 * 24 * time.Hour)}
+	service := inventory.Service{Dependencies: p.backdate(60 * day)}
 	idsByCode := map[string]uuid.UUID{}
 	for _, row := range stockedMaterials {
 		material, _, err := service.CreateMaterial(ctx, p.planner, inventory.MaterialInput{
@@ -56,7 +56,7 @@ func seedInventory(ctx context.Context, p *plant) error {
 		}
 		idsByCode[row.code] = material.ID
 	}
-	service.Dependencies = p.backdate(6 * 24 * time.Hour)
+	service.Dependencies = p.backdate(6 * day)
 	if _, err := service.UpdateMaterial(ctx, p.planner, idsByCode["MAT-0090"], 1, inventory.MaterialFields{Archived: new(true)}); err != nil {
 		return err
 	}
@@ -108,7 +108,7 @@ func seedSalesOrders(ctx context.Context, p *plant) error {
 		2: {model.OrderShipped},
 		3: {model.OrderShipped},
 	}
-	service := inventory.Service{Dependencies: p.backdate(2 * 24 * time.Hour)}
+	service := inventory.Service{Dependencies: p.backdate(2 * day)}
 	for index := range 22 {
 		order, _, err := service.CreateOrder(ctx, p.planner, nil, inventory.OrderFields{
 			Number:   new(fmt.Sprintf("SO-%d", 1041+index)),

@@ -2,7 +2,6 @@ package demo
 
 import (
 	"context"
-	"time"
 
 	"github.com/shopspring/decimal"
 
@@ -52,7 +51,7 @@ var demoPlanSeries = []struct {
 }
 
 func seedManufacturing(ctx context.Context, p *plant) error {
-	service := manufacturing.Service{Dependencies: p.backdate(10 * 24 * time.Hour)}
+	service := manufacturing.Service{Dependencies: p.backdate(10 * day)}
 	for _, line := range demoBomLines {
 		input := manufacturing.BomLineInput{ParentItemCode: line.parentCode, ChildItemCode: line.childCode, QtyPer: decimal.RequireFromString(line.qtyPer)}
 		if _, _, err := service.CreateBomLine(ctx, p.lead, input); err != nil {

@@ -52,16 +52,16 @@ func seedOutputs(ctx context.Context, p *plant) (templateIDs, error) {
 		}
 	}
 	revisions := []struct {
-		id     uuid.UUID
-		dayAge int
-		patch  qualityrecord.OutputPatch
+		id      uuid.UUID
+		ageDays int
+		patch   qualityrecord.OutputPatch
 	}{
 		{archivedID, 45, qualityrecord.OutputPatch{Version: 1, Archived: new(true)}},
 		{ids.housing, 30, qualityrecord.OutputPatch{Version: 1, Fields: &[]model.TemplateField{bore, roughness}}},
 		{ids.housing, 14, qualityrecord.OutputPatch{Version: 2, Fields: &[]model.TemplateField{bore, roughness, burrs}}},
 	}
 	for _, revision := range revisions {
-		if _, err := p.buildRecordService(getDayDuration(revision.dayAge)).UpdateOutput(ctx, p.lead, revision.id, revision.patch); err != nil {
+		if _, err := p.buildRecordService(getDayDuration(revision.ageDays)).UpdateOutput(ctx, p.lead, revision.id, revision.patch); err != nil {
 			return ids, fmt.Errorf("update output %s: %w", revision.id, err)
 		}
 	}
@@ -70,10 +70,6 @@ func seedOutputs(ctx context.Context, p *plant) (templateIDs, error) {
 
 func (p *plant) buildRecordService(age time.Duration) *qualityrecord.Service {
 	return &qualityrecord.Service{Dependencies: p.backdate(age)}
-}
-
-func getDayDuration(dayCount int) time.Duration {
-	return time.Duration(dayCount) * 24 * time.Hour
 }
 
 func buildNumberField(key, label, unit, minimum, maximum string) model.TemplateField {

@@ -3,7 +3,6 @@ package demo
 import (
 	"context"
 	"slices"
-	"time"
 
 	"rondel/internal/core"
 	"rondel/internal/model"
@@ -50,7 +49,7 @@ func listProjectPlans(p *plant) []projectPlan {
 	return []projectPlan{
 		{"Coolant filtration upgrade", p.lead, -150, -45, []milestonePlan{{"Commissioning", -45, []nodePlan{
 			{"Select filter unit", p.lead, -110, done, -114},
-			{"Install on Line 1", p.leaver, -70, done, -66},
+			{"Install on Line 1", p.formerMember, -70, done, -66},
 			{"Verify particle count", p.inspector, -48, done, -50},
 		}}}},
 		{"Leak test automation", p.planner, -90, 30, []milestonePlan{
@@ -102,7 +101,7 @@ func listProjectPlans(p *plant) []projectPlan {
 				{"Control plan", p.lead, -2, started, -9},
 				{"Process FMEA", p.member, -3, done, -4},
 				{"Packaging trial", p.inspector, 10, rejected, -1},
-				{"Run at rate", p.leaver, 16, todo, 0},
+				{"Run at rate", p.formerMember, 16, todo, 0},
 			}},
 			{"Start of production", 73, []nodePlan{
 				{"Work instructions", p.lead, 45, todo, 0},
@@ -123,7 +122,7 @@ func seedProjects(ctx context.Context, p *plant) error {
 }
 
 func seedProject(ctx context.Context, p *plant, plan projectPlan) error {
-	projects := p.newProjectService(plan.startDay)
+	projects := p.buildProjectService(plan.startDay)
 	created, _, err := projects.CreateProject(ctx, plan.owner, project.Input{Title: plan.title, DueDate: p.getDate(plan.dueDay)})
 	if err != nil {
 		return err
@@ -153,7 +152,7 @@ func advanceNode(ctx context.Context, p *plant, lead policy.Actor, node project.
 	steps := []model.NodeState{model.NodeTodo, model.NodeInProgress, model.NodeSubmitted, plan.state}
 	steps = steps[1 : slices.Index(steps, plan.state)+1]
 	for index, state := range steps {
-		day := plan.stateDay - (len(steps) - 1 - index)
+		dayOffset := plan.stateDay - (len(steps) - 1 - index)
 		actor, transition := plan.owner, project.NodeTransition{State: state, Version: node.Version}
 		if node.State == model.NodeSubmitted {
 			actor = lead
@@ -161,11 +160,11 @@ func advanceNode(ctx context.Context, p *plant, lead policy.Actor, node project.
 		if state == model.NodeRejected {
 			transition.Comment = rejectionComment
 		}
-		if node, err = p.newProjectService(day).TransitionNode(ctx, actor, node.ID, transition); err != nil {
+		if node, err = p.buildProjectService(dayOffset).TransitionNode(ctx, actor, node.ID, transition); err != nil {
 			return err
 		}
 		if state == model.NodeInProgress {
-			if node, err = fillNode(ctx, p.backdateToDay(day), plan.owner, node); err != nil {
+			if node, err = enterNodeContent(ctx, p.backdateToDay(dayOffset), plan.owner, node); err != nil {
 				return err
 			}
 		}
@@ -173,8 +172,8 @@ func advanceNode(ctx context.Context, p *plant, lead policy.Actor, node project.
 	return nil
 }
 
-// fillNode enters the node's data fields and files, which its submission will lock.
-func fillNode(ctx context.Context, dependencies core.Dependencies, owner policy.Actor, node project.NodeView) (_ project.NodeView, err error) {
+// enterNodeContent enters the node's data fields and files, which its submission will lock.
+func enterNodeContent(ctx context.Context, dependencies core.Dependencies, owner policy.Actor, node project.NodeView) (_ project.NodeView, err error) {
 	projects := project.Service{Dependencies: dependencies}
 	for _, field := range nodeDataByTitle[node.Title] {
 		node.Data[field[0]] = field[1]
@@ -185,10 +184,10 @@ func fillNode(ctx context.Context, dependencies core.Dependencies, owner policy.
 	return node, uploadFiles(ctx, dependencies, owner, model.Ref{Type: model.RefNode, ID: node.ID}, nodeFilesByTitle[node.Title]...)
 }
 
-func (p *plant) newProjectService(dayOffset int) *project.Service {
+func (p *plant) buildProjectService(dayOffset int) *project.Service {
 	return &project.Service{Dependencies: p.backdateToDay(dayOffset)}
 }
 
 func (p *plant) backdateToDay(dayOffset int) core.Dependencies {
-	return p.backdate(time.Duration(-dayOffset) * 24 * time.Hour)
+	return p.backdate(getDayDuration(-dayOffset))
 }

@@ -85,7 +85,7 @@ func (p *plant) buildHousingEntries(outputID uuid.UUID, random *rand.Rand) []rec
 			outputID: outputID, materialName: "Housing", lot: lots[index/lotSize], author: []policy.Actor{p.inspector, p.member}[index%2],
 			age: 9*time.Minute + time.Duration(len(boreOffsets)-1-index)*interval,
 			values: map[string]any{
-				"bore_diameter": decimal.New(12000+offset, -3), "surface_roughness": drawReading(random, 0.95, 0.12, 2), "free_of_burrs": true,
+				"bore_diameter": decimal.New(12000+offset, -3), "surface_roughness": sampleReading(random, 0.95, 0.12, 2), "free_of_burrs": true,
 			},
 		}
 	}
@@ -101,7 +101,7 @@ func (p *plant) buildShaftEntries(outputID uuid.UUID, random *rand.Rand) []recor
 	for index := range entries {
 		readings := make([]decimal.Decimal, shaftSubgroupSize)
 		for readingIndex := range readings {
-			readings[readingIndex] = drawReading(random, 8, 0.006, 3)
+			readings[readingIndex] = sampleReading(random, 8, 0.006, 3)
 		}
 		entries[index] = recordEntry{
 			outputID: outputID, materialName: "Shaft", lot: fmt.Sprintf("S-%d", 410+index/5), author: []policy.Actor{p.member, p.inspector}[index%2],
@@ -122,7 +122,7 @@ func (p *plant) buildLeakTestEntries(outputID uuid.UUID, random *rand.Rand) []re
 		entries[index] = recordEntry{
 			outputID: outputID, lot: fmt.Sprintf("V-%d", 880+index/7), author: p.assembler,
 			age:    getDayDuration(len(entries)-1-index) + 40*time.Minute,
-			values: drawLeakTestValues(random),
+			values: sampleLeakTestValues(random),
 		}
 	}
 	entries = applyDefects(entries, p.assemblyHead, map[int]recordDefect{
@@ -151,16 +151,16 @@ func insertVerificationEntries(dailyEntries []recordEntry) []recordEntry {
 		}
 		for range 3 {
 			daily.age -= 2 * time.Hour
-			daily.values = drawLeakTestValues(random)
+			daily.values = sampleLeakTestValues(random)
 			entries = append(entries, daily)
 		}
 	}
 	return entries
 }
 
-func drawLeakTestValues(random *rand.Rand) map[string]any {
+func sampleLeakTestValues(random *rand.Rand) map[string]any {
 	return map[string]any{
-		"leak_rate": drawReading(random, 0.22, 0.05, 2), "operating_torque": drawReading(random, 3, 0.13, 2), "seal_seated": true,
+		"leak_rate": sampleReading(random, 0.22, 0.05, 2), "operating_torque": sampleReading(random, 3, 0.13, 2), "seal_seated": true,
 	}
 }
 
@@ -172,7 +172,7 @@ func applyDefects(entries []recordEntry, reviewer policy.Actor, defects map[int]
 	return entries
 }
 
-func drawReading(random *rand.Rand, mean, standardDeviation float64, decimalPlaces int32) decimal.Decimal {
+func sampleReading(random *rand.Rand, mean, standardDeviation float64, decimalPlaces int32) decimal.Decimal {
 	return decimal.NewFromFloat(mean + random.NormFloat64()*standardDeviation).Round(decimalPlaces)
 }
 
@@ -200,6 +200,6 @@ func (p *plant) enterRecord(ctx context.Context, entry recordEntry, materialID *
 	if err != nil {
 		return err
 	}
-	// The recipients of a settled record's messages have read them by now.
+	// The recipients of a reviewed or voided record's messages have read them by now.
 	return p.DB.WithContext(ctx).Model(&model.Message{}).Where("ref_id = ?", record.ID).Update("read", true).Error
 }

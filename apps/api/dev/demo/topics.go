@@ -71,7 +71,6 @@ func (p *plant) findTopicSources(ctx context.Context) (topicSources, error) {
 }
 
 func (p *plant) buildTopicPlans(sources topicSources) []topicPlan {
-	const day = 24 * time.Hour
 	return []topicPlan{
 		{TopicInput: improvement.TopicInput{
 			Title: "Handle cracks in the drop test", Kind: model.TopicRDDesign, DueDate: p.getDate(-40),
@@ -115,8 +114,8 @@ func (p *plant) buildTopicPlans(sources topicSources) []topicPlan {
 		{TopicInput: improvement.TopicInput{
 			Title: "Long waits for a setter", Kind: model.TopicProcess, DueDate: p.getDate(9), Source: &sources.downtimeBoard,
 			ProblemStatement: "Machines stand for up to 50 minutes while one setter serves both lines.",
-		}, owner: p.leaver, reviewer: p.head, createdAge: 30 * time.Minute, startedAge: 25 * time.Minute,
-			tasks: []topicTaskPlan{{"Train a second setter", model.TaskCorrective, p.leaver, 5, 0}},
+		}, owner: p.formerMember, reviewer: p.head, createdAge: 30 * time.Minute, startedAge: 25 * time.Minute,
+			tasks: []topicTaskPlan{{"Train a second setter", model.TaskCorrective, p.formerMember, 5, 0}},
 		},
 		{TopicInput: improvement.TopicInput{
 			Title: "Oversize bores on Line 2", Kind: model.TopicInspection, DueDate: p.getDate(17), Source: &sources.boreRecord,

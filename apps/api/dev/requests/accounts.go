@@ -62,9 +62,9 @@ var accountEntries = map[string]Entry{
 	"listUsers": buildBareEntry(member),
 	"getUser":   buildRowEntry(member, "users"),
 	"updateUser": {admin, func(f *fixture) Request {
-		return buildVersionedRequest(f.call("getUser", admin, Request{Path: selectSpareUser(f)}), Values{"displayName": f.generateName()})
+		return buildVersionedRequest(f.call("getUser", admin, Request{Path: selectUnusedUser(f)}), Values{"displayName": f.generateName()})
 	}},
-	"issuePasswordReset": {admin, func(f *fixture) Request { return Request{Path: selectSpareUser(f)} }},
+	"issuePasswordReset": {admin, func(f *fixture) Request { return Request{Path: selectUnusedUser(f)} }},
 	"listOpenWork":       {admin, func(f *fixture) Request { return Request{Path: Values{"id": f.getUserID(member)}} }},
 
 	"listMessages":          buildBareEntry(member),
@@ -87,7 +87,7 @@ func buildInvitationRequest(f *fixture) Request {
 	return Request{Path: selectResource(f.run("createInvitation"))}
 }
 
-// selectSpareUser returns the last active user, whose sessions no other entry uses.
-func selectSpareUser(f *fixture) Values {
+// selectUnusedUser returns the last active user, whose sessions no other entry uses.
+func selectUnusedUser(f *fixture) Values {
 	return Values{"id": f.Plant.GetID("users", plantgen.ActiveUsersPerDepartment*f.Plant.CountDepartments()-1).String()}
 }

@@ -2,10 +2,13 @@ package account
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 
 	"rondel/internal/apperror"
@@ -42,7 +45,7 @@ func (s *Service) GetOrganisation(ctx context.Context, actor policy.Actor) (mode
 // CreateOrganisation stores the installation's organisation and makes the actor its administrator.
 // isCreated is false when input.ID is already the actor's organisation.
 func (s *Service) CreateOrganisation(ctx context.Context, actor policy.Actor, input OrganisationInput) (organisation model.Organisation, isCreated bool, err error) {
-	if err := validateTimeZone(input.TimeZone); err != nil {
+	if err := validateTimeZone(s.DB.WithContext(ctx), input.TimeZone); err != nil {
 		return model.Organisation{}, false, err
 	}
 	organisation = model.Organisation{
@@ -83,7 +86,7 @@ func (s *Service) UpdateOrganisation(ctx context.Context, actor policy.Actor, in
 		patch.ApplyText(&updated.Name, input.Name)
 		patch.ApplyText(&updated.SupportContact, input.SupportContact)
 		patch.Apply(&updated.TimeZone, input.TimeZone)
-		if err := validateTimeZone(updated.TimeZone); err != nil {
+		if err := validateTimeZone(tx, updated.TimeZone); err != nil {
 			return err
 		}
 		return audit.Update(tx, actor, organisation, updated, audit.Revision{Ref: getOrganisationRef(actor), ExpectedVersion: input.Version})
@@ -126,12 +129,18 @@ func lockOrganisationAsAdministrator(tx *gorm.DB, actor policy.Actor) (model.Org
 	return organisation, err
 }
 
-// validateTimeZone also refuses "" and "Local", which time.LoadLocation accepts.
-func validateTimeZone(name string) error {
-	if _, err := loadLocation(name); err != nil || name == "" || name == "Local" {
-		return apperror.NewInvalidField("timeZone", "Choose a time zone, such as Europe/Berlin.")
+// validateTimeZone requires a name that both Go and PostgreSQL know, because each has its own zone
+// database. PostgreSQL also refuses "" and "Local", which time.LoadLocation accepts.
+func validateTimeZone(db *gorm.DB, name string) error {
+	errUnknown := apperror.NewInvalidField("timeZone", "Choose a time zone, such as Europe/Berlin.")
+	if _, err := loadLocation(name); err != nil {
+		return errUnknown
 	}
-	return nil
+	err := db.Exec("SELECT timezone(?, now())", name).Error
+	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok && postgresError.Code == pgerrcode.InvalidParameterValue {
+		return errUnknown
+	}
+	return err
 }
 
 func getOrganisationRef(actor policy.Actor) model.Ref {

@@ -107,11 +107,16 @@ func TestResetPassword_RejectsCodeAfterOneHour(t *testing.T) {
 	assert.Contains(t, resetPassword(plant, code).DecodeRefusal().Fields, "code")
 }
 
-func TestIssuePasswordReset_RejectsDeactivatedAndForeignUser(t *testing.T) {
+func TestIssuePasswordReset_RejectsDeactivatedUser(t *testing.T) {
 	plant := apitest.NewPlant(t)
 	plant.Deactivate(plant.Member)
 
 	assert.Equal(t, http.StatusConflict, plant.Admin.Post(buildUserPath(plant.Member)+"/password-reset", nil).Status)
+}
+
+func TestIssuePasswordReset_HidesUserOfAnotherOrganisation(t *testing.T) {
+	plant := apitest.NewPlant(t)
+
 	assert.Equal(t, http.StatusNotFound, plant.Admin.Post(buildUserPath(plant.AddOrganisation().Member)+"/password-reset", nil).Status)
 }
 

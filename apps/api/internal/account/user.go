@@ -30,11 +30,11 @@ func (UserView) TableName() string { return "users" }
 
 // UserFilter narrows the user list.
 type UserFilter struct {
-	Query        *string
+	SearchText   *string
 	DepartmentID *uuid.UUID
 	Role         *model.Role
 	ExcludedRole *model.Role
-	Active       *bool
+	IsActive     *bool
 }
 
 // UserPatch holds the fields to change.
@@ -54,10 +54,10 @@ var userKeyset = database.Keyset[UserView, string]{
 // ListUsers returns the organisation's users by name.
 func (s *Service) ListUsers(ctx context.Context, actor policy.Actor, filter UserFilter, request database.PageRequest) (database.Page[UserView], error) {
 	query := selectUsers(s.DB.WithContext(ctx), actor).Scopes(
-		database.Search(filter.Query, "users.display_name"),
+		database.Search(filter.SearchText, "users.display_name"),
 		database.FilterEqual("users.department_id", filter.DepartmentID),
 		database.FilterEqual("users.role", filter.Role),
-		database.FilterEqual("users.active", filter.Active),
+		database.FilterEqual("users.active", filter.IsActive),
 	)
 	if filter.ExcludedRole != nil {
 		query = query.Where("users.role <> ?", *filter.ExcludedRole)

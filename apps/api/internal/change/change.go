@@ -97,6 +97,9 @@ func (s *Service) UpdateChange(ctx context.Context, actor policy.Actor, id uuid.
 		if !policy.CanManageChange(actor, change) {
 			return apperror.ErrForbidden
 		}
+		if change.State == model.ChangeRejected {
+			return apperror.New(apperror.InvalidTransition, "This change was rejected. Revise it before you edit it.")
+		}
 		isTracking := policy.CanTrackChange(actor, change) && input.Content == ContentPatch{}
 		if !policy.CanEditChange(actor, change) && !isTracking {
 			return apperror.New(apperror.InvalidTransition, "This change has been submitted, so it can no longer be edited.")

@@ -192,3 +192,12 @@ func TestUpdateChange_AcceptsFieldsByState(t *testing.T) {
 		assert.Equal(t, expected.changePoint, sendPatch(apitest.JSON{"effectiveDate": "2027-04-01", "firstLot": "A", "productStatus": "Sorted"}), state)
 	}
 }
+
+func TestUpdateChange_AsksToReviseARejectedChange(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	change := setState(t, plant, createChange(plant.Member, nil), model.ChangeRejected)
+
+	refusal := plant.Member.Patch(buildPath(change), apitest.JSON{"version": 1, "title": "Edited"}).DecodeRefusal()
+
+	assert.Equal(t, "This change was rejected. Revise it before you edit it.", refusal.Message)
+}

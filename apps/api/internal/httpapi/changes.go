@@ -130,32 +130,15 @@ func toChangeSummary(view change.View) openapi.ChangeSummary {
 }
 
 func toChange(detail change.Detail) openapi.Change {
-	return openapi.Change{
-		ID:             detail.ID,
-		Number:         detail.Number,
-		Title:          detail.Title,
-		Type:           openapi.ChangeType(detail.Type),
-		ProductRef:     detail.ProductRef,
-		Element:        detail.Element,
-		Description:    detail.Description,
-		EffectiveDate:  detail.EffectiveDate,
-		FirstLot:       detail.FirstLot,
-		ProductStatus:  detail.ProductStatus,
-		State:          openapi.ChangeState(detail.State),
-		DepartmentID:   detail.DepartmentID,
-		DepartmentName: detail.DepartmentName,
-		CreatedBy:      detail.CreatedBy,
-		Author:         toUserSummary(*detail.Author),
-		Checklist:      convertAll(detail.Checklist, toChangeChecklistItem),
-		Decision:       toChangeDecision(detail.Change),
-		IsYourTurn:     detail.IsYourTurn,
-		WaitingFor:     convertAll(detail.WaitingFor, toUserSummary),
-		BlockedReason:  detail.BlockedReason,
-		AllowedActions: convertAll(detail.AllowedActions, convertEnum[openapi.ChangeAction]),
-		Version:        detail.Version,
-		CreatedAt:      detail.CreatedAt,
-		UpdatedAt:      detail.UpdatedAt,
-	}
+	return openapi.Change{ChangeSummary: toChangeSummary(detail.View), ChangeDetail: openapi.ChangeDetail{
+		Description:   detail.Description,
+		FirstLot:      detail.FirstLot,
+		ProductStatus: detail.ProductStatus,
+		Checklist:     convertAll(detail.Checklist, toChangeChecklistItem),
+		Decision:      toChangeDecision(detail.Change),
+		WaitingFor:    convertAll(detail.WaitingFor, toUserSummary),
+		BlockedReason: detail.BlockedReason,
+	}}
 }
 
 func toChangeDecision(row model.Change) *openapi.ChangeDecision {

@@ -63,7 +63,7 @@ func toMilestone(view project.MilestoneView) openapi.Milestone {
 		Overdue:        view.IsOverdue,
 		NodeCount:      view.NodeCount,
 		DoneNodeCount:  view.DoneNodeCount,
-		AllowedActions: convertAll(view.AllowedActions, convertEnum[openapi.MilestoneAction, project.Action]),
+		AllowedActions: convertAll(view.AllowedActions, convertEnum[openapi.MilestoneAction]),
 		Version:        view.Version,
 		UpdatedAt:      view.UpdatedAt,
 	}

@@ -115,7 +115,7 @@ func toNode(view project.NodeView) openapi.Node {
 		WaitingFor:        convertOptional(view.GetAwaitedUser(), toUserSummary),
 		NeedsProjectOwner: omitZeroValue(view.NeedsProjectOwner()),
 		IsYourTurn:        view.IsYourTurn,
-		AllowedActions:    convertAll(view.AllowedActions, convertEnum[openapi.NodeAction, project.Action]),
+		AllowedActions:    convertAll(view.AllowedActions, convertEnum[openapi.NodeAction]),
 		Version:           view.Version,
 		UpdatedAt:         view.UpdatedAt,
 	}

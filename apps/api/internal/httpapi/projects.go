@@ -89,7 +89,7 @@ func toProject(view project.View) openapi.Project {
 		OverdueNodeCount: view.OverdueNodeCount,
 		OutputCount:      view.OutputCount,
 		NextMilestone:    convertOptional(view.NextMilestone, toMilestoneSummary),
-		AllowedActions:   convertAll(view.AllowedActions, convertEnum[openapi.ProjectAction, project.Action]),
+		AllowedActions:   convertAll(view.AllowedActions, convertEnum[openapi.ProjectAction]),
 		Version:          view.Version,
 		UpdatedAt:        view.UpdatedAt,
 	}

@@ -149,42 +149,20 @@ func toTopicSummary(topic improvement.TopicView) openapi.TopicSummary {
 }
 
 func toTopic(topic improvement.TopicDetail) openapi.Topic {
-	return openapi.Topic{
-		ID:               topic.ID,
-		Number:           topic.Number,
-		Title:            topic.Title,
-		Kind:             openapi.TopicKind(topic.Kind),
-		Module:           openapi.TopicModule(topic.Kind.Module()),
-		State:            openapi.TopicState(topic.State),
-		DepartmentID:     topic.DepartmentID,
-		DepartmentName:   topic.DepartmentName,
-		OwnerID:          topic.OwnerID,
-		Owner:            toUserSummary(*topic.Owner),
-		ReviewerID:       topic.ReviewerID,
-		Reviewer:         toUserSummary(*topic.Reviewer),
+	return openapi.Topic{TopicSummary: toTopicSummary(topic.TopicView), TopicDetail: openapi.TopicDetail{
 		ParticipantIds:   convertAll(topic.Participants, func(user model.UserSummary) uuid.UUID { return user.ID }),
 		Participants:     convertAll(topic.Participants, toUserSummary),
-		DueDate:          topic.DueDate,
-		IsOverdue:        topic.IsOverdue,
-		IsUnassigned:     topic.IsUnassigned,
-		IsYourTurn:       topic.IsYourTurn,
 		WaitingFor:       convertOptional(topic.WaitingFor, toUserSummary),
 		BlockedReason:    topic.BlockedReason,
 		ProblemStatement: topic.ProblemStatement,
 		RootCauseSteps:   topic.RootCauseSteps,
 		Source:           toTopicSource(topic.Topic, topic.CanOpenSource),
 		Tasks:            convertAll(topic.Tasks, toTopicTask),
-		TaskCount:        topic.TaskCount,
-		DoneTaskCount:    topic.DoneTaskCount,
 		ReviewComment:    topic.ReviewComment,
-		IsEffective:      topic.IsEffective,
 		ClosedBy:         convertOptional(topic.Closer, toUserSummary),
 		ClosedAt:         topic.ClosedAt,
-		AllowedActions:   convertAll(topic.AllowedActions, convertEnum[openapi.TopicAction]),
-		Version:          topic.Version,
 		CreatedAt:        topic.CreatedAt,
-		UpdatedAt:        topic.UpdatedAt,
-	}
+	}}
 }
 
 func toTopicSource(topic model.Topic, canOpen bool) *openapi.TopicSource {

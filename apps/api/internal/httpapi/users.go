@@ -14,7 +14,7 @@ import (
 func (s *server) ListUsers(ctx context.Context, request openapi.ListUsersRequestObject) (openapi.ListUsersResponseObject, error) {
 	actor, params := getActor(ctx), request.Params
 	filter := account.UserFilter{
-		Query: params.Query, DepartmentID: params.DepartmentID, Role: convertOptionalEnum[model.Role](params.Role), Active: params.Active,
+		SearchText: params.Query, DepartmentID: params.DepartmentID, Role: convertOptionalEnum[model.Role](params.Role), IsActive: params.Active,
 		ExcludedRole: convertOptionalEnum[model.Role](params.ExcludedRole),
 	}
 	page, err := s.accounts.ListUsers(ctx, actor, filter,
@@ -85,7 +85,7 @@ func toUser(actor policy.Actor, user account.UserView) openapi.User {
 	if user.Department != nil {
 		converted.DepartmentName = &user.Department.Name
 	}
-	if actor.Role == model.RoleAdmin {
+	if policy.CanViewEmailAddresses(actor) {
 		converted.Email = &user.Email
 	}
 	return converted

@@ -34,7 +34,10 @@ func (s *Service) GetTopicDefaults(ctx context.Context, actor policy.Actor, sour
 		attachSource(&defaults.Topic, *source, description)
 		kind := sourceKinds[source.Type]
 		defaults.Kind = kind.topicKind
-		defaults.Title = fmt.Sprintf("%.*s %s", maxSubjectLength, cmp.Or(description.fieldLabel, description.title), kind.titleSuffix)
+		defaults.Title = fmt.Sprintf("%.*s", maxSubjectLength, cmp.Or(description.fieldLabel, description.title))
+		if !description.isOnTarget {
+			defaults.Title += " " + kind.titleSuffix
+		}
 		if actor.CanAccessDepartment(description.departmentID) {
 			defaults.DepartmentID = description.departmentID
 		}

@@ -67,3 +67,12 @@ func TestGetTopicDefaults_RejectsSourceThatCallerMayNotView(t *testing.T) {
 
 	assert.Contains(t, response.DecodeRefusal().Fields, "source.id")
 }
+
+func TestGetTopicDefaults_DoesNotCallARecordInSpecOutOfSpec(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	record := plant.InsertRecord(plant.InsertTemplate(apitest.BoreField), plant.Now(), apitest.JSON{"bore": 12})
+
+	defaults := apitest.Decode[openapi.TopicDefaults](plant.Member.Get(buildDefaultsPath("record", record.ID, "")))
+
+	assert.Equal(t, "Final inspection", *defaults.Title)
+}

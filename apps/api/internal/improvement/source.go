@@ -28,7 +28,8 @@ type sourceDescription struct {
 	title     string
 	details   []string
 	enteredAt *time.Time
-	// fieldLabel and departmentID only serve the defaults of a new topic.
+	// The remaining fields only serve the defaults of a new topic.
+	isOnTarget   bool
 	fieldLabel   string
 	departmentID uuid.UUID
 }

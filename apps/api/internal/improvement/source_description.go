@@ -27,7 +27,9 @@ func describeRecord(db *gorm.DB, source Source) (sourceDescription, error) {
 	if err != nil {
 		return sourceDescription{}, err
 	}
-	description := sourceDescription{key: source.Key, title: output.Title, enteredAt: &record.EnteredAt, departmentID: record.DepartmentID}
+	description := sourceDescription{
+		key: source.Key, title: output.Title, enteredAt: &record.EnteredAt, isOnTarget: !record.OutOfSpec, departmentID: record.DepartmentID,
+	}
 	if description.key == nil && len(record.OutOfSpecKeys) > 0 {
 		description.key = &record.OutOfSpecKeys[0]
 	}
@@ -83,7 +85,8 @@ func describeIndicator(db *gorm.DB, source Source) (sourceDescription, error) {
 	result := displaytext.AppendUnit(actual.Value.String(), indicator.Unit) + " against a target of " + displaytext.AppendUnit(actual.Target.String(), indicator.Unit)
 	details := []string{formatPeriod(actual.PeriodKey), result}
 	return sourceDescription{
-		key: &actual.PeriodKey, title: indicator.Name, details: details, enteredAt: &actual.EnteredAt, departmentID: indicator.DepartmentID,
+		key: &actual.PeriodKey, title: indicator.Name, details: details, enteredAt: &actual.EnteredAt,
+		isOnTarget: actual.IsTargetMet, departmentID: indicator.DepartmentID,
 	}, err
 }
 
@@ -107,7 +110,10 @@ func describeBoard(db *gorm.DB, source Source) (sourceDescription, error) {
 		return sourceDescription{title: board.Name, departmentID: board.DepartmentID}, nil
 	}
 	detail := fmt.Sprintf("%s (%s)", displaytext.AppendUnit(latest.Value.String(), board.Unit), latest.Status)
-	return sourceDescription{title: board.Name, details: []string{detail}, enteredAt: &latest.EnteredAt, departmentID: board.DepartmentID}, err
+	return sourceDescription{
+		title: board.Name, details: []string{detail}, enteredAt: &latest.EnteredAt,
+		isOnTarget: latest.Status == model.BoardGreen, departmentID: board.DepartmentID,
+	}, err
 }
 
 func findField(db *gorm.DB, outputID uuid.UUID, versionNumber int, key string) (model.TemplateField, error) {

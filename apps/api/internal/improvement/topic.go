@@ -56,6 +56,12 @@ type ContentPatch struct {
 
 // CreateTopic stores an open topic. isCreated is false when input.ID was stored before.
 func (s *Service) CreateTopic(ctx context.Context, actor policy.Actor, input TopicInput) (detail TopicDetail, isCreated bool, err error) {
+	// A retry must succeed even if the source or a user of the first attempt is no longer valid.
+	if input.ID != nil {
+		if detail, err = s.GetTopic(ctx, actor, *input.ID); !errors.Is(err, apperror.ErrNotFound) {
+			return detail, false, err
+		}
+	}
 	topic, err := buildTopic(s.DB.WithContext(ctx), actor, input)
 	if err != nil {
 		return TopicDetail{}, false, err
@@ -135,7 +141,7 @@ func buildTopic(db *gorm.DB, actor policy.Actor, input TopicInput) (model.Topic,
 		return topic, err
 	}
 	if !actor.CanAccessDepartment(topic.DepartmentID) {
-		return topic, apperror.ErrForbidden
+		return topic, apperror.NewForField(apperror.Forbidden, "departmentId", "You can start topics only for your own department.")
 	}
 	if input.ReviewerID == nil {
 		if topic.ReviewerID, err = findDefaultReviewer(db, topic); err != nil {

@@ -155,3 +155,14 @@ func TestTopic_IsNotFoundInOtherOrganisation(t *testing.T) {
 		assert.Equal(t, http.StatusNotFound, response.Status, index)
 	}
 }
+
+func TestGetTopic_IsHeadsTurnWhenReviewerIsDeactivated(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	topic := setState(t, plant, createTopic(plant.Member, apitest.JSON{"reviewerId": plant.Lead.User.ID}), model.TopicInReview)
+
+	plant.Deactivate(plant.Lead)
+
+	actual := getTopic(plant.Head, topic)
+	assert.True(t, actual.IsYourTurn)
+	assert.Contains(t, actual.AllowedActions, openapi.TopicActionReassign)
+}

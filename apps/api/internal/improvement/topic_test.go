@@ -196,3 +196,14 @@ func TestUpdateTopic_HeadReassignsDeactivatedOwner(t *testing.T) {
 	assert.Equal(t, []model.MessageKind{model.MessageAssignment}, plant.ListMessageKinds(plant.Lead))
 	assert.Equal(t, "Test member", *listHistory(plant.Head, topic)[0].Before)
 }
+
+func TestCreateTopic_RetrySucceedsAfterTheSourceIsDeleted(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	node := insertNode(plant)
+	body := buildSourceBody("node", node.ID, "")
+	body["id"] = uuid.New()
+	createTopic(plant.Member, body)
+	require.NoError(t, plant.DB.Delete(&node).Error)
+
+	assert.Equal(t, http.StatusOK, postTopic(plant.Member, body).Status)
+}

@@ -129,7 +129,15 @@ func TestTransitionTopic_KeepsReturnCommentUntilResubmission(t *testing.T) {
 
 	assert.Equal(t, "See lot 2701-C", *returned.ReviewComment)
 	assert.Nil(t, resubmitted.ReviewComment)
-	assert.Equal(t, "See lot 2701-C", *listHistory(plant.Member, topic)[1].Comment)
+}
+
+func TestTransitionTopic_RecordsReturnCommentInHistory(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	topic := setState(t, plant, createTopic(plant.Member, nil), model.TopicInReview)
+
+	postTransition(plant.Head, topic, model.TopicInProgress, nil)
+
+	assert.Equal(t, "See lot 2701-C", *listHistory(plant.Member, topic)[0].Comment)
 }
 
 func TestTransitionTopic_ClosingRecordsVerdict(t *testing.T) {

@@ -142,10 +142,15 @@ func TestMarkMessagesRead_MarksAllForEmptySelection(t *testing.T) {
 	assert.Empty(t, listTexts(plant.Member, "unread=true"))
 }
 
-func TestMarkMessagesRead_RejectsEmptyListAndUnknownField(t *testing.T) {
-	plant, messages := newInbox(t)
+func TestMarkMessagesRead_RejectsEmptyList(t *testing.T) {
+	plant, _ := newInbox(t)
 
 	assert.Equal(t, http.StatusBadRequest, plant.Member.Post("/messages/read", apitest.JSON{"ids": []string{}}).Status)
+}
+
+func TestMarkMessagesRead_RejectsUnknownField(t *testing.T) {
+	plant, messages := newInbox(t)
+
 	assert.Equal(t, http.StatusBadRequest, plant.Member.Post("/messages/read", apitest.JSON{"id": messages[1].ID}).Status)
 }
 

@@ -31,27 +31,21 @@ func FindHeadRecipients(db *gorm.DB, orgID, departmentID uuid.UUID) ([]uuid.UUID
 	return nil, nil
 }
 
-// SelectResponsibleDepartments is the inverse of FindHeadRecipients: it selects the IDs of the
-// departments whose head's decisions the actor takes. Every head takes those of their own department.
-func SelectResponsibleDepartments(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	const hasNoHead = "NOT EXISTS (SELECT FROM users WHERE id = departments.head_user_id AND active)"
-	query := db.Table("departments").Select("id").Where("org_id = ?", actor.OrgID)
-	switch actor.Role {
-	case model.RoleHead:
-		return query.Where("id = ?", actor.DepartmentID)
-	case model.RoleManager:
-		return query.Where(hasNoHead)
-	case model.RoleAdmin:
-		return query.Where(hasNoHead).Where("NOT EXISTS (SELECT FROM users WHERE org_id = ? AND role = 'manager' AND active)", actor.OrgID)
-	default:
-		return query.Where("false")
-	}
-}
-
-// FindResponsibleDepartmentIDs returns the result of SelectResponsibleDepartments.
+// FindResponsibleDepartmentIDs is the inverse of FindHeadRecipients: it returns the departments in
+// which the actor takes a head's decisions. Every head takes those of their own department.
 func FindResponsibleDepartmentIDs(db *gorm.DB, actor policy.Actor) ([]uuid.UUID, error) {
+	if actor.Role == model.RoleHead {
+		return []uuid.UUID{actor.DepartmentID}, nil
+	}
+	if !actor.HasPlantWideAccess() {
+		return nil, nil
+	}
+	query := db.Table("departments").Where("org_id = ? AND (SELECT active FROM users WHERE id = head_user_id) IS NOT TRUE", actor.OrgID)
+	if actor.Role == model.RoleAdmin {
+		query = query.Where("NOT EXISTS (SELECT FROM users WHERE org_id = ? AND role = 'manager' AND active)", actor.OrgID)
+	}
 	var departmentIDs []uuid.UUID
-	if err := SelectResponsibleDepartments(db, actor).Find(&departmentIDs).Error; err != nil {
+	if err := query.Pluck("id", &departmentIDs).Error; err != nil {
 		return nil, fmt.Errorf("find departments that user %s is responsible for: %w", actor.UserID, err)
 	}
 	return departmentIDs, nil

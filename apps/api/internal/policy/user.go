@@ -27,3 +27,8 @@ func ListUserActions(actor Actor, user model.User, isLastAdministrator bool) []U
 		return []UserAction{UserEdit, UserChangeRole, UserDeactivate, UserResetPassword}
 	}
 }
+
+// CanViewEmailAddresses reports whether the actor may view the addresses of other users.
+func CanViewEmailAddresses(actor Actor) bool {
+	return actor.Role == model.RoleAdmin
+}

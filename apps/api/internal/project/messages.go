@@ -47,8 +47,8 @@ func (s *Service) sendMessage(tx *gorm.DB, actor policy.Actor, kind model.Messag
 	return message.Send(tx, s.Events, actor, message.Draft{Kind: kind, Module: model.ModuleProject, Ref: ref, Text: text}, recipientIDs...)
 }
 
-// findReviewerIDs returns the project's active leads. Without any it returns the department's head,
-// who may take the project over.
+// findReviewerIDs returns the project's active leads. Without any it returns whoever is responsible
+// for its department, who can give the project a new owner.
 func findReviewerIDs(tx *gorm.DB, project model.Project) ([]uuid.UUID, error) {
 	var userIDs []uuid.UUID
 	err := tx.Model(&model.User{}).

@@ -115,7 +115,10 @@ func (s *Service) UpdateMilestone(ctx context.Context, actor policy.Actor, id uu
 		updated := milestone
 		patch.ApplyText(&updated.Title, input.Title)
 		patch.Apply(&updated.DueDate, input.DueDate)
-		revision := audit.Revision{Ref: buildProjectRef(milestone.ProjectID), ExpectedVersion: input.Version, FieldPrefix: "milestone."}
+		// The comment tells the project's history which milestone an entry is about.
+		revision := audit.Revision{
+			Ref: buildProjectRef(milestone.ProjectID), ExpectedVersion: input.Version, FieldPrefix: "milestone.", Comment: &updated.Title,
+		}
 		return audit.Update(tx, actor, milestone, updated, revision)
 	})
 	if err != nil {

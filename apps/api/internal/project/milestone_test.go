@@ -91,3 +91,12 @@ func TestDeleteMilestone_KeepsItsNodes(t *testing.T) {
 
 	assert.Nil(t, getNode(f.Lead, node).MilestoneID)
 }
+
+func TestUpdateMilestone_NamesTheMilestoneInHistory(t *testing.T) {
+	f := newFixture(t)
+
+	f.Lead.Patch(buildMilestonePath(f.createMilestone("Design freeze", "2027-04-01")), apitest.JSON{"version": 1, "dueDate": "2027-05-01"})
+
+	history := apitest.Decode[openapi.AuditEntryPage](f.Lead.Get("/audit-entries?refType=project&refId=" + f.project.ID.String())).Items
+	assert.Equal(t, new("Design freeze"), history[0].Comment)
+}

@@ -43,6 +43,13 @@ func TestCreateNode_DefaultsToCallerAndMilestoneDueDate(t *testing.T) {
 	assert.Equal(t, "2027-04-01", actual.DueDate.String())
 	assert.Equal(t, "Design freeze", *actual.MilestoneTitle)
 	assert.Equal(t, "Valve housing V2", actual.ProjectTitle)
+}
+
+func TestCreateNode_DoesNotNotifyCallerOfOwnAssignment(t *testing.T) {
+	f := newFixture(t)
+
+	f.createNode(f.Lead)
+
 	assert.Empty(t, f.ListMessages(f.Lead))
 }
 

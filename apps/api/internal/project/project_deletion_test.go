@@ -56,7 +56,7 @@ func TestPreviewProjectDeletion_CountsContents(t *testing.T) {
 	assert.Equal(t, openapi.ProjectDeletionPreview{MilestoneCount: 1, NodeCount: 1, OutputCount: 1, FileCount: 2}, actual)
 }
 
-func TestDeleteProject_RemovesContentsAndKeepsRecords(t *testing.T) {
+func TestDeleteProject_RemovesContents(t *testing.T) {
 	f := newFixture(t)
 	output := f.insertContents()
 
@@ -66,6 +66,14 @@ func TestDeleteProject_RemovesContentsAndKeepsRecords(t *testing.T) {
 	assert.NotNil(t, output.DeletedAt)
 	assert.Zero(t, f.CountRows(&model.Node{}))
 	assert.Zero(t, f.CountRows(&model.Milestone{}))
+}
+
+func TestDeleteProject_KeepsRecordsAndOnlyTheirFiles(t *testing.T) {
+	f := newFixture(t)
+	f.insertContents()
+
+	f.requireDeleted(f.Lead, buildProjectPath(f.project))
+
 	assert.Equal(t, 1, f.CountRows(&model.QualityRecord{}))
 	assert.Equal(t, 1, f.CountRows(&model.File{}), "the record's file")
 	assert.Equal(t, 1, f.CountStoredFiles(), "the record's file")

@@ -94,3 +94,17 @@ func TestListDepartmentPerformance_EndsParticipationWithTheLastNode(t *testing.T
 
 	assert.Zero(t, listPerformance(plant)[1].ParticipantCount)
 }
+
+func TestMigrate_CountsTheNodesOfARelease(t *testing.T) {
+	server := apitest.RestoreRelease(t, "0.1.0")
+
+	server.Migrate()
+
+	var expected, actual []string
+	require.NoError(t, server.DB.Raw(`
+		SELECT (owner_id, count(*), count(completed_at), count(*) FILTER (WHERE timezone('UTC', completed_at)::date <= due_date))::text
+		FROM nodes GROUP BY owner_id`).Scan(&expected).Error)
+	require.NoError(t, server.DB.Raw("SELECT (owner_id, assigned_count, completed_count, on_time_count)::text FROM node_counts").Scan(&actual).Error)
+	require.NotEmpty(t, expected)
+	assert.ElementsMatch(t, expected, actual)
+}

@@ -1,10 +1,10 @@
 package report
 
 import (
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"rondel/internal/database"
-	"rondel/internal/message"
 	"rondel/internal/model"
 	"rondel/internal/policy"
 )
@@ -19,52 +19,62 @@ func selectRecordsAwaitingReview(db *gorm.DB, actor policy.Actor) *gorm.DB {
 			NULL::text AS topic_kind, nullif(lot, '') AS lot, false AS needs_new_owner`)
 }
 
-// selectNodesAwaitingLead is the SQL form of policy.IsNodeTurn for the nodes that await a lead.
-func selectNodesAwaitingLead(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	escalatedProjectIDs := db.Table("projects").Select("id").
-		Where("department_id IN (?)", message.SelectResponsibleDepartments(db, actor)).Where(model.LeaderlessProjectCondition)
+// selectPendingActions is the union of the sources that apply to the actor, who is responsible for
+// departmentIDs. It omits the others, because planning a source takes longer than reading it.
+func selectPendingActions(db *gorm.DB, actor policy.Actor, departmentIDs []uuid.UUID) *gorm.DB {
+	union := selectRecordsAwaitingReview(db, actor).Where("department_id IN ?", departmentIDs)
+	addSource := func(source *gorm.DB) { union = db.Raw("(?) UNION ALL (?)", union, source) }
+	addSource(selectTopicsToDecide(db, actor, departmentIDs))
+	if actor.Role != model.RoleMember {
+		addSource(selectNodesAwaitingLead(db, actor, departmentIDs))
+	}
+	if actor.Role == model.RoleHead || actor.Role == model.RoleManager {
+		addSource(selectChangesToApprove(db, actor))
+	}
+	return union
+}
+
+// selectNodesAwaitingLead is the SQL form of policy.IsNodeTurn for an actor who is not a member,
+// without the actor's own work.
+func selectNodesAwaitingLead(db *gorm.DB, actor policy.Actor, departmentIDs []uuid.UUID) *gorm.DB {
+	isTurn := db.Where("projects.owner_id = ?", actor.UserID)
+	if actor.Role == model.RoleLead {
+		isTurn = isTurn.Or("projects.department_id = ?", actor.DepartmentID)
+	}
+	if len(departmentIDs) > 0 {
+		isTurn = isTurn.Or("projects.department_id IN ? AND "+model.LeaderlessProjectCondition, departmentIDs)
+	}
 	return db.Table("nodes").Joins("JOIN projects ON projects.id = nodes.project_id").Scopes(database.InOrganisation(actor.OrgID)).
 		Select(`nodes.id, 'node', nodes.title, nodes.updated_at, nodes.owner_id, projects.number, projects.title, NULL, NULL, NULL,
 			nodes.state <> 'submitted'`).
-		Where("?", actor.Role != model.RoleMember).
-		Where("(projects.owner_id = ? OR (? AND projects.department_id = ?) OR projects.id = ANY (ARRAY(?)))",
-			actor.UserID, actor.Role == model.RoleLead, actor.DepartmentID, escalatedProjectIDs)
+		Where(isTurn).Where("nodes.state IN ('todo', 'in_progress', 'rejected', 'submitted')").
+		Where("(nodes.state = 'submitted' OR nodes.owner_id = ANY (" + model.InactiveUserIDs + "))")
 }
 
-func selectSubmittedNodes(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	return selectNodesAwaitingLead(db, actor).Where("nodes.state = 'submitted'")
-}
-
-func selectUnassignedNodes(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	return selectNodesAwaitingLead(db, actor).Where("nodes.state <> 'submitted'").Where(model.UnassignedNodeCondition)
-}
-
-// selectSubmittedChanges is the SQL form of policy.CanApproveChange.
-func selectSubmittedChanges(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	return db.Table("changes").Scopes(database.InOrganisation(actor.OrgID)).
+// selectChangesToApprove is the SQL form of policy.CanApproveChange for a head or a manager.
+func selectChangesToApprove(db *gorm.DB, actor policy.Actor) *gorm.DB {
+	query := db.Table("changes").Scopes(database.InOrganisation(actor.OrgID)).
 		Select("id, 'change', title, updated_at, created_by, number, NULL, type, NULL, NULL, false").
 		Where("state = 'under_review'").
-		Where("(? OR (? AND department_id = ?))", actor.Role == model.RoleManager, actor.Role == model.RoleHead, actor.DepartmentID).
 		Where(`(created_by <> ? OR NOT EXISTS (
-			SELECT 1 FROM users WHERE org_id = changes.org_id AND active AND id <> changes.created_by
+			SELECT FROM users WHERE org_id = changes.org_id AND active AND id <> changes.created_by
 				AND (role = 'manager' OR (role = 'head' AND department_id = changes.department_id))))`, actor.UserID)
+	if actor.Role == model.RoleHead {
+		return query.Where("department_id = ?", actor.DepartmentID)
+	}
+	return query
 }
 
-// selectSubmittedTopics and selectUnassignedTopics are the SQL form of policy.IsTopicTurn for the
-// turns that are decisions.
-func selectSubmittedTopics(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	replacesReviewer := gorm.Expr("(? AND owner_id <> ?) OR department_id IN (?)",
-		actor.Role == model.RoleManager, actor.UserID, message.SelectResponsibleDepartments(db, actor))
-	return selectTopics(db, actor).Where("state = 'in_review'").
-		Where("(reviewer_id = ? OR (reviewer_id = ANY ("+model.InactiveUserIDs+") AND (?)))", actor.UserID, replacesReviewer)
-}
-
-func selectUnassignedTopics(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	return selectTopics(db, actor).Where("state IN ('open', 'in_progress') AND owner_id = ANY ("+model.InactiveUserIDs+")").
-		Where("department_id IN (?)", message.SelectResponsibleDepartments(db, actor))
-}
-
-func selectTopics(db *gorm.DB, actor policy.Actor) *gorm.DB {
-	return db.Table("topics").Scopes(database.InOrganisation(actor.OrgID)).
+// selectTopicsToDecide is the SQL form of policy.IsTopicTurn, without the actor's own work.
+func selectTopicsToDecide(db *gorm.DB, actor policy.Actor, departmentIDs []uuid.UUID) *gorm.DB {
+	const awaitsInactiveUser = "CASE state WHEN 'in_review' THEN reviewer_id ELSE owner_id END = ANY (" + model.InactiveUserIDs + ")"
+	isTurn := db.Where("state = 'in_review' AND reviewer_id = ?", actor.UserID)
+	if actor.Role == model.RoleManager {
+		isTurn = isTurn.Or("state = 'in_review' AND owner_id <> ? AND "+awaitsInactiveUser, actor.UserID)
+	}
+	if len(departmentIDs) > 0 {
+		isTurn = isTurn.Or("state <> 'closed' AND department_id IN ? AND "+awaitsInactiveUser, departmentIDs)
+	}
+	return db.Table("topics").Scopes(database.InOrganisation(actor.OrgID)).Where(isTurn).
 		Select("id, 'topic', title, updated_at, owner_id, number, NULL, NULL, kind, NULL, state <> 'in_review'")
 }

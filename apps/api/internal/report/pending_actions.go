@@ -53,11 +53,11 @@ var pendingActionKeyset = database.Keyset[PendingAction, time.Time]{
 // ListPendingActions returns what awaits the actor's decision, newest first.
 func (s *Service) ListPendingActions(ctx context.Context, actor policy.Actor, request database.PageRequest) (PendingActionPage, error) {
 	db := s.DB.WithContext(ctx)
-	union := db.Raw("(?) UNION ALL (?) UNION ALL (?) UNION ALL (?) UNION ALL (?) UNION ALL (?)",
-		selectRecordsAwaitingReview(db, actor).Where("department_id IN (?)", message.SelectResponsibleDepartments(db, actor)),
-		selectSubmittedNodes(db, actor), selectSubmittedChanges(db, actor), selectSubmittedTopics(db, actor),
-		selectUnassignedNodes(db, actor), selectUnassignedTopics(db, actor))
-	return findPendingActions(db, union, request)
+	departmentIDs, err := message.FindResponsibleDepartmentIDs(db, actor)
+	if err != nil {
+		return PendingActionPage{}, err
+	}
+	return findPendingActions(db, selectPendingActions(db, actor, departmentIDs), request)
 }
 
 func findPendingActions(db, source *gorm.DB, request database.PageRequest) (PendingActionPage, error) {

@@ -201,3 +201,13 @@ func TestListPendingActions_AgreesWithIsYourTurnAsUsersAreDeactivated(t *testing
 		plant.Deactivate(callers[index])
 	}
 }
+
+func TestListPendingActions_OmitsEscalatedItemsOfAnotherOrganisation(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	insertNode(plant, plant.Member, model.NodeSubmitted, 0, nil)
+	plant.Insert(new(buildTopic(plant, model.TopicInReview)))
+	plant.Deactivate(plant.Lead)
+	plant.Deactivate(plant.Head)
+
+	assert.Empty(t, listPendingTypes(plant.AddOrganisation().Manager))
+}
