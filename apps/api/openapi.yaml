@@ -1904,6 +1904,7 @@ paths:
         - Projects
         - Milestones
         - Users
+        - Departments
       x-roles:
         - everyRole
       parameters:
@@ -1977,6 +1978,7 @@ paths:
         - Projects
         - Milestones
         - Users
+        - Departments
       x-roles:
         - everyRole
       parameters:
@@ -2035,6 +2037,7 @@ paths:
         - Projects
         - Milestones
         - Users
+        - Departments
       x-roles:
         - everyRole
       parameters:
@@ -4658,73 +4661,31 @@ components:
           type: integer
           description: In the organisation, whatever the filters.
     Change:
+      x-go-type: ChangeWithDetail
+      allOf:
+        - $ref: "#/components/schemas/ChangeSummary"
+        - $ref: "#/components/schemas/ChangeDetail"
+    ChangeDetail:
       type: object
       required:
-        - id
-        - number
-        - title
-        - type
-        - productRef
-        - element
         - description
         - firstLot
         - productStatus
-        - state
-        - departmentId
-        - departmentName
-        - createdBy
-        - author
         - checklist
-        - isYourTurn
         - waitingFor
-        - allowedActions
-        - version
-        - createdAt
-        - updatedAt
       properties:
-        id:
-          type: string
-          format: uuid
-        number:
-          type: integer
-          description: Shown as CH-14.
-        title:
-          type: string
-        type:
-          $ref: "#/components/schemas/ChangeType"
-        productRef:
-          type: string
-        element:
-          type: string
         description:
           type: string
-        effectiveDate:
-          type: string
-          format: date
         firstLot:
           type: string
         productStatus:
           type: string
-        state:
-          $ref: "#/components/schemas/ChangeState"
-        departmentId:
-          type: string
-          format: uuid
-        departmentName:
-          type: string
-        createdBy:
-          type: string
-          format: uuid
-        author:
-          $ref: "#/components/schemas/UserSummary"
         checklist:
           type: array
           items:
             $ref: "#/components/schemas/ChangeChecklistItem"
         decision:
           $ref: "#/components/schemas/ChangeDecision"
-        isYourTurn:
-          type: boolean
         waitingFor:
           type: array
           description: Any one of them takes the next step. Empty when closed or nobody is
@@ -4734,18 +4695,6 @@ components:
         blockedReason:
           type: string
           description: Why the change cannot be decided or closed yet.
-        allowedActions:
-          type: array
-          items:
-            $ref: "#/components/schemas/ChangeAction"
-        version:
-          type: integer
-        createdAt:
-          type: string
-          format: date-time
-        updatedAt:
-          type: string
-          format: date-time
     ChangeDecision:
       type: object
       description: The approval or rejection. A rejection stays until the change is
@@ -6767,6 +6716,9 @@ components:
           format: date-time
         waitingFor:
           $ref: "#/components/schemas/UserSummary"
+        needsProjectOwner:
+          type: boolean
+          description: Present while the node waits for a lead and its project has none.
         isYourTurn:
           type: boolean
         allowedActions:
@@ -8682,6 +8634,7 @@ components:
           type: boolean
         isUnassigned:
           type: boolean
+          description: It is not closed and its owner is deactivated.
         isYourTurn:
           type: boolean
         isEffective:
@@ -8711,65 +8664,20 @@ components:
         nextCursor:
           type: string
     Topic:
+      x-go-type: TopicWithDetail
+      allOf:
+        - $ref: "#/components/schemas/TopicSummary"
+        - $ref: "#/components/schemas/TopicDetail"
+    TopicDetail:
       type: object
       required:
-        - id
-        - number
-        - title
-        - kind
-        - module
-        - state
-        - departmentId
-        - departmentName
-        - ownerId
-        - owner
-        - reviewerId
-        - reviewer
         - participantIds
         - participants
-        - dueDate
-        - isOverdue
-        - isUnassigned
-        - isYourTurn
         - problemStatement
         - rootCauseSteps
         - tasks
-        - taskCount
-        - doneTaskCount
-        - allowedActions
-        - version
         - createdAt
-        - updatedAt
       properties:
-        id:
-          type: string
-          format: uuid
-        number:
-          type: integer
-          description: Shown as IT-21.
-        title:
-          type: string
-        kind:
-          $ref: "#/components/schemas/TopicKind"
-        module:
-          $ref: "#/components/schemas/TopicModule"
-        state:
-          $ref: "#/components/schemas/TopicState"
-        departmentId:
-          type: string
-          format: uuid
-        departmentName:
-          type: string
-        ownerId:
-          type: string
-          format: uuid
-        owner:
-          $ref: "#/components/schemas/UserSummary"
-        reviewerId:
-          type: string
-          format: uuid
-        reviewer:
-          $ref: "#/components/schemas/UserSummary"
         participantIds:
           type: array
           items:
@@ -8779,16 +8687,6 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/UserSummary"
-        dueDate:
-          type: string
-          format: date
-        isOverdue:
-          type: boolean
-        isUnassigned:
-          type: boolean
-          description: It is not closed and its owner is deactivated.
-        isYourTurn:
-          type: boolean
         waitingFor:
           $ref: "#/components/schemas/UserSummary"
         blockedReason:
@@ -8806,30 +8704,15 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/TopicTask"
-        taskCount:
-          type: integer
-        doneTaskCount:
-          type: integer
         reviewComment:
           type: string
           description: Given when it was last returned or closed.
-        isEffective:
-          type: boolean
         closedBy:
           $ref: "#/components/schemas/UserSummary"
         closedAt:
           type: string
           format: date-time
-        allowedActions:
-          type: array
-          items:
-            $ref: "#/components/schemas/TopicAction"
-        version:
-          type: integer
         createdAt:
-          type: string
-          format: date-time
-        updatedAt:
           type: string
           format: date-time
     TopicSource:

@@ -708,7 +708,7 @@ const injectedRtkApi = api
             onTime: queryArg.onTime,
           },
         }),
-        providesTags: ["Nodes", "Projects", "Milestones", "Users"],
+        providesTags: ["Nodes", "Projects", "Milestones", "Users", "Departments"],
       }),
       listProjectNodes: build.query<ListProjectNodesApiResponse, ListProjectNodesApiArg>({
         query: (queryArg) => ({
@@ -719,7 +719,7 @@ const injectedRtkApi = api
             updatedSince: queryArg.updatedSince,
           },
         }),
-        providesTags: ["Nodes", "Projects", "Milestones", "Users"],
+        providesTags: ["Nodes", "Projects", "Milestones", "Users", "Departments"],
       }),
       createNode: build.mutation<CreateNodeApiResponse, CreateNodeApiArg>({
         query: (queryArg) => ({
@@ -731,7 +731,7 @@ const injectedRtkApi = api
       }),
       getNode: build.query<GetNodeApiResponse, GetNodeApiArg>({
         query: (queryArg) => ({ url: `/nodes/${encodeURIComponent(String(queryArg.id))}` }),
-        providesTags: ["Nodes", "Projects", "Milestones", "Users"],
+        providesTags: ["Nodes", "Projects", "Milestones", "Users", "Departments"],
       }),
       updateNode: build.mutation<UpdateNodeApiResponse, UpdateNodeApiArg>({
         query: (queryArg) => ({
@@ -2455,35 +2455,18 @@ export type ChangeDecision = {
   decidedAt: string;
   comment?: string;
 };
-export type Change = {
-  id: string;
-  /** Shown as CH-14. */
-  number: number;
-  title: string;
-  type: ChangeType;
-  productRef: string;
-  element: string;
+export type ChangeDetail = {
   description: string;
-  effectiveDate?: string;
   firstLot: string;
   productStatus: string;
-  state: ChangeState;
-  departmentId: string;
-  departmentName: string;
-  createdBy: string;
-  author: UserSummary;
   checklist: ChangeChecklistItem[];
   decision?: ChangeDecision;
-  isYourTurn: boolean;
   /** Any one of them takes the next step. Empty when closed or nobody is active. */
   waitingFor: UserSummary[];
   /** Why the change cannot be decided or closed yet. */
   blockedReason?: string;
-  allowedActions: ChangeAction[];
-  version: number;
-  createdAt: string;
-  updatedAt: string;
 };
+export type Change = ChangeSummary & ChangeDetail;
 export type LongText = string;
 export type ChangeChecklistTitles = Title[];
 export type ChangeInput = {
@@ -3154,6 +3137,8 @@ export type Node = {
   rejectionComment?: string;
   completedAt?: string;
   waitingFor?: UserSummary;
+  /** Present while the node waits for a lead and its project has none. */
+  needsProjectOwner?: boolean;
   isYourTurn: boolean;
   allowedActions: NodeAction[];
   version: number;
@@ -3810,6 +3795,7 @@ export type TopicSummary = {
   reviewer: UserSummary;
   dueDate: string;
   isOverdue: boolean;
+  /** It is not closed and its owner is deactivated. */
   isUnassigned: boolean;
   isYourTurn: boolean;
   isEffective?: boolean;
@@ -3856,27 +3842,9 @@ export type TopicTask = {
   version: number;
   updatedAt: string;
 };
-export type Topic = {
-  id: string;
-  /** Shown as IT-21. */
-  number: number;
-  title: string;
-  kind: TopicKind;
-  module: TopicModule;
-  state: TopicState;
-  departmentId: string;
-  departmentName: string;
-  ownerId: string;
-  owner: UserSummary;
-  reviewerId: string;
-  reviewer: UserSummary;
+export type TopicDetail = {
   participantIds: string[];
   participants: UserSummary[];
-  dueDate: string;
-  isOverdue: boolean;
-  /** It is not closed and its owner is deactivated. */
-  isUnassigned: boolean;
-  isYourTurn: boolean;
   waitingFor?: UserSummary;
   /** Why the topic cannot be submitted yet. */
   blockedReason?: string;
@@ -3884,18 +3852,13 @@ export type Topic = {
   rootCauseSteps: string[];
   source?: TopicSource;
   tasks: TopicTask[];
-  taskCount: number;
-  doneTaskCount: number;
   /** Given when it was last returned or closed. */
   reviewComment?: string;
-  isEffective?: boolean;
   closedBy?: UserSummary;
   closedAt?: string;
-  allowedActions: TopicAction[];
-  version: number;
   createdAt: string;
-  updatedAt: string;
 };
+export type Topic = TopicSummary & TopicDetail;
 export type TopicParticipantIds = string[];
 export type TopicRootCauseSteps = string[];
 export type TopicSourceInput = {
