@@ -10,7 +10,15 @@ import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { router, useLocalSearchParams } from "expo-router";
 import { Profiler } from "react";
 import { z } from "zod";
-import { FormScreen, goBack, ScrollScreen, SwitchField, TextField, useAppForm } from "..";
+import {
+  FormScreen,
+  goBack,
+  ScrollScreen,
+  SwitchField,
+  TextField,
+  useAppForm,
+  useDeleteAction,
+} from "..";
 
 const schema = z.object({ name: z.string(), site: z.string(), isActive: z.boolean() });
 const saveValues = jest.fn(() => Promise.resolve());
@@ -26,8 +34,15 @@ function ExampleForm() {
     save: saveValues,
     onSaved: goBack,
   });
+  const deleteAction = useDeleteAction({
+    label: "Delete example",
+    question: "Delete it?",
+    message: "It cannot be restored.",
+    deleteResource: () => Promise.resolve(),
+    form,
+  });
   return (
-    <FormScreen title="Example form" form={form} submitLabel="Save">
+    <FormScreen menu={[deleteAction]} title="Example form" form={form} submitLabel="Save">
       <Profiler id="name" onRender={recordRender}>
         <TextField control={form.control} name="name" label="Name" />
       </Profiler>
@@ -127,4 +142,16 @@ it("does not navigate when a save succeeds after the user has left the form", as
   await passTime(5000);
 
   expect(screen.getByText("Another screen")).toBeOnTheScreen();
+});
+
+it("leaves a form with unsaved values after its resource is deleted", async () => {
+  await openRoute("/example-form");
+  await userEvent.paste(screen.getByLabelText("Name"), "Machining");
+
+  await pressButton("More actions");
+  await pressButton("Delete example");
+  await pressButton("Delete");
+  await passTime(0);
+
+  expect(screen.getByText("Check/Act")).toBeOnTheScreen();
 });

@@ -75,13 +75,17 @@ export function useAppForm<Input extends FieldValues, Output, Result>(
     if (code === "version_conflict") setHasSeenConflict(true);
   }
 
+  function markSaved() {
+    removeDraft();
+    isLeavingAfterSave.current = true;
+  }
+
   async function saveValues(values: Output) {
     try {
       const result = await save(values, { id, version: hasSeenConflict ? version : openedVersion });
       if (result === saveCancelled) return;
-      removeDraft();
+      markSaved();
       setId(randomUUID());
-      isLeavingAfterSave.current = true;
       if (isMounted.current) onSaved?.(result);
     } catch (error) {
       showRefusal(toApiError(error));
@@ -106,6 +110,8 @@ export function useAppForm<Input extends FieldValues, Output, Result>(
     isSubmitting: form.formState.isSubmitting,
     isDirty: form.formState.isDirty,
     removeDraft,
+    /** Removes the draft, and lets the screen close without the discard question. */
+    markSaved,
     /** Whether the values have been saved, so that leaving loses nothing. */
     getIsSaved: () => isLeavingAfterSave.current,
     /** Empties the form for the next entry after a save that stays on the screen. */
