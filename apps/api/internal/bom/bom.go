@@ -3,6 +3,7 @@
 package bom
 
 import (
+	"database/sql"
 	"fmt"
 	"strings"
 
@@ -10,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"rondel/internal/apperror"
+	"rondel/internal/database"
 	"rondel/internal/model"
 )
 
@@ -84,20 +86,14 @@ func findStoredEdges(tx *gorm.DB, orgID uuid.UUID, newEdges []Edge) ([]Edge, err
 			WHERE child_material_id = ANY (ARRAY(TABLE ancestors)) OR parent_material_id = ANY (ARRAY(TABLE descendants))`,
 			parentIDs, childIDs)
 	}
-	rows, err := query.Rows()
-	if err != nil {
-		return nil, err
-	}
-	defer rows.Close()
 	var edges []Edge
-	for rows.Next() {
+	err := database.ScanRows(query, func(rows *sql.Rows) error {
 		var edge Edge
-		if err := rows.Scan(&edge.ParentID, &edge.ChildID); err != nil {
-			return nil, err
-		}
+		err := rows.Scan(&edge.ParentID, &edge.ChildID)
 		edges = append(edges, edge)
-	}
-	return edges, rows.Err()
+		return err
+	})
+	return edges, err
 }
 
 func describePath(tx *gorm.DB, path invalidPath) (*apperror.Error, error) {

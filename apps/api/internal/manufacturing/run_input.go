@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"rondel/internal/apperror"
+	"rondel/internal/database"
 	"rondel/internal/model"
 	"rondel/internal/mrp"
 	"rondel/internal/period"
@@ -48,7 +49,7 @@ func (input *runInput) readMaterials(tx *gorm.DB, orgID uuid.UUID) error {
 	query := tx.Raw(`
 		SELECT id, code, name, unit, coalesce(on_hand, 0), lead_time_weeks, `+plannedSafetyStockSQL+`, lot_multiple
 		FROM materials LEFT JOIN stock_levels ON material_id = id WHERE org_id = ?`, orgID)
-	return scanRows(query, func(rows *sql.Rows) error {
+	return database.ScanRows(query, func(rows *sql.Rows) error {
 		var material runMaterial
 		var item mrp.Item
 		err := rows.Scan(&material.id, &material.code, &material.name, &material.unit,
@@ -70,7 +71,7 @@ func (input *runInput) readOrders(tx *gorm.DB, orgID uuid.UUID) error {
 	periodIndexByKey := map[string]int{}
 	var materialID, planType, periodKey string
 	var order mrp.Order
-	return scanRows(query, func(rows *sql.Rows) error {
+	return database.ScanRows(query, func(rows *sql.Rows) error {
 		if err := rows.Scan(&materialID, &planType, &periodKey, &order.Quantity); err != nil {
 			return err
 		}
@@ -101,7 +102,7 @@ func (input *runInput) readBomLines(tx *gorm.DB, orgID uuid.UUID) error {
 	query := tx.Raw("SELECT parent_material_id, child_material_id, qty_per FROM bom_lines WHERE org_id = ?", orgID)
 	var parentID, childID string
 	var line mrp.BomLine
-	return scanRows(query, func(rows *sql.Rows) error {
+	return database.ScanRows(query, func(rows *sql.Rows) error {
 		if err := rows.Scan(&parentID, &childID, &line.QtyPer); err != nil {
 			return err
 		}
@@ -109,19 +110,4 @@ func (input *runInput) readBomLines(tx *gorm.DB, orgID uuid.UUID) error {
 		input.BomLines = append(input.BomLines, line)
 		return nil
 	})
-}
-
-// scanRows calls scan for each row of query, without GORM's reflection.
-func scanRows(query *gorm.DB, scan func(*sql.Rows) error) error {
-	rows, err := query.Rows()
-	if err != nil {
-		return err
-	}
-	defer rows.Close()
-	for rows.Next() {
-		if err := scan(rows); err != nil {
-			return err
-		}
-	}
-	return rows.Err()
 }
