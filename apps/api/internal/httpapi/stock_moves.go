@@ -61,7 +61,7 @@ func toStockMove(move inventory.MoveView) openapi.StockMove {
 		Direction:    openapi.StockMoveDirection(move.Direction),
 		Quantity:     int(move.Quantity),
 		Reason:       openapi.StockMoveReason(move.Reason),
-		Comment:      omitBlankText(move.Comment),
+		Comment:      omitZeroValue(move.Comment),
 		By:           move.BookedBy,
 		Author:       toUserSummary(*move.Author),
 		At:           move.BookedAt,

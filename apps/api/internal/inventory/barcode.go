@@ -19,12 +19,6 @@ import (
 
 const barcodePartKind = "barcode"
 
-// buildBarcodeCondition matches the material that has scan as a barcode, in any GTIN notation.
-func buildBarcodeCondition(actor policy.Actor, scan string) clause.Expr {
-	return gorm.Expr("materials.id = (SELECT material_id FROM material_barcodes WHERE org_id = ? AND lookup_key = ?)",
-		actor.OrgID, gs1.BuildLookupKey(scan))
-}
-
 // replaceBarcodes makes barcodes the material's list and records the differences. A nil list
 // changes nothing.
 func replaceBarcodes(tx *gorm.DB, actor policy.Actor, materialID uuid.UUID, barcodes *[]string) error {

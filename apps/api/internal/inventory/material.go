@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
@@ -13,6 +12,8 @@ import (
 	"rondel/internal/apperror"
 	"rondel/internal/audit"
 	"rondel/internal/database"
+	"rondel/internal/displaytext"
+	"rondel/internal/materialfilter"
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
@@ -61,11 +62,7 @@ var materialKeyset = database.Keyset[MaterialView, string]{
 
 // ListMaterials returns the active or the archived materials by code.
 func (s *Service) ListMaterials(ctx context.Context, actor policy.Actor, filter MaterialFilter, request database.PageRequest) (database.Page[MaterialView], error) {
-	query := s.selectMaterials(ctx, actor).Where("materials.archived = ?", filter.IsArchived)
-	if hasText(filter.SearchText) {
-		textCondition := database.Search(filter.SearchText, "materials.code", "materials.name", "materials.location")(s.DB)
-		query = query.Where(textCondition.Or(buildBarcodeCondition(actor, *filter.SearchText)))
-	}
+	query := s.selectMaterials(ctx, actor).Where("materials.archived = ?", filter.IsArchived).Scopes(materialfilter.Search(actor, filter.SearchText))
 	return materialKeyset.FindPage(query, request)
 }
 
@@ -119,7 +116,7 @@ func (s *Service) UpdateMaterial(ctx context.Context, actor policy.Actor, id uui
 }
 
 func (fields MaterialFields) applyTo(material model.Material) model.Material {
-	patch.ApplyText(&material.Code, fields.Code)
+	applyCode(&material.Code, fields.Code)
 	patch.ApplyText(&material.Name, fields.Name)
 	patch.ApplyText(&material.Unit, fields.Unit)
 	patch.ApplyText(&material.Location, fields.Location)
@@ -129,6 +126,13 @@ func (fields MaterialFields) applyTo(material model.Material) model.Material {
 	patch.Apply(&material.Archived, fields.Archived)
 	material.Unit = cmp.Or(material.Unit, defaultUnit)
 	return material
+}
+
+// applyCode stores a pasted code as an import would read it, so that both name the same row.
+func applyCode(target, code *string) {
+	if code != nil {
+		*target = cmp.Or(displaytext.Normalize(*code), *code)
+	}
 }
 
 func (s *Service) openStockLevel(tx *gorm.DB, actor policy.Actor, materialID uuid.UUID, openingStock int64) error {
@@ -152,10 +156,6 @@ func (s *Service) selectMaterials(ctx context.Context, actor policy.Actor) *gorm
 const stockAndBarcodeColumns = `
 	(SELECT on_hand FROM stock_levels WHERE material_id = materials.id) AS on_hand,
 	to_json(ARRAY(SELECT barcode FROM material_barcodes WHERE material_id = materials.id ORDER BY barcode)) AS barcodes`
-
-func hasText(text *string) bool {
-	return text != nil && strings.TrimSpace(*text) != ""
-}
 
 func translateDuplicateCode(err error) error {
 	if database.IsUniqueViolation(err, "materials_code_key") {

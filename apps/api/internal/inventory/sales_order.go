@@ -3,6 +3,7 @@ package inventory
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"cloud.google.com/go/civil"
 	"github.com/google/uuid"
@@ -56,7 +57,7 @@ func (s *Service) ListOrders(ctx context.Context, actor policy.Actor, filter Ord
 	query := s.selectOrders(ctx, actor).Scopes(
 		database.FilterEqual("sales_orders.status", filter.Status),
 		database.FilterEqual("sales_orders.material_id", filter.MaterialID))
-	if hasText(filter.SearchText) {
+	if filter.SearchText != nil && strings.TrimSpace(*filter.SearchText) != "" {
 		condition, err := buildOrderSearchCondition(s.DB.WithContext(ctx), actor, filter.SearchText)
 		if err != nil {
 			return database.Page[OrderView]{}, err
@@ -152,7 +153,7 @@ func (s *Service) reviseOrder(ctx context.Context, actor policy.Actor, id uuid.U
 }
 
 func (fields OrderFields) applyTo(tx *gorm.DB, order model.SalesOrder) (model.SalesOrder, error) {
-	patch.ApplyText(&order.Number, fields.Number)
+	applyCode(&order.Number, fields.Number)
 	patch.ApplyText(&order.Customer, fields.Customer)
 	patch.Apply(&order.Quantity, fields.Quantity)
 	patch.Apply(&order.DueDate, fields.DueDate)

@@ -12,22 +12,23 @@ import (
 
 const maxListedItemCount = 50
 
-// buildOrderSearchCondition matches an order's number, customer or item. It lists the matching items
-// when they are few, because the planner cannot estimate a subquery and would read every order.
+// buildOrderSearchCondition matches an order's number, customer or joined material. No index serves
+// a condition on two tables, so it lists the ordered items that match when they are few. When they
+// are many, reading the orders in turn soon fills a page.
 func buildOrderSearchCondition(db *gorm.DB, actor policy.Actor, text *string) (*gorm.DB, error) {
-	items := db.Table("materials").Select("id").
-		Scopes(database.InOrganisation(actor.OrgID), database.Search(text, "materials.code", "materials.name")).Session(&gorm.Session{})
 	var itemIDs []uuid.UUID
-	if err := items.Limit(maxListedItemCount+1).Pluck("id", &itemIDs).Error; err != nil {
+	err := db.Table("materials").Where("EXISTS (SELECT FROM sales_orders WHERE material_id = materials.id)").
+		Scopes(database.InOrganisation(actor.OrgID), database.Search(text, "materials.code", "materials.name")).
+		Limit(maxListedItemCount+1).Pluck("id", &itemIDs).Error
+	if err != nil {
 		return nil, fmt.Errorf("search materials of orders: %w", err)
 	}
-	condition := database.Search(text, "sales_orders.number", "sales_orders.customer")(db)
-	switch {
-	case len(itemIDs) == 0:
-		return condition, nil
-	case len(itemIDs) <= maxListedItemCount:
-		return condition.Or("sales_orders.material_id IN ?", itemIDs), nil
-	default:
-		return condition.Or("sales_orders.material_id IN (?)", items), nil
+	if len(itemIDs) > maxListedItemCount {
+		return database.Search(text, "sales_orders.number", "sales_orders.customer", "materials.code", "materials.name")(db), nil
 	}
+	condition := database.Search(text, "sales_orders.number", "sales_orders.customer")(db)
+	if len(itemIDs) > 0 {
+		condition = condition.Or("sales_orders.material_id IN ?", itemIDs)
+	}
+	return condition, nil
 }
