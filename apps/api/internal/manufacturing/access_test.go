@@ -9,20 +9,20 @@ import (
 	"rondel/internal/openapi"
 )
 
-// newRoleFactory returns a plant with material A and one material named after each role.
-func newRoleFactory(t *testing.T) *factory {
-	return newFactory(t, "A", "member", "lead", "head", "manager", "admin")
+// newRoleFixture returns a plant with material A and one material named after each role.
+func newRoleFixture(t *testing.T) *fixture {
+	return newFixture(t, "A", "member", "lead", "head", "manager", "admin")
 }
 
 func TestListPlanLines_Roles(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	f.RunForEachRole(t, apitest.ExpectForAll(200), func(caller *apitest.Client) apitest.Response {
 		return caller.Get("/plan-lines")
 	})
 }
 
 func TestGetPlanLine_Roles(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	line := f.addPlanLine("sop", "A", "2027-03", 1)
 	f.RunForEachRole(t, apitest.ExpectForAll(200), func(caller *apitest.Client) apitest.Response {
 		return caller.Get("/plan-lines/" + line.ID.String())
@@ -30,14 +30,14 @@ func TestGetPlanLine_Roles(t *testing.T) {
 }
 
 func TestCreatePlanLine_Roles(t *testing.T) {
-	f := newRoleFactory(t)
+	f := newRoleFixture(t)
 	f.RunForEachRole(t, expectForPlanners(201), func(caller *apitest.Client) apitest.Response {
 		return caller.Post("/plan-lines", apitest.JSON{"type": "sop", "itemCode": string(caller.User.Role), "periodKey": "2027-03", "quantity": 1})
 	})
 }
 
 func TestUpdatePlanLine_Roles(t *testing.T) {
-	f := newRoleFactory(t)
+	f := newRoleFixture(t)
 	f.RunForEachRole(t, expectForPlanners(200), func(caller *apitest.Client) apitest.Response {
 		line := f.addPlanLine("sop", string(caller.User.Role), "2027-03", 1)
 		return caller.Patch("/plan-lines/"+line.ID.String(), apitest.JSON{"version": 1, "quantity": 2})
@@ -45,28 +45,28 @@ func TestUpdatePlanLine_Roles(t *testing.T) {
 }
 
 func TestDeletePlanLine_Roles(t *testing.T) {
-	f := newRoleFactory(t)
+	f := newRoleFixture(t)
 	f.RunForEachRole(t, expectForPlanners(204), func(caller *apitest.Client) apitest.Response {
 		return caller.Delete("/plan-lines/" + f.addPlanLine("sop", string(caller.User.Role), "2027-03", 1).ID.String())
 	})
 }
 
 func TestListBomProducts_Roles(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	f.RunForEachRole(t, apitest.ExpectForAll(200), func(caller *apitest.Client) apitest.Response {
 		return caller.Get("/bom-products")
 	})
 }
 
 func TestListBomLines_Roles(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	f.RunForEachRole(t, apitest.ExpectForAll(200), func(caller *apitest.Client) apitest.Response {
 		return caller.Get("/bom-lines")
 	})
 }
 
 func TestGetBomLine_Roles(t *testing.T) {
-	f := newFactory(t, "A", "B")
+	f := newFixture(t, "A", "B")
 	line := f.addBomLine("A", "B", 1)
 	f.RunForEachRole(t, apitest.ExpectForAll(200), func(caller *apitest.Client) apitest.Response {
 		return caller.Get("/bom-lines/" + line.ID.String())
@@ -74,14 +74,14 @@ func TestGetBomLine_Roles(t *testing.T) {
 }
 
 func TestCreateBomLine_Roles(t *testing.T) {
-	f := newRoleFactory(t)
+	f := newRoleFixture(t)
 	f.RunForEachRole(t, expectForPlanners(201), func(caller *apitest.Client) apitest.Response {
 		return caller.Post("/bom-lines", apitest.JSON{"parentItemCode": "A", "childItemCode": string(caller.User.Role), "qtyPer": 1})
 	})
 }
 
 func TestUpdateBomLine_Roles(t *testing.T) {
-	f := newRoleFactory(t)
+	f := newRoleFixture(t)
 	f.RunForEachRole(t, expectForPlanners(200), func(caller *apitest.Client) apitest.Response {
 		line := f.addBomLine("A", string(caller.User.Role), 1)
 		return caller.Patch("/bom-lines/"+line.ID.String(), apitest.JSON{"version": 1, "qtyPer": 2})
@@ -89,28 +89,28 @@ func TestUpdateBomLine_Roles(t *testing.T) {
 }
 
 func TestDeleteBomLine_Roles(t *testing.T) {
-	f := newRoleFactory(t)
+	f := newRoleFixture(t)
 	f.RunForEachRole(t, expectForPlanners(204), func(caller *apitest.Client) apitest.Response {
 		return caller.Delete("/bom-lines/" + f.addBomLine("A", string(caller.User.Role), 1).ID.String())
 	})
 }
 
 func TestListMrpRuns_Roles(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	f.RunForEachRole(t, apitest.ExpectForAll(200), func(caller *apitest.Client) apitest.Response {
 		return caller.Get("/mrp-runs")
 	})
 }
 
 func TestCreateMrpRun_Roles(t *testing.T) {
-	f := newFactory(t)
+	f := newFixture(t)
 	f.RunForEachRole(t, expectForPlanners(201), func(caller *apitest.Client) apitest.Response {
 		return caller.Post("/mrp-runs", nil)
 	})
 }
 
 func TestGetMrpRun_Roles(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	f.addPlanLine("mps", "A", getWeekKey(0), 1)
 	run := f.createRun()
 	f.RunForEachRole(t, apitest.ExpectForAll(200), func(caller *apitest.Client) apitest.Response {
@@ -119,7 +119,7 @@ func TestGetMrpRun_Roles(t *testing.T) {
 }
 
 func TestListMrpItems_Roles(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	f.addPlanLine("mps", "A", getWeekKey(0), 1)
 	run := f.createRun()
 	f.RunForEachRole(t, apitest.ExpectForAll(200), func(caller *apitest.Client) apitest.Response {
@@ -128,7 +128,7 @@ func TestListMrpItems_Roles(t *testing.T) {
 }
 
 func TestGetMrpItem_Roles(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	f.addPlanLine("mps", "A", getWeekKey(0), 1)
 	run := f.createRun()
 	f.RunForEachRole(t, apitest.ExpectForAll(200), func(caller *apitest.Client) apitest.Response {
@@ -137,7 +137,7 @@ func TestGetMrpItem_Roles(t *testing.T) {
 }
 
 func TestListMrpDemands_Roles(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	f.addPlanLine("mps", "A", getWeekKey(0), 1)
 	run := f.createRun()
 	f.RunForEachRole(t, apitest.ExpectForAll(200), func(caller *apitest.Client) apitest.Response {
@@ -146,7 +146,7 @@ func TestListMrpDemands_Roles(t *testing.T) {
 }
 
 func TestGetPlanLine_OffersActionsOnlyToPlanners(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	line := f.addPlanLine("sop", "A", "2027-03", 1)
 
 	assert.Equal(t, []openapi.PlanLineAction{"edit", "delete"}, line.AllowedActions)
@@ -154,7 +154,7 @@ func TestGetPlanLine_OffersActionsOnlyToPlanners(t *testing.T) {
 }
 
 func TestPlanningData_IsHiddenFromAnotherOrganisation(t *testing.T) {
-	f := newFactory(t, "A", "B")
+	f := newFixture(t, "A", "B")
 	planPath := "/plan-lines/" + f.addPlanLine("mps", "A", getWeekKey(0), 1).ID.String()
 	bomPath := "/bom-lines/" + f.addBomLine("A", "B", 1).ID.String()
 	run := f.createRun()

@@ -24,7 +24,7 @@ func buildCodes(count int) []string {
 }
 
 func TestCreateBomLine_RejectsCycleWithItsPath(t *testing.T) {
-	f := newFactory(t, "A", "B", "C")
+	f := newFixture(t, "A", "B", "C")
 	f.addBomLine("A", "B", 1)
 	f.addBomLine("B", "C", 1)
 
@@ -37,7 +37,7 @@ func TestCreateBomLine_RejectsCycleWithItsPath(t *testing.T) {
 
 func TestCreateBomLine_RejectsOneOfTwoConcurrentLinesThatFormACycle(t *testing.T) {
 	codes := buildCodes(20)
-	f := newFactory(t, codes...)
+	f := newFixture(t, codes...)
 	for index := 0; index < len(codes); index += 2 {
 		var statuses [2]int
 		var group sync.WaitGroup
@@ -50,7 +50,7 @@ func TestCreateBomLine_RejectsOneOfTwoConcurrentLinesThatFormACycle(t *testing.T
 
 func TestCreateBomLine_RejectsJoiningChainsDeeperThan50(t *testing.T) {
 	codes := buildCodes(52)
-	f := newFactory(t, codes...)
+	f := newFixture(t, codes...)
 	for index := range 51 {
 		if index != 25 {
 			f.addBomLine(codes[index], codes[index+1], 1)
@@ -63,7 +63,7 @@ func TestCreateBomLine_RejectsJoiningChainsDeeperThan50(t *testing.T) {
 
 func TestFindViolations_NamesTheEdgeThatClosesEachCycleOfABatch(t *testing.T) {
 	codes := buildCodes(30)
-	f := newFactory(t, codes...)
+	f := newFixture(t, codes...)
 	f.addBomLine("P00", "P01", 1)
 	var edges []bom.Edge
 	for index := 1; index < 29; index++ {
@@ -79,18 +79,18 @@ func TestFindViolations_NamesTheEdgeThatClosesEachCycleOfABatch(t *testing.T) {
 }
 
 func TestCreateBomLine_RejectsDuplicatePair(t *testing.T) {
-	f := newFactory(t, "A", "B")
+	f := newFixture(t, "A", "B")
 	f.addBomLine("A", "B", 1)
 
 	assert.Equal(t, apperror.DuplicateKey, f.postBomLine("A", "B", 2).DecodeRefusal().Code)
 }
 
 func TestCreateBomLine_RejectsZeroQuantity(t *testing.T) {
-	assert.Contains(t, newFactory(t, "A", "B").postBomLine("A", "B", 0).DecodeRefusal().Fields, "qtyPer")
+	assert.Contains(t, newFixture(t, "A", "B").postBomLine("A", "B", 0).DecodeRefusal().Fields, "qtyPer")
 }
 
 func TestCreateBomLine_ReturnsStoredLineForRepeatedID(t *testing.T) {
-	f := newFactory(t, "A", "B")
+	f := newFixture(t, "A", "B")
 	body := apitest.JSON{"id": uuid.New(), "parentItemCode": "A", "childItemCode": "B", "qtyPer": 1}
 
 	assert.Equal(t, 201, f.Lead.Post("/bom-lines", body).Status)
@@ -98,7 +98,7 @@ func TestCreateBomLine_ReturnsStoredLineForRepeatedID(t *testing.T) {
 }
 
 func TestListBomLines_ExpandsTheTreeInBothDirections(t *testing.T) {
-	f := newFactory(t, "A", "B", "C")
+	f := newFixture(t, "A", "B", "C")
 	f.addBomLine("B", "C", 1)
 	f.addBomLine("A", "C", 0.25)
 	f.addBomLine("A", "B", 1)
@@ -113,7 +113,7 @@ func TestListBomLines_ExpandsTheTreeInBothDirections(t *testing.T) {
 }
 
 func TestListBomProducts_IncludesSubassembliesOnlyInASearch(t *testing.T) {
-	f := newFactory(t, "A", "B", "C", "D")
+	f := newFixture(t, "A", "B", "C", "D")
 	f.addBomLine("A", "B", 1)
 	f.addBomLine("B", "C", 1)
 

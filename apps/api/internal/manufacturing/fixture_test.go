@@ -14,16 +14,16 @@ import (
 	"rondel/internal/period"
 )
 
-// factory is a plant whose materials are addressed by code. Its clock is in week 2027-W10.
-type factory struct {
+// fixture is a plant whose materials are addressed by code. Its clock is in week 2027-W10.
+type fixture struct {
 	*apitest.Plant
 	idByCode map[string]uuid.UUID
 	t        testing.TB
 }
 
-// newFactory returns a plant with one material, without stock, for each code.
-func newFactory(t testing.TB, codes ...string) *factory {
-	f := &factory{Plant: apitest.NewPlant(t), idByCode: map[string]uuid.UUID{}, t: t}
+// newFixture returns a plant with one material, without stock, for each code.
+func newFixture(t testing.TB, codes ...string) *fixture {
+	f := &fixture{Plant: apitest.NewPlant(t), idByCode: map[string]uuid.UUID{}, t: t}
 	for _, code := range codes {
 		material := model.Material{Entity: f.NewEntity(), Code: code, Name: "Part " + code, Unit: "pcs", LotMultiple: decimal.NewFromInt(1)}
 		f.Insert(&material, &model.StockLevel{MaterialID: material.ID})
@@ -32,39 +32,39 @@ func newFactory(t testing.TB, codes ...string) *factory {
 	return f
 }
 
-func (f *factory) setOnHand(code string, onHand int) {
+func (f *fixture) setOnHand(code string, onHand int) {
 	require.NoError(f.t, f.DB.Model(&model.StockLevel{MaterialID: f.idByCode[code]}).Update("on_hand", onHand).Error)
 }
 
-func (f *factory) updateMaterial(code string, columns map[string]any) {
+func (f *fixture) updateMaterial(code string, columns map[string]any) {
 	require.NoError(f.t, f.DB.Table("materials").Where("id = ?", f.idByCode[code]).Updates(columns).Error)
 }
 
-func (f *factory) postBomLine(parentCode, childCode string, qtyPer any) apitest.Response {
+func (f *fixture) postBomLine(parentCode, childCode string, qtyPer any) apitest.Response {
 	return f.Lead.Post("/bom-lines", apitest.JSON{"parentItemCode": parentCode, "childItemCode": childCode, "qtyPer": qtyPer})
 }
 
-func (f *factory) addBomLine(parentCode, childCode string, qtyPer any) openapi.BomLine {
+func (f *fixture) addBomLine(parentCode, childCode string, qtyPer any) openapi.BomLine {
 	return apitest.Decode[openapi.BomLine](f.postBomLine(parentCode, childCode, qtyPer))
 }
 
-func (f *factory) postPlanLine(planType, code, periodKey string, quantity any) apitest.Response {
+func (f *fixture) postPlanLine(planType, code, periodKey string, quantity any) apitest.Response {
 	return f.Lead.Post("/plan-lines", apitest.JSON{"type": planType, "itemCode": code, "periodKey": periodKey, "quantity": quantity})
 }
 
-func (f *factory) addPlanLine(planType, code, periodKey string, quantity any) openapi.PlanLine {
+func (f *fixture) addPlanLine(planType, code, periodKey string, quantity any) openapi.PlanLine {
 	return apitest.Decode[openapi.PlanLine](f.postPlanLine(planType, code, periodKey, quantity))
 }
 
-func (f *factory) createRun() openapi.MrpRun {
+func (f *fixture) createRun() openapi.MrpRun {
 	return apitest.Decode[openapi.MrpRun](f.Lead.Post("/mrp-runs", nil))
 }
 
-func (f *factory) buildItemPath(run openapi.MrpRun, code string) string {
+func (f *fixture) buildItemPath(run openapi.MrpRun, code string) string {
 	return fmt.Sprintf("/mrp-runs/%s/items/%s", run.ID, f.idByCode[code])
 }
 
-func (f *factory) getItem(run openapi.MrpRun, code string) openapi.MrpItemDetail {
+func (f *fixture) getItem(run openapi.MrpRun, code string) openapi.MrpItemDetail {
 	return apitest.Decode[openapi.MrpItemDetail](f.Member.Get(f.buildItemPath(run, code)))
 }
 

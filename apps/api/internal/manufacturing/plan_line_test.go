@@ -15,7 +15,7 @@ import (
 )
 
 func TestCreatePlanLine_NamesTheInvalidField(t *testing.T) {
-	f := newFactory(t, "A", "OLD")
+	f := newFixture(t, "A", "OLD")
 	f.updateMaterial("OLD", map[string]any{"archived": true})
 
 	assert.Contains(t, f.postPlanLine("mps", "A", "2027-03", 1).DecodeRefusal().Fields["periodKey"], "Enter a week")
@@ -27,7 +27,7 @@ func TestCreatePlanLine_NamesTheInvalidField(t *testing.T) {
 }
 
 func TestCreatePlanLine_RejectsSecondLineOfTypeItemAndPeriod(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	f.addPlanLine("sop", "A", "2027-03", 1)
 
 	assert.Equal(t, apperror.DuplicateKey, f.postPlanLine("sop", " a ", "2027-03", 2).DecodeRefusal().Code)
@@ -35,7 +35,7 @@ func TestCreatePlanLine_RejectsSecondLineOfTypeItemAndPeriod(t *testing.T) {
 }
 
 func TestCreatePlanLine_ReturnsStoredLineForRepeatedID(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	body := apitest.JSON{"id": uuid.New(), "type": "sop", "itemCode": "A", "periodKey": "2027-03", "quantity": 1}
 
 	assert.Equal(t, 201, f.Lead.Post("/plan-lines", body).Status)
@@ -43,7 +43,7 @@ func TestCreatePlanLine_ReturnsStoredLineForRepeatedID(t *testing.T) {
 }
 
 func TestUpdatePlanLine_DerivesRemainderAndOverdue(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	path := "/plan-lines/" + f.addPlanLine("mps", "A", getWeekKey(-1), 10).ID.String()
 
 	partial := apitest.Decode[openapi.PlanLine](f.Lead.Patch(path, apitest.JSON{"version": 1, "completedQuantity": 2.5}))
@@ -56,21 +56,21 @@ func TestUpdatePlanLine_DerivesRemainderAndOverdue(t *testing.T) {
 }
 
 func TestUpdatePlanLine_RejectsStaleVersion(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	path := "/plan-lines/" + f.addPlanLine("sop", "A", "2027-03", 10).ID.String()
 
 	assert.Equal(t, apperror.VersionConflict, f.Lead.Patch(path, apitest.JSON{"version": 2, "quantity": 1}).DecodeRefusal().Code)
 }
 
 func TestUpdatePlanLine_RejectsCompletedQuantityOnMonthlyLine(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	path := "/plan-lines/" + f.addPlanLine("sop", "A", "2027-03", 10).ID.String()
 
 	assert.Contains(t, f.Lead.Patch(path, apitest.JSON{"version": 1, "completedQuantity": 1}).DecodeRefusal().Fields, "completedQuantity")
 }
 
 func TestGetPlanLine_ShowsForecastAndOpenOrdersBesideMPS(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	f.addPlanLine("forecast", "A", "2027-03", 100)
 	f.addPlanLine("forecast", "A", "2027-04", 200)
 	for dueDate, status := range map[civil.Date]model.OrderStatus{
@@ -92,7 +92,7 @@ func TestGetPlanLine_ShowsForecastAndOpenOrdersBesideMPS(t *testing.T) {
 }
 
 func TestListPlanLines_FiltersAndOrdersByPeriod(t *testing.T) {
-	f := newFactory(t, "BOLT", "NUT")
+	f := newFixture(t, "BOLT", "NUT")
 	f.addPlanLine("mps", "BOLT", "2027-W12", 1)
 	f.addPlanLine("mps", "NUT", "2027-W11", 0)
 	f.addPlanLine("sop", "NUT", "2027-03", 1)

@@ -6,6 +6,7 @@ import (
 	"os"
 	"slices"
 	"testing"
+	"time"
 
 	"github.com/shopspring/decimal"
 	"github.com/stretchr/testify/assert"
@@ -44,7 +45,7 @@ type publishedCase struct {
 	Expected map[string]weeklyTable
 }
 
-func (f *factory) getTable(run openapi.MrpRun, code string) weeklyTable {
+func (f *fixture) getTable(run openapi.MrpRun, code string) weeklyTable {
 	detail := f.getItem(run, code)
 	table := weeklyTable{LowLevelCode: detail.Item.LowLevelCode}
 	for _, week := range detail.Periods {
@@ -66,7 +67,7 @@ func TestCreateMrpRun_ReproducesPublishedCases(t *testing.T) {
 
 	for _, example := range file.Cases {
 		t.Run(example.ID, func(t *testing.T) {
-			f := newFactory(t, slices.Collect(maps.Keys(example.Input.Items))...)
+			f := newFixture(t, slices.Collect(maps.Keys(example.Input.Items))...)
 			for code, item := range example.Input.Items {
 				f.setOnHand(code, item.OnHand)
 				f.updateMaterial(code, map[string]any{"lead_time_weeks": item.LeadTime, "safety_stock": item.SafetyStock, "lot_multiple": max(1, item.LotMultiple)})
@@ -90,8 +91,41 @@ func TestCreateMrpRun_ReproducesPublishedCases(t *testing.T) {
 	}
 }
 
+// The expected tables are derived from the rules, week by week. SEAL is used on two levels.
+func TestCreateMrpRun_CombinesEveryRuleAcrossTheYearEnd(t *testing.T) {
+	f := newFixture(t, "PUMP", "HEAD", "SEAL")
+	f.SetTime(time.Date(2026, time.December, 23, 12, 0, 0, 0, time.UTC))
+	f.addBomLine("PUMP", "HEAD", 2)
+	f.addBomLine("PUMP", "SEAL", 0.5)
+	f.addBomLine("HEAD", "SEAL", 1.5)
+	f.updateMaterial("PUMP", map[string]any{"lead_time_weeks": 1})
+	f.updateMaterial("HEAD", map[string]any{"lead_time_weeks": 1, "safety_stock": 5, "lot_multiple": 25})
+	f.updateMaterial("SEAL", map[string]any{"lead_time_weeks": 2, "lot_multiple": 10})
+	f.setOnHand("PUMP", 100)
+	f.setOnHand("HEAD", 20)
+	f.setOnHand("SEAL", 40)
+	f.Lead.Post("/plan-lines", apitest.JSON{"type": "mps", "itemCode": "PUMP", "periodKey": "2026-W51", "quantity": 10, "completedQuantity": 4})
+	f.addPlanLine("mps", "PUMP", "2027-W01", 15)
+	f.addPlanLine("mps", "PUMP", "2027-W02", 21)
+	f.addPlanLine("mrp", "HEAD", "2026-W53", 10)
+
+	run := f.createRun()
+
+	// The weeks are 2026-W52, 2026-W53, 2027-W01 and 2027-W02.
+	assert.Equal(t, []float64{6, 15, 21, 0}, f.getTable(run, "PUMP").PlannedReleases)
+	assert.Equal(t, weeklyTable{
+		LowLevelCode: 1, Gross: []float64{12, 30, 42, 0}, Net: []float64{0, 17, 34, 0},
+		PlannedReceipts: []float64{0, 25, 50, 0}, ProjectedOnHand: []float64{8, 13, 21, 21}, PlannedReleases: []float64{25, 50, 0, 0},
+	}, f.getTable(run, "HEAD"))
+	assert.Equal(t, weeklyTable{
+		LowLevelCode: 2, Gross: []float64{55.5, 82.5, 10.5, 0}, Net: []float64{15.5, 78, 8.5, 0},
+		PlannedReceipts: []float64{20, 80, 10, 0}, ProjectedOnHand: []float64{4.5, 2, 1.5, 1.5}, PlannedReleases: []float64{110, 0, 0, 0},
+	}, f.getTable(run, "SEAL"))
+	assert.Equal(t, 2, run.LateCount)
+}
+
 func TestCreateMrpRun_FollowsTheSingleLevelFormula(t *testing.T) {
-	f := newFactory(t, "A", "B")
+	f := newFixture(t, "A", "B")
 	f.addBomLine("A", "B", 3)
 	f.addPlanLine("mps", "A", getWeekKey(0), 10)
 
@@ -102,7 +136,7 @@ func TestCreateMrpRun_FollowsTheSingleLevelFormula(t *testing.T) {
 }
 
 func TestCreateMrpRun_CountsSharedStockOnce(t *testing.T) {
-	f := newFactory(t, "A", "B", "C")
+	f := newFixture(t, "A", "B", "C")
 	f.setOnHand("C", 15)
 	for _, code := range []string{"A", "B"} {
 		f.addBomLine(code, "C", 1)
@@ -113,7 +147,7 @@ func TestCreateMrpRun_CountsSharedStockOnce(t *testing.T) {
 }
 
 func TestCreateMrpRun_NetsEachLevelButNotTheMasterSchedule(t *testing.T) {
-	f := newFactory(t, "A", "B", "C")
+	f := newFixture(t, "A", "B", "C")
 	f.addBomLine("A", "B", 1)
 	f.addBomLine("B", "C", 1)
 	f.addPlanLine("mps", "A", getWeekKey(0), 50)
@@ -128,7 +162,7 @@ func TestCreateMrpRun_NetsEachLevelButNotTheMasterSchedule(t *testing.T) {
 }
 
 func TestCreateMrpRun_KeepsNetExactAndRoundsOnlyTheOrder(t *testing.T) {
-	f := newFactory(t, "A", "B")
+	f := newFixture(t, "A", "B")
 	f.addBomLine("A", "B", json.Number("0.100000000000000000001"))
 	f.addPlanLine("mps", "A", getWeekKey(0), 3)
 	f.updateMaterial("B", map[string]any{"lot_multiple": "0.25"})
@@ -141,7 +175,7 @@ func TestCreateMrpRun_KeepsNetExactAndRoundsOnlyTheOrder(t *testing.T) {
 }
 
 func TestCreateMrpRun_PlansOverdueRemainderInTheCurrentWeek(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	f.Lead.Post("/plan-lines", apitest.JSON{"type": "mps", "itemCode": "A", "periodKey": getWeekKey(-3), "quantity": 10, "completedQuantity": 4})
 
 	actual := f.getItem(f.createRun(), "A").Periods[0]
@@ -152,7 +186,7 @@ func TestCreateMrpRun_PlansOverdueRemainderInTheCurrentWeek(t *testing.T) {
 }
 
 func TestCreateMrpRun_FlagsReleaseThatFallsBeforeTheCurrentWeek(t *testing.T) {
-	f := newFactory(t, "A", "B", "C")
+	f := newFixture(t, "A", "B", "C")
 	f.addBomLine("A", "B", 1)
 	f.addBomLine("A", "C", 1)
 	f.addPlanLine("mps", "A", getWeekKey(1), 5)
@@ -167,7 +201,7 @@ func TestCreateMrpRun_FlagsReleaseThatFallsBeforeTheCurrentWeek(t *testing.T) {
 }
 
 func TestCreateMrpRun_KeepsComponentDemandOfAFirmOrder(t *testing.T) {
-	f := newFactory(t, "A", "B", "C")
+	f := newFixture(t, "A", "B", "C")
 	f.addBomLine("A", "B", 1)
 	f.addBomLine("B", "C", 2)
 	f.addPlanLine("mps", "A", getWeekKey(0), 10)
@@ -180,7 +214,7 @@ func TestCreateMrpRun_KeepsComponentDemandOfAFirmOrder(t *testing.T) {
 }
 
 func TestCreateMrpRun_IgnoresMonthlyPlansAndArchivedSafetyStock(t *testing.T) {
-	f := newFactory(t, "A", "OLD")
+	f := newFixture(t, "A", "OLD")
 	f.addPlanLine("sop", "A", "2027-03", 10)
 	f.addPlanLine("forecast", "A", "2027-03", 10)
 	f.updateMaterial("OLD", map[string]any{"archived": true, "safety_stock": 5})
@@ -189,7 +223,7 @@ func TestCreateMrpRun_IgnoresMonthlyPlansAndArchivedSafetyStock(t *testing.T) {
 }
 
 func TestCreateMrpRun_RejectsLineBeyondTheHorizon(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	f.addPlanLine("mps", "A", getWeekKey(103), 1)
 	require.Equal(t, 104, f.createRun().PeriodCount)
 	f.Insert(&model.PlanLine{Entity: f.NewEntity(), Type: model.PlanMPS, MaterialID: f.idByCode["A"], PeriodKey: getWeekKey(104), Quantity: decimal.NewFromInt(1)})
@@ -198,7 +232,7 @@ func TestCreateMrpRun_RejectsLineBeyondTheHorizon(t *testing.T) {
 }
 
 func TestCreateMrpRun_RejectsRequirementAboveTheDigitLimit(t *testing.T) {
-	f := newFactory(t, "A", "B")
+	f := newFixture(t, "A", "B")
 	f.addBomLine("A", "B", 1e15)
 	f.addPlanLine("mps", "A", getWeekKey(0), 1e15)
 

@@ -14,7 +14,8 @@ import (
 	"rondel/internal/policy"
 )
 
-// RunItemFilter narrows the items of a run. A nil field keeps every item.
+// RunItemFilter narrows the items of a run. A nil field keeps every item. SearchText matches the
+// material's current code or name.
 type RunItemFilter struct {
 	IsShort, IsLate *bool
 	SearchText      *string
@@ -64,8 +65,13 @@ func (s *Service) ListRunItems(ctx context.Context, actor policy.Actor, runID uu
 	query := s.selectRunItems(ctx, runID).Select(itemSummaryColumns).Scopes(
 		database.FilterEqual("is_short", filter.IsShort),
 		database.FilterEqual("is_late", filter.IsLate),
-		database.Search(filter.SearchText, "code", "name"),
 	)
+	if filter.SearchText != nil {
+		// The materials' text index serves the search, so that a run need not fill one of its own.
+		materials := s.DB.Table("materials").Select("id").
+			Scopes(database.InOrganisation(actor.OrgID), database.Search(filter.SearchText, "materials.code", "materials.name"))
+		query = query.Where("material_id IN (?)", materials)
+	}
 	return runItemKeyset.FindPage(query, request)
 }
 

@@ -30,7 +30,8 @@ const isWrittenSinceRunSQL = `transaction_id >= pg_snapshot_xmin(mrp_runs.input_
 	AND NOT pg_visible_in_snapshot(transaction_id, mrp_runs.input_snapshot)`
 
 // runColumns takes the current week's key. Materials and stock levels are compared by value, and
-// only those written since the run, so the check needs nothing from a stock move.
+// only those written since the run, so the check needs nothing from a stock move. A snapshot ahead
+// of the database was restored from another cluster, and cannot tell which rows those are.
 const runColumns = `mrp_runs.*, CASE
 	WHEN EXISTS (SELECT FROM mrp_runs later WHERE org_id = mrp_runs.org_id AND number > mrp_runs.number) THEN 'superseded'
 	WHEN EXISTS (SELECT FROM mrp_input_changes WHERE org_id = mrp_runs.org_id AND reason = 'plan') THEN 'plan'
@@ -46,6 +47,7 @@ const runColumns = `mrp_runs.*, CASE
 		SELECT FROM stock_levels WHERE ` + isWrittenSinceRunSQL + `
 			AND on_hand <> (SELECT on_hand FROM mrp_run_items WHERE run_id = mrp_runs.id AND material_id = stock_levels.material_id)
 	) THEN 'stock'
+	WHEN pg_snapshot_xmax(mrp_runs.input_snapshot) > pg_snapshot_xmax(pg_current_snapshot()) THEN 'stock'
 	WHEN mrp_runs.start_period_key <> ? THEN 'week'
 	END AS stale_reason`
 

@@ -14,7 +14,7 @@ import (
 	"rondel/internal/openapi"
 )
 
-func (f *factory) getStaleReason(run openapi.MrpRun) string {
+func (f *fixture) getStaleReason(run openapi.MrpRun) string {
 	current := apitest.Decode[openapi.MrpRun](f.Member.Get("/mrp-runs/" + run.ID.String()))
 	require.Equal(f.t, current.IsStale, current.StaleReason != nil)
 	if !current.IsStale {
@@ -24,7 +24,7 @@ func (f *factory) getStaleReason(run openapi.MrpRun) string {
 }
 
 func TestCreateMrpRun_SerializesConcurrentRunsAndKeepsFive(t *testing.T) {
-	f := newFactory(t, "A")
+	f := newFixture(t, "A")
 	f.addPlanLine("mps", "A", getWeekKey(0), 1)
 	var group sync.WaitGroup
 	for range 7 {
@@ -40,7 +40,7 @@ func TestCreateMrpRun_SerializesConcurrentRunsAndKeepsFive(t *testing.T) {
 }
 
 func TestGetMrpRun_NamesTheInputThatChanged(t *testing.T) {
-	f := newFactory(t, "A", "B", "C", "UNPLANNED")
+	f := newFixture(t, "A", "B", "C", "UNPLANNED")
 	bomPath := "/bom-lines/" + f.addBomLine("A", "B", 1).ID.String()
 	planPath := "/plan-lines/" + f.addPlanLine("mps", "A", getWeekKey(1), 1).ID.String()
 
@@ -72,7 +72,7 @@ func TestGetMrpRun_NamesTheInputThatChanged(t *testing.T) {
 }
 
 func TestGetMrpRun_DetectsAWriteThatCommitsAfterTheRun(t *testing.T) {
-	f := newFactory(t, "A", "B")
+	f := newFixture(t, "A", "B")
 	f.addBomLine("A", "B", 1)
 
 	for expected, statement := range map[string]string{"stock": "UPDATE stock_levels SET on_hand = 9", "bom": "UPDATE bom_lines SET qty_per = 9"} {
@@ -84,8 +84,19 @@ func TestGetMrpRun_DetectsAWriteThatCommitsAfterTheRun(t *testing.T) {
 	}
 }
 
+func TestGetMrpRun_IsStaleAfterRestoreIntoAnotherCluster(t *testing.T) {
+	f := newFixture(t, "A", "B")
+	f.addBomLine("A", "B", 1)
+	run := f.createRun()
+	require.NoError(t, f.DB.Exec("UPDATE mrp_runs SET input_snapshot = '900000000000:900000000000:'").Error)
+
+	f.setOnHand("B", 4)
+
+	assert.Equal(t, "stock", f.getStaleReason(run))
+}
+
 func TestListMrpItems_PagesShortagesByFirstRelease(t *testing.T) {
-	f := newFactory(t, "A", "BOLT", "CASTING", "STOCKED")
+	f := newFixture(t, "A", "BOLT", "CASTING", "STOCKED")
 	for _, code := range []string{"BOLT", "CASTING", "STOCKED"} {
 		f.addBomLine("A", code, 1)
 	}
@@ -114,8 +125,21 @@ func TestListMrpItems_PagesShortagesByFirstRelease(t *testing.T) {
 	}
 }
 
+func TestListMrpItems_SearchesTheCurrentName(t *testing.T) {
+	f := newFixture(t, "A", "UNPLANNED")
+	f.addPlanLine("mps", "A", getWeekKey(0), 1)
+	run := f.createRun()
+	for _, code := range []string{"A", "UNPLANNED"} {
+		f.updateMaterial(code, map[string]any{"name": "Valve"})
+	}
+
+	page := apitest.Decode[openapi.MrpItemPage](f.Member.Get("/mrp-runs/" + run.ID.String() + "/items?query=valve"))
+
+	assert.Equal(t, []string{"A"}, mapItems(page.Items, func(item openapi.MrpItem) string { return item.ItemCode }))
+}
+
 func TestGetMrpItem_ExplainsDemandAsTheRunReadIt(t *testing.T) {
-	f := newFactory(t, "BRACKET", "BASE", "IDLE", "CLAMP", "HANDLE")
+	f := newFixture(t, "BRACKET", "BASE", "IDLE", "CLAMP", "HANDLE")
 	bracketLine := f.addBomLine("BRACKET", "CLAMP", 4)
 	f.addBomLine("BRACKET", "BASE", 1)
 	f.addBomLine("BASE", "CLAMP", 1)
@@ -141,7 +165,7 @@ func TestGetMrpItem_ExplainsDemandAsTheRunReadIt(t *testing.T) {
 
 func TestListMrpDemands_ContinuesFromTheItemDetail(t *testing.T) {
 	codes := buildCodes(31)
-	f := newFactory(t, append(codes, "SCREW")...)
+	f := newFixture(t, append(codes, "SCREW")...)
 	for _, code := range codes {
 		f.addBomLine(code, "SCREW", 1)
 		f.addPlanLine("mps", code, getWeekKey(0), 1)
@@ -156,7 +180,7 @@ func TestListMrpDemands_ContinuesFromTheItemDetail(t *testing.T) {
 }
 
 func TestCreateMrpRun_RefusesWhileAnotherRunHoldsTheLock(t *testing.T) {
-	f := newFactory(t)
+	f := newFixture(t)
 	tx := f.DB.Begin()
 	defer tx.Rollback()
 	require.NoError(t, tx.Exec("LOCK TABLE mrp_runs IN SHARE ROW EXCLUSIVE MODE").Error)
