@@ -11,16 +11,18 @@ import (
 
 	"rondel/internal/apperror"
 	"rondel/internal/database"
+	"rondel/internal/materialfilter"
 	"rondel/internal/model"
 	"rondel/internal/period"
 	"rondel/internal/spreadsheet/tabular"
 )
 
 func exportMaterials(request exportRequest) (tabular.Sheet, error) {
+	matches := request.db.Table("materials").Select("id").
+		Scopes(database.InOrganisation(request.actor.OrgID), materialfilter.Search(request.actor, request.filter.Query))
 	return listExport{
 		title: materialImporter.title,
-		rows: request.db.Table("materials stored").Where("stored.org_id = ?", request.actor.OrgID).
-			Scopes(database.Search(request.filter.Query, "stored.code", "stored.name", "stored.location")),
+		rows:  request.db.Table("materials stored").Where("stored.id IN (?)", matches),
 		order: "lower(stored.code)",
 		columns: []exportColumn{
 			{"Code", "stored.code", asText},

@@ -82,6 +82,37 @@ func TestExportSpreadsheet_ExportedListImportsUnchanged(t *testing.T) {
 	}
 }
 
+func TestExportSpreadsheet_UnusualTextImportsUnchanged(t *testing.T) {
+	for _, text := range []string{
+		`="0012"`, "#N/A", "a\r\nb", "a\tb", "a\x1db", "a_x0041_b", "a\u200b", "a\u00a0b", "Du\u0308se", "a,b|c", "12345678905", "1.250", "TRUE",
+	} {
+		t.Run(text, func(t *testing.T) {
+			plant := apitest.NewPlant(t)
+			body := apitest.JSON{"code": "A", "name": text, "location": text, "barcodes": []string{text}}
+			require.Equal(t, http.StatusCreated, plant.Lead.Post("/materials", body).Status)
+
+			result := previewFile(t, plant, "materials", string(plant.Lead.Get("/exports/materials").Body), nil)
+
+			assert.Empty(t, result.Issues)
+			assert.Equal(t, 1, result.UnchangedCount)
+		})
+	}
+}
+
+func TestExportSpreadsheet_PastedCodeImportsUnchanged(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	plant.Lead.Post("/materials", apitest.JSON{"code": "Du\u0308se\u00a0M4\u200b", "name": "Nozzle"})
+
+	assert.Equal(t, 1, previewFile(t, plant, "materials", string(plant.Lead.Get("/exports/materials").Body), nil).UnchangedCount)
+}
+
+func TestExportSpreadsheet_FindsMaterialByBarcodeAsTheListDoes(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	importFile(t, plant, "materials", "code,name,barcode\nA,Valve,036000291452\nB,Seal,")
+
+	assert.Len(t, readExport(t, plant.Member, "materials?query=0036000291452"), 1)
+}
+
 func TestExportSpreadsheet_WritesFormulaLikeNameAsText(t *testing.T) {
 	plant := apitest.NewPlant(t)
 	importFile(t, plant, "materials", "code,name\nA,=1+1")
@@ -165,6 +196,12 @@ func TestExportSpreadsheet_WritesWeeklyTableOfLatestMrpRun(t *testing.T) {
 		actual[row["Item code"]+" "+row["Figure"]] = row["2027-W11"]
 	}
 	assert.Subset(t, actual, map[string]string{"A Master schedule": "10", "B Gross requirement": "20", "B Net requirement": "5"})
+}
+
+func TestExportSpreadsheet_HidesMrpRunOfAnotherOrganisation(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	require.Equal(t, http.StatusCreated, plant.Lead.Post("/mrp-runs", nil).Status)
+
 	assert.Equal(t, http.StatusNotFound, plant.AddOrganisation().Admin.Get("/exports/mrp-results").Status)
 }
 

@@ -8,6 +8,7 @@ import (
 
 	"rondel/internal/gs1"
 	"rondel/internal/model"
+	"rondel/internal/spreadsheet/tabular"
 )
 
 var barcodesType = valueType{
@@ -16,8 +17,22 @@ var barcodesType = valueType{
 		barcodes := splitBarcodes(value)
 		return len(barcodes) <= maxBarcodeCount && !slices.ContainsFunc(barcodes, func(barcode string) bool { return !isStorableText(barcode) })
 	},
-	hint:         "Enter at most 50 barcodes of at most 200 characters, separated by semicolons.",
-	isIdentifier: true,
+	hint:           "Enter at most 50 barcodes of at most 200 characters, separated by semicolons.",
+	isIdentifier:   true,
+	describeDefect: describeShortenedUPC,
+}
+
+// describeShortenedUPC recognises a 12-digit UPC that has been stored as a number. No scan would match it.
+func describeShortenedUPC(cell tabular.Cell) string {
+	const shortenedLength = 11
+	text := cell.GetText()
+	if len(text) != shortenedLength || cell.IsMarkedAsText() {
+		return ""
+	}
+	if _, isGTIN := gs1.FindGTIN("0" + text); !isGTIN {
+		return ""
+	}
+	return fmt.Sprintf("This looks like the barcode 0%s without its first zero. Correct it or, to keep it, import it from a text cell of an xlsx file.", text)
 }
 
 // keepNewBarcodes reduces each cell to the barcodes that its material lacks. An import removes none.
@@ -45,6 +60,9 @@ func keepNewBarcodes(job *importJob) error {
 			case ownerCode != record.values[materialCode]:
 				job.rejectCell(record, materialBarcodes, fmt.Sprintf("Barcode %s already belongs to %s.", barcode, ownerCode))
 			}
+		}
+		if !record.isNew() && added != nil && len(splitBarcodes(record.stored[materialBarcodes]))+len(added) > maxBarcodeCount {
+			job.rejectCell(record, materialBarcodes, "A material can have at most 50 barcodes, its stored ones included.")
 		}
 		record.values[materialBarcodes] = strings.Join(added, barcodeSeparator)
 		if added == nil && !record.isNew() {

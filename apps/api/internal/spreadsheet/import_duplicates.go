@@ -11,13 +11,8 @@ import (
 func (job *importJob) removeDuplicates() error {
 	groups := make(map[string][]*record, len(job.records))
 	for _, record := range job.records {
-		var key strings.Builder
-		for index, field := range job.fields {
-			if field.isKey {
-				key.WriteString(strings.ToLower(record.values[index]) + "\x00")
-			}
-		}
-		groups[key.String()] = append(groups[key.String()], record)
+		key := job.buildKey(record)
+		groups[key] = append(groups[key], record)
 	}
 	for _, group := range groups {
 		first := group[0]
@@ -35,10 +30,21 @@ func (job *importJob) removeDuplicates() error {
 				other = group[conflictIndex]
 			}
 			job.rejectCell(record, job.findDifference(record, other),
-				fmt.Sprintf("Row %d is the same entry with a different value here. Correct or exclude one of them.", other.row.Number))
+				fmt.Sprintf("Row %d is the same entry with a different value here. Correct one of them, or leave it out.", other.row.Number))
 		}
 	}
 	return nil
+}
+
+// buildKey joins the record's key fields, in lower case.
+func (job *importJob) buildKey(record *record) string {
+	var key strings.Builder
+	for index, field := range job.fields {
+		if field.isKey {
+			key.WriteString(strings.ToLower(record.values[index]) + "\x00")
+		}
+	}
+	return key.String()
 }
 
 // findDifference returns the index of the first non-key field in which the records differ, or -1.

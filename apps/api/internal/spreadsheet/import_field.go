@@ -8,8 +8,8 @@ import (
 	"github.com/shopspring/decimal"
 	"golang.org/x/text/language"
 	"golang.org/x/text/message"
-	"golang.org/x/text/unicode/norm"
 
+	"rondel/internal/displaytext"
 	"rondel/internal/spreadsheet/tabular"
 )
 
@@ -52,6 +52,8 @@ type valueType struct {
 	hint string
 	// isIdentifier marks codes, which lose digits when a spreadsheet program rounds them.
 	isIdentifier bool
+	// describeDefect, when set, returns the message for a cell that a spreadsheet program has damaged.
+	describeDefect func(cell tabular.Cell) string
 }
 
 var (
@@ -64,13 +66,27 @@ var (
 
 const textHint = "Use at most 200 characters."
 
-func parseText(cell tabular.Cell) []tabular.Candidate {
-	return []tabular.Candidate{{Value: normalizeText(cell.GetText())}}
+// findDefect returns the message for a cell whose value is lost, or "".
+func (t valueType) findDefect(cell tabular.Cell) string {
+	switch defect := cell.DescribeDefect(); {
+	case defect != "":
+		return defect
+	case t.isIdentifier && cell.HasLostDigits():
+		return "The spreadsheet has rounded this code. Format the column as text and enter it again."
+	case t.describeDefect != nil:
+		return t.describeDefect(cell)
+	default:
+		return ""
+	}
 }
 
-// normalizeText removes differences that a reader cannot see and a search would not match.
-func normalizeText(text string) string {
-	return strings.ReplaceAll(norm.NFC.String(text), "\u00a0", " ")
+func parseText(cell tabular.Cell) []tabular.Candidate {
+	return []tabular.Candidate{{Value: displaytext.Normalize(cell.GetText())}}
+}
+
+// isSameText reports whether a cell's value is the stored text, or what an export has made of it.
+func isSameText(value, stored string) bool {
+	return value == stored || value == displaytext.Normalize(stored) || value == displaytext.Normalize(tabular.ReplaceForbiddenCharacters(stored))
 }
 
 func isStorableText(text string) bool {

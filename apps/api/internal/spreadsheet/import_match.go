@@ -83,7 +83,7 @@ func (job *importJob) mergeStoredRows() error {
 		for index, field := range job.fields {
 			if record.isNew() {
 				record.values[index] = cmp.Or(record.values[index], field.defaultValue)
-			} else if field.isKey || record.values[index] == "" || record.values[index] == normalizeText(record.stored[index]) {
+			} else if field.isKey || record.values[index] == "" || isSameText(record.values[index], record.stored[index]) {
 				record.values[index] = record.stored[index]
 			}
 		}

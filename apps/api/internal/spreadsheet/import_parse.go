@@ -52,15 +52,13 @@ func (job *importJob) parseColumn(fieldIndex, columnIndex int) {
 
 	for index, record := range job.records {
 		cell, candidates := record.row.GetCell(columnIndex), column[index]
-		switch {
+		switch defect := valueType.findDefect(cell); {
 		case cell.GetText() == "":
 			if job.result.Fields[fieldIndex].IsRequired {
 				job.rejectCell(record, fieldIndex, "This is required.")
 			}
-		case cell.IsFormulaError():
-			job.rejectCell(record, fieldIndex, "This cell holds a formula error. Correct it in the spreadsheet.")
-		case valueType.isIdentifier && cell.HasLostDigits():
-			job.rejectCell(record, fieldIndex, "The spreadsheet has rounded this code. Format the column as text and enter it again.")
+		case defect != "":
+			job.rejectCell(record, fieldIndex, defect)
 		case len(candidates) > 1:
 			record.isRejected = true
 			job.addAmbiguity(valueType.option, record.row, columnIndex, candidates)

@@ -1,6 +1,8 @@
 package spreadsheet
 
 import (
+	"fmt"
+
 	"cloud.google.com/go/civil"
 	"github.com/shopspring/decimal"
 
@@ -60,12 +62,27 @@ var planLineImporter = importer{
 	check:   checkPlanLines,
 }
 
-// normalizePeriodKeys replaces a date with the plan's period that contains it.
+// normalizePeriodKeys replaces a date with the plan's period that contains it. It refuses a second
+// date in one period, which would count once if the quantities were equal.
 func normalizePeriodKeys(job *importJob) error {
+	type datedRow struct {
+		number int
+		date   civil.Date
+	}
+	firstRowByKey := map[string]datedRow{}
 	for _, record := range job.records {
+		date, err := civil.ParseDate(record.values[planPeriod])
+		if err != nil {
+			continue
+		}
 		kind := period.GetPlanKind(model.PlanType(record.values[planType]))
-		if date, err := civil.ParseDate(record.values[planPeriod]); err == nil {
-			record.values[planPeriod] = period.FromDate(kind, date).String()
+		record.values[planPeriod] = period.FromDate(kind, date).String()
+		key := job.buildKey(record)
+		if first, isRepeated := firstRowByKey[key]; !isRepeated {
+			firstRowByKey[key] = datedRow{number: record.row.Number, date: date}
+		} else if first.date != date {
+			job.rejectCell(record, planPeriod, fmt.Sprintf(
+				"Row %d has this item on another date in %s. A plan has one line per period, so add them up in one row.", first.number, record.values[planPeriod]))
 		}
 	}
 	return nil

@@ -1,6 +1,7 @@
 package spreadsheet_test
 
 import (
+	"fmt"
 	"net/http"
 	"os"
 	"strings"
@@ -9,6 +10,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"github.com/xuri/excelize/v2"
 
 	"rondel/internal/apitest"
 	"rondel/internal/apperror"
@@ -138,6 +140,27 @@ func TestImportSpreadsheet_AddsBarcodesToStoredOnes(t *testing.T) {
 	assert.Equal(t, []string{"036000291452", "X-1"}, findMaterial(t, plant, "A").Barcodes)
 }
 
+func joinBarcodes(barcodeCount int) string {
+	barcodes := make([]string, barcodeCount)
+	for index := range barcodes {
+		barcodes[index] = fmt.Sprint("X-", index)
+	}
+	return strings.Join(barcodes, "|")
+}
+
+// buildUncalculatedWorkbook returns a file as scripts write it: its formula has no stored result.
+func buildUncalculatedWorkbook(t *testing.T) string {
+	workbook := excelize.NewFile()
+	stream, err := workbook.NewStreamWriter("Sheet1")
+	require.NoError(t, err)
+	require.NoError(t, stream.SetRow("A1", []any{"code", "name", "safetyStock"}))
+	require.NoError(t, stream.SetRow("A2", []any{"D", "Bolt", excelize.Cell{Formula: "2*5"}}))
+	require.NoError(t, stream.Flush())
+	content, err := workbook.WriteToBuffer()
+	require.NoError(t, err)
+	return content.String()
+}
+
 func TestImportSpreadsheet_NamesRowAndFieldOfEachIssue(t *testing.T) {
 	plant := newPlantWithItems(t)
 	importFile(t, plant, "materials", "code,name,barcode,archived\nOLD,Old seal,036000291452,yes")
@@ -150,6 +173,9 @@ func TestImportSpreadsheet_NamesRowAndFieldOfEachIssue(t *testing.T) {
 		"long name":            {"materials", "code,name\nD," + strings.Repeat("x", 201), "name", "200"},
 		"formula error":        {"materials", "code,name\nD,#REF!", "name", "formula error"},
 		"rounded barcode":      {"materials", "code,name,ean\nD,Bolt,4.01E+12", "barcodes", "rounded"},
+		"UPC without its zero": {"materials", "code,name,upc\nD,Bolt,12345678905", "barcodes", "012345678905"},
+		"51st barcode":         {"materials", "code,name,ean\nOLD,Old seal," + joinBarcodes(50), "barcodes", "at most 50"},
+		"uncalculated formula": {"materials", buildUncalculatedWorkbook(t), "safetyStock", "no result"},
 		"barcode of another":   {"materials", "code,name,ean\nD,Bolt,0036000291452", "barcodes", "belongs to OLD"},
 		"unknown item":         {"bom-lines", "parent,child,qty\nA,Z,1", "childItemCode", "No material"},
 		"archived item":        {"bom-lines", "parent,child,qty\nA,OLD,1", "childItemCode", "archived"},
@@ -223,6 +249,17 @@ func TestImportSpreadsheet_ConvertsDateToPeriodOfPlanType(t *testing.T) {
 		sendFile(plant.Lead, "plan-lines", "item,date,qty\nA,2027-03-10,5", formFields{"planType": planType})
 	}
 	assert.Equal(t, []string{"2027-03", "2027-W10"}, queryTexts(t, plant, "SELECT period_key FROM plan_lines ORDER BY type"))
+}
+
+func TestImportSpreadsheet_RefusesDifferentDatesOfOnePeriod(t *testing.T) {
+	plant := newPlantWithItems(t)
+	content := "item,date,qty\nA,2027-03-01,100\nB,2027-03-01,100\nB,2027-03-01,100\nA,2027-03-08,100"
+
+	issues := previewFile(t, plant, "plan-lines", content, formFields{"planType": "forecast"}).Issues
+
+	require.Len(t, issues, 1)
+	assert.Equal(t, new(5), issues[0].Row)
+	assert.Contains(t, issues[0].Message, "Row 2")
 }
 
 func TestImportSpreadsheet_AsksForColumnOfUnmatchedOrRepeatedHeader(t *testing.T) {

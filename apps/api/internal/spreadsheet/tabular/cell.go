@@ -1,7 +1,6 @@
 package tabular
 
 import (
-	"math"
 	"regexp"
 	"strconv"
 	"strings"
@@ -11,27 +10,44 @@ import (
 const spreadsheetPrecision = 15
 
 var (
-	storedNumber = regexp.MustCompile(`^-?\d+(\.\d+)?([eE][+-]?\d+)?$`)
 	// textFormula is how some programs keep a spreadsheet from dropping leading zeros.
 	textFormula        = regexp.MustCompile(`^="([^"]*)"$`)
 	scientificNotation = regexp.MustCompile(`^\d([.,]\d+)?[eE]\+\d\d$`)
 	formulaError       = regexp.MustCompile(`^#(N/A|REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|SPILL!)$`)
 )
 
+// cellKind is the type that a worksheet gives a cell.
+type cellKind int
+
+const (
+	// untypedCell is a CSV cell, a blank cell or a number.
+	untypedCell cellKind = iota
+	textCell
+	errorCell
+	// uncalculatedCell is a formula without a stored result, as programs other than spreadsheets write it.
+	uncalculatedCell
+)
+
+// cellContent is what a worksheet stores behind the displayed text.
+type cellContent struct {
+	kind cellKind
+	// number is the value of a numeric cell in plain decimal notation.
+	number string
+}
+
 // Cell is one value of a Row.
 type Cell struct {
 	// Text is the value as displayed.
 	Text string
 
-	// number is the value of a numeric xlsx cell in plain decimal notation.
-	number     string
+	cellContent
 	isDate1904 bool
 }
 
 // GetText returns the cell as a code or name. A number keeps the leading zeros of its format, and
 // regains the digits that its format rounds away.
 func (cell Cell) GetText() string {
-	if strings.HasPrefix(cell.Text, "=") {
+	if cell.kind == untypedCell && strings.HasPrefix(cell.Text, "=") {
 		return textFormula.ReplaceAllString(cell.Text, "$1")
 	}
 	if cell.number == "" {
@@ -52,27 +68,21 @@ func (cell Cell) HasLostDigits() bool {
 	return strings.Contains(cell.Text, "+") && scientificNotation.MatchString(cell.Text)
 }
 
-// IsFormulaError reports whether the cell holds an error value such as #REF!.
-func (cell Cell) IsFormulaError() bool {
-	return strings.HasPrefix(cell.Text, "#") && formulaError.MatchString(cell.Text)
+// IsMarkedAsText reports whether the file keeps a spreadsheet program from reading the cell as a number.
+func (cell Cell) IsMarkedAsText() bool {
+	return cell.kind == textCell || textFormula.MatchString(cell.Text)
 }
 
-// getStoredNumber returns the value of a numeric xlsx cell, or "" for a cell that reads correctly
-// as text. The row iterator does not expose cell types, and GetCellType loads the whole worksheet.
-func getStoredNumber(rawValue, text string) string {
-	if (rawValue == text && !strings.Contains(text, ".")) || !storedNumber.MatchString(rawValue) {
+// DescribeDefect tells the user why a formula has no value, and returns "" for any other cell.
+func (cell Cell) DescribeDefect() string {
+	switch {
+	case cell.kind == uncalculatedCell:
+		return "This formula has no result yet. Open the file in a spreadsheet program and save it again."
+	case cell.kind == errorCell, cell.kind == untypedCell && strings.HasPrefix(cell.Text, "#") && formulaError.MatchString(cell.Text):
+		return "This cell holds a formula error. Correct it in the spreadsheet."
+	default:
 		return ""
 	}
-	value, err := strconv.ParseFloat(rawValue, 64)
-	if err != nil || math.IsInf(value, 0) {
-		return ""
-	}
-	number := formatFloat(value)
-	// An unformatted number is displayed in canonical form, so 1.250 was typed as text.
-	if rawValue == text && number != text {
-		return ""
-	}
-	return number
 }
 
 // formatFloat rounds away binary noise such as 1.1000000000000001.

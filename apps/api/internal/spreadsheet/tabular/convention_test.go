@@ -30,6 +30,7 @@ func resolveTexts(parse func(tabular.Cell) []tabular.Candidate, chosen tabular.C
 func TestParseNumber_ReadsCommonSpellings(t *testing.T) {
 	for text, expected := range map[string]string{
 		"12": "12", "012": "12", "+12.0": "12", "4,25": "4.25", ".5": "0.5", "0,125": "0.125", "−3": "-3", "１２": "12", "1.5E+3": "1500",
+		"1.400E+03": "1400", "1,400E+03": "1400",
 		"1,250.5": "1250.5", "1.250,5": "1250.5", "1\u00a0250,5": "1250.5", "1'250": "1250", "1,250,000": "1250000", "12,34,567": "1234567",
 		"1,250": "1250 or 1.25", "1.250": "1.25 or 1250",
 		"1,2,3": "", "12 5": "", "5 kg": "", "-": "", ".": "", "NaN": "", "1e999": "", strings.Repeat("9", 41): "",

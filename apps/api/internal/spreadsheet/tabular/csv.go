@@ -41,12 +41,24 @@ func readCSV(content []byte, options Options) (Table, error) {
 		}
 	}
 	table, err := splitAtHeader(collector.rows, options)
+	if table.Header.Number > 0 {
+		markOverlongRows(table)
+	}
+	return table, err
+}
+
+// markOverlongRows finds the rows in which an unquoted delimiter has shifted the later values. Extra
+// blank cells are accepted only where every row has them.
+func markOverlongRows(table Table) {
+	headerLength, shortestLength := len(table.Header.Texts), MaxColumnCount
+	for _, row := range table.Rows {
+		shortestLength = min(shortestLength, len(row.Texts))
+	}
 	for index, row := range table.Rows {
-		if table.Header.Number > 0 && len(dropTrailingBlanks(row.Texts)) > len(table.Header.Texts) {
+		if len(dropTrailingBlanks(row.Texts)) > headerLength || len(row.Texts) > max(headerLength, shortestLength) {
 			table.Rows[index].Defect = "This row has more cells than the header. Put quotation marks around values that contain the separator."
 		}
 	}
-	return table, err
 }
 
 func decodeText(content []byte, encodingName string) (string, error) {

@@ -70,13 +70,21 @@ func ParseDate(cell Cell) []Candidate {
 	return appendDate(candidates, YearFirst, first, second, third)
 }
 
-// ParsePeriod returns the cell's possible values as a week (2027-W09), a month (2027-03) or, since
-// spreadsheet programs turn months into dates, a date. It does not check that the week exists.
+// ParsePeriod returns the cell's possible values as a week (2027-W09), a month (2027-03) or a date.
+// It does not check that the week exists.
 func ParsePeriod(cell Cell) []Candidate {
-	if candidates := ParseDate(cell); len(candidates) > 0 || len(cell.Text) > maxDateLength {
-		return candidates
+	if len(cell.Text) > maxDateLength {
+		return nil
 	}
-	text := normalizeDateText(cell.GetText())
+	dates, periods := ParseDate(cell), parseWeekOrMonth(normalizeDateText(cell.GetText()))
+	// A spreadsheet program stores a typed month as its first day, and shows it as Mar-27.
+	if len(dates) == 0 || (len(periods) > 0 && dates[0].Value == periods[0].Value+"-01") {
+		return periods
+	}
+	return dates
+}
+
+func parseWeekOrMonth(text string) []Candidate {
 	if match := yearThenWeek.FindStringSubmatch(text); match != nil {
 		return newCertainCandidate(fmt.Sprintf("%s-W%02s", match[1], match[2]))
 	}

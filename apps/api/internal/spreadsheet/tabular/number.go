@@ -26,10 +26,12 @@ var (
 	}
 )
 
-// compileNumberPattern accepts groups of three digits, and the Indian grouping 12,34,567.
+// compileNumberPattern accepts groups of three digits, and the Indian grouping 12,34,567. A number
+// with an exponent has no groups.
 func compileNumberPattern(groupSeparator, decimalSeparator string) *regexp.Regexp {
-	integer := `(\d*|[1-9]\d{0,2}([ '` + groupSeparator + `]\d{3})+|[1-9]\d?(,\d\d)+` + groupSeparator + `\d{3})`
-	return regexp.MustCompile(`^[+-]?` + integer + `(` + decimalSeparator + `\d*)?([eE][+-]?\d{1,2})?$`)
+	grouped := `([1-9]\d{0,2}([ '` + groupSeparator + `]\d{3})+|[1-9]\d?(,\d\d)+` + groupSeparator + `\d{3})`
+	fraction := `(` + decimalSeparator + `\d*)?`
+	return regexp.MustCompile(`^[+-]?(` + grouped + fraction + `|\d*` + fraction + `([eE][+-]?\d{1,2})?)$`)
 }
 
 // ParseNumber returns the cell's possible values in plain decimal notation without trailing zeros.

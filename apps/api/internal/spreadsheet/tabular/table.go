@@ -6,10 +6,9 @@ import (
 	"bytes"
 	"errors"
 	"slices"
-	"strings"
-	"unicode"
 
 	"rondel/internal/apperror"
+	"rondel/internal/displaytext"
 )
 
 const (
@@ -70,8 +69,8 @@ type Row struct {
 	// Defect, when set, tells the user why the row's cells cannot be trusted.
 	Defect string
 
-	// numbers holds the stored values of numeric xlsx cells. It may be shorter than Texts.
-	numbers    []string
+	// contents is parallel to Texts in a worksheet, and nil in a CSV file.
+	contents   []cellContent
 	isDate1904 bool
 }
 
@@ -81,8 +80,8 @@ func (row Row) GetCell(columnIndex int) Cell {
 	if columnIndex < len(row.Texts) {
 		cell.Text = row.Texts[columnIndex]
 	}
-	if columnIndex < len(row.numbers) {
-		cell.number = row.numbers[columnIndex]
+	if columnIndex < len(row.contents) {
+		cell.cellContent = row.contents[columnIndex]
 	}
 	return cell
 }
@@ -120,7 +119,7 @@ func (collector *rowCollector) addRow(row Row) error {
 		row.Texts = slices.Clone(dropTrailingBlanks(row.Texts[:MaxColumnCount]))
 	}
 	for index, text := range row.Texts {
-		row.Texts[index] = strings.TrimFunc(text, isPadding)
+		row.Texts[index] = displaytext.TrimPadding(text)
 	}
 	if countFilledCells(row) == 0 {
 		return nil
@@ -186,9 +185,4 @@ func dropTrailingBlanks(texts []string) []string {
 		texts = texts[:len(texts)-1]
 	}
 	return texts
-}
-
-// isPadding matches white space, zero-width characters and the DOS end-of-file mark.
-func isPadding(character rune) bool {
-	return unicode.IsSpace(character) || character == '\x1a' || (character > unicode.MaxASCII && unicode.Is(unicode.Cf, character))
 }

@@ -3,12 +3,9 @@ package tabular
 import (
 	"archive/zip"
 	"bytes"
-	"errors"
 	"slices"
-	"strings"
 
 	"github.com/xuri/excelize/v2"
-	"golang.org/x/sync/errgroup"
 
 	"rondel/internal/apperror"
 )
@@ -36,25 +33,10 @@ func readWorkbook(content []byte, options Options) (Table, error) {
 		return Table{}, errOtherFormat
 	}
 	defer workbook.Close()
-
-	var scan errgroup.Group
-	var textCellsBySheet map[string]textCells
-	scan.Go(func() (err error) {
-		textCellsBySheet, err = scanWorksheets(archive)
-		return err
-	})
-	table, err := readBestSheet(workbook, options)
-	if err != nil {
-		return Table{}, err
-	}
-	if err := scan.Wait(); err != nil {
-		return Table{}, err
-	}
-	textCellsBySheet[table.Sheet].clearNumbers(table.Rows)
-	return table, nil
+	return readBestSheet(workbook, archive, options)
 }
 
-func readBestSheet(workbook *excelize.File, options Options) (Table, error) {
+func readBestSheet(workbook *excelize.File, archive *zip.Reader, options Options) (Table, error) {
 	sheetNames := slices.DeleteFunc(workbook.GetSheetList(), func(name string) bool {
 		isVisible, err := workbook.GetSheetVisible(name)
 		return err != nil || !isVisible
@@ -69,73 +51,24 @@ func readBestSheet(workbook *excelize.File, options Options) (Table, error) {
 		}
 		candidates = []string{options.Sheet}
 	}
-	var bestSheet string
-	var bestRows []Row
-	for _, sheet := range candidates {
-		rows, err := readSheet(workbook, sheet)
+	var best worksheet
+	for _, name := range candidates {
+		sheet, err := readWorksheet(workbook, archive, name)
 		if err != nil {
 			return Table{}, err
 		}
-		_, headerScore := findHeader(rows, options)
-		if headerScore > 0 || len(rows) > len(bestRows) {
-			bestSheet, bestRows = sheet, rows
+		_, headerScore := findHeader(sheet.rows, options)
+		if headerScore > 0 || len(sheet.rows) > len(best.rows) {
+			best = sheet
 		}
 		if headerScore > 0 {
 			break
 		}
 	}
-	table, err := splitAtHeader(bestRows, options)
-	table.Sheet, table.SheetNames = bestSheet, sheetNames
-	return table, err
-}
-
-// readSheet iterates formatted and raw values together: formatting rounds numbers, and raw values
-// lack the leading zeros that a format supplies.
-func readSheet(workbook *excelize.File, sheet string) ([]Row, error) {
-	properties, propertiesErr := workbook.GetWorkbookProps()
-	formattedRows, formattedErr := workbook.Rows(sheet)
-	rawRows, rawErr := workbook.Rows(sheet)
-	if errors.Join(propertiesErr, formattedErr, rawErr) != nil {
-		return nil, errDamagedWorkbook
+	table, err := splitAtHeader(best.rows, options)
+	if err != nil {
+		return Table{}, err
 	}
-	defer formattedRows.Close()
-	defer rawRows.Close()
-
-	var collector rowCollector
-	for rowNumber := 1; formattedRows.Next() && rawRows.Next(); rowNumber++ {
-		texts, formattedErr := formattedRows.Columns()
-		rawValues, rawErr := rawRows.Columns(excelize.Options{RawCellValue: true})
-		if formattedErr != nil || rawErr != nil {
-			return nil, errDamagedWorkbook
-		}
-		row := buildSheetRow(texts, dropTrailingBlanks(rawValues[:min(len(rawValues), MaxColumnCount)]))
-		row.Number, row.isDate1904 = rowNumber, properties.Date1904 != nil && *properties.Date1904
-		if err := collector.addRow(row); err != nil {
-			return nil, err
-		}
-	}
-	if formattedRows.Error() != nil {
-		return nil, errDamagedWorkbook
-	}
-	return collector.rows, nil
-}
-
-func buildSheetRow(texts, rawValues []string) Row {
-	row := Row{Texts: make([]string, len(rawValues))}
-	copy(row.Texts, texts)
-	for index, rawValue := range rawValues {
-		number := getStoredNumber(rawValue, row.Texts[index])
-		if number == "" {
-			continue
-		}
-		if row.numbers == nil {
-			row.numbers = make([]string, len(rawValues))
-		}
-		row.numbers[index] = number
-		// A number format may hide the value.
-		if strings.TrimSpace(row.Texts[index]) == "" {
-			row.Texts[index] = number
-		}
-	}
-	return row
+	table.Sheet, table.SheetNames = best.name, sheetNames
+	return table, repeatMergedCells(table.Rows, best.mergedRanges)
 }

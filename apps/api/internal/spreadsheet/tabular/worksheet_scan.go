@@ -4,85 +4,107 @@ import (
 	"archive/zip"
 	"encoding/xml"
 	"errors"
+	"fmt"
 	"io"
 	"path"
-	"slices"
 	"strconv"
 	"strings"
 
 	"github.com/xuri/excelize/v2"
 )
 
-// textCells holds the sorted getCellKey values of the cells that a worksheet stores as text.
-type textCells []int
-
-func getCellKey(rowNumber, columnIndex int) int {
-	return rowNumber*MaxColumnCount + columnIndex
+// storedCell is a worksheet's c element.
+type storedCell struct {
+	// cellType is the attribute t.
+	cellType             string
+	value                string
+	hasValue, hasFormula bool
 }
 
-// clearNumbers removes the stored number of each text cell, so that the text 1.125 is as ambiguous
-// as it is in a CSV file.
-func (cells textCells) clearNumbers(rows []Row) {
-	for _, row := range rows {
-		for columnIndex := range row.numbers {
-			if _, isText := slices.BinarySearch(cells, getCellKey(row.Number, columnIndex)); isText {
-				row.numbers[columnIndex] = ""
-			}
-		}
-	}
+// storedRow is a worksheet's row element, with the first MaxColumnCount cells by column index.
+type storedRow struct {
+	number int
+	cells  []storedCell
 }
 
-// scanWorksheets returns the text cells by sheet name. It exists because excelize's row iterator
-// exposes no cell types, and ends a worksheet at an XML error without reporting it.
-func scanWorksheets(archive *zip.Reader) (map[string]textCells, error) {
-	sheetNames := readSheetNames(archive)
-	cellsBySheet := map[string]textCells{}
-	for _, part := range archive.File {
-		partName := strings.ToLower(part.Name)
-		if isWorksheet, _ := path.Match("xl/worksheets/*.xml", partName); !isWorksheet {
-			continue
-		}
-		reader, err := part.Open()
-		if err != nil {
-			return nil, errDamagedWorkbook
-		}
-		cells, err := findTextCells(xml.NewDecoder(reader))
-		if reader.Close() != nil || err != nil {
-			return nil, errDamagedWorkbook
-		}
-		cellsBySheet[sheetNames[path.Base(partName)]] = cells
-	}
-	return cellsBySheet, nil
+// mergedRange is the first column of a range of merged cells.
+type mergedRange struct {
+	columnIndex, firstRowNumber, lastRowNumber int
 }
 
-// findTextCells counts rows and cells itself where they omit the optional attribute r.
-func findTextCells(decoder *xml.Decoder) (textCells, error) {
-	var cells textCells
-	var rowNumber, columnNumber int
+// scanWorksheet passes each row to emit, and returns the merged ranges. It exists because excelize's
+// row iterator exposes no cell types and ends a worksheet at an XML error without reporting it, and
+// its other methods load the whole worksheet.
+func scanWorksheet(part io.Reader, emit func(storedRow) error) ([]mergedRange, error) {
+	decoder := xml.NewDecoder(part)
+	var ranges []mergedRange
+	lastRowNumber := 0
 	for {
 		token, err := decoder.Token()
 		if errors.Is(err, io.EOF) {
-			slices.Sort(cells)
-			return cells, nil
+			return ranges, nil
 		}
 		if err != nil {
 			return nil, err
 		}
-		element, _ := token.(xml.StartElement)
-		switch element.Name.Local {
+		switch element, _ := token.(xml.StartElement); element.Name.Local {
 		case "row":
-			rowNumber, columnNumber = rowNumber+1, 0
-			if number, err := strconv.Atoi(getAttribute(element, "r")); err == nil {
-				rowNumber = number
+			// The attribute r is optional.
+			number, _ := strconv.Atoi(getAttribute(element, "r"))
+			row := storedRow{number: max(number, lastRowNumber+1)}
+			if row.cells, err = scanCells(decoder); err != nil {
+				return nil, err
 			}
-		case "c":
-			columnNumber++
-			if number, _, err := excelize.CellNameToCoordinates(getAttribute(element, "r")); err == nil {
-				columnNumber = number
+			if err := emit(row); err != nil {
+				return nil, err
 			}
-			cellType := getAttribute(element, "t")
-			if columnNumber <= MaxColumnCount && (cellType == "s" || cellType == "str" || cellType == "inlineStr") {
-				cells = append(cells, getCellKey(rowNumber, columnNumber-1))
+			lastRowNumber = row.number
+		case "mergeCell":
+			first, last, _ := strings.Cut(getAttribute(element, "ref"), ":")
+			columnNumber, firstRowNumber, firstErr := excelize.CellNameToCoordinates(first)
+			_, endRowNumber, lastErr := excelize.CellNameToCoordinates(last)
+			if firstErr == nil && lastErr == nil && endRowNumber > firstRowNumber {
+				ranges = append(ranges, mergedRange{columnIndex: columnNumber - 1, firstRowNumber: firstRowNumber, lastRowNumber: endRowNumber})
+			}
+		}
+	}
+}
+
+// scanCells reads up to the end of the current row element.
+func scanCells(decoder *xml.Decoder) ([]storedCell, error) {
+	var cells []storedCell
+	var cell storedCell
+	columnNumber, isInValue := 0, false
+	for {
+		token, err := decoder.Token()
+		if err != nil {
+			return nil, err
+		}
+		switch typed := token.(type) {
+		case xml.StartElement:
+			switch typed.Name.Local {
+			case "c":
+				cell, columnNumber = storedCell{cellType: getAttribute(typed, "t")}, columnNumber+1
+				if number, _, err := excelize.CellNameToCoordinates(getAttribute(typed, "r")); err == nil {
+					columnNumber = number
+				}
+			case "v":
+				cell.hasValue, isInValue = true, true
+			case "f":
+				cell.hasFormula = true
+			}
+		case xml.CharData:
+			if isInValue {
+				cell.value += string(typed)
+			}
+		case xml.EndElement:
+			isInValue = false
+			if typed.Name.Local == "row" {
+				return cells, nil
+			}
+			if typed.Name.Local == "c" && cell != (storedCell{}) && columnNumber <= MaxColumnCount {
+				cells = extendTo(cells, columnNumber)
+				cells[columnNumber-1] = cell
 			}
 		}
 	}
@@ -97,9 +119,8 @@ func getAttribute(element xml.StartElement, name string) string {
 	return ""
 }
 
-// readSheetNames returns the sheet names by the lower-case base name of their worksheet part. It is
-// empty for a workbook whose index is not at the conventional path.
-func readSheetNames(archive *zip.Reader) map[string]string {
+// openWorksheet returns the XML of the sheet that has sheetName.
+func openWorksheet(archive *zip.Reader, sheetName string) (io.ReadCloser, error) {
 	var workbook struct {
 		Sheets []struct {
 			Name           string `xml:"name,attr"`
@@ -112,24 +133,34 @@ func readSheetNames(archive *zip.Reader) map[string]string {
 			Target string `xml:"Target,attr"`
 		} `xml:"Relationship"`
 	}
-	if decodePart(archive, "xl/workbook.xml", &workbook) != nil || decodePart(archive, "xl/_rels/workbook.xml.rels", &index) != nil {
-		return nil
+	if err := errors.Join(decodePart(archive, "xl/workbook.xml", &workbook), decodePart(archive, "xl/_rels/workbook.xml.rels", &index)); err != nil {
+		return nil, err
 	}
-	partNames := map[string]string{}
-	for _, relationship := range index.Relationships {
-		partNames[relationship.ID] = strings.ToLower(path.Base(relationship.Target))
-	}
-	sheetNames := map[string]string{}
 	for _, sheet := range workbook.Sheets {
-		sheetNames[partNames[sheet.RelationshipID]] = sheet.Name
+		for _, relationship := range index.Relationships {
+			if sheet.Name == sheetName && relationship.ID == sheet.RelationshipID {
+				// A target is relative to xl/, or absolute.
+				return openPart(archive, path.Join("xl", strings.TrimPrefix(relationship.Target, "/xl/")))
+			}
+		}
 	}
-	return sheetNames
+	return nil, fmt.Errorf("workbook has no part for sheet %q", sheetName)
 }
 
 func decodePart(archive *zip.Reader, name string, target any) error {
-	part, err := archive.Open(name)
+	part, err := openPart(archive, name)
 	if err != nil {
 		return err
 	}
 	return errors.Join(xml.NewDecoder(part).Decode(target), part.Close())
+}
+
+// openPart ignores case, as the xlsx format does, and accepts the backslashes of some zip writers.
+func openPart(archive *zip.Reader, name string) (io.ReadCloser, error) {
+	for _, part := range archive.File {
+		if strings.EqualFold(strings.ReplaceAll(part.Name, `\`, "/"), name) {
+			return part.Open()
+		}
+	}
+	return nil, fmt.Errorf("workbook has no part %q", name)
 }

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"iter"
+	"strings"
 	"time"
 
 	"cloud.google.com/go/civil"
@@ -61,6 +62,17 @@ func WriteSheet(sheet Sheet) (*bytes.Buffer, error) {
 		return nil, fmt.Errorf("finish worksheet %q: %w", sheet.Name, err)
 	}
 	return workbook.WriteToBuffer()
+}
+
+// ReplaceForbiddenCharacters returns text as WriteSheet stores it: with U+FFFD for each control
+// character that XML forbids.
+func ReplaceForbiddenCharacters(text string) string {
+	return strings.Map(func(character rune) rune {
+		if character < ' ' && !strings.ContainsRune("\t\n\r", character) {
+			return '\ufffd'
+		}
+		return character
+	}, text)
 }
 
 func createStyles(workbook *excelize.File) (styleIDs, error) {
