@@ -59,6 +59,12 @@ func TestDownloadFile_ServesOutputFileToAnotherDepartment(t *testing.T) {
 	response := f.AddUser(model.RoleMember, f.OtherDepartment).Get(uploadNotes(f.Lead, f.insertOutput()).URL)
 
 	assert.Equal(t, "notes", string(response.Body))
+}
+
+func TestDownloadFile_ForbidsMediaTypeSniffing(t *testing.T) {
+	f := newFixture(t)
+	response := f.Member.Get(uploadNotes(f.Member, f.node).URL)
+
 	assert.Equal(t, "nosniff", response.Header.Get("X-Content-Type-Options"))
 }
 

@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"os"
 	"path/filepath"
+	"runtime"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -50,6 +51,20 @@ func writeTemporaryContent(fileDirectory string, content io.Reader) (path string
 		return "", 0, fmt.Errorf("write %s: %w", file.Name(), err)
 	}
 	return file.Name(), sizeBytes, nil
+}
+
+// moveContent gives a temporary file its final path, and flushes the directory so that the new name
+// survives a power failure.
+func moveContent(temporaryPath, path string) error {
+	// Windows cannot flush a directory.
+	if err := os.Rename(temporaryPath, path); err != nil || runtime.GOOS == "windows" {
+		return err
+	}
+	directory, err := os.Open(filepath.Dir(path))
+	if err != nil {
+		return err
+	}
+	return errors.Join(directory.Sync(), directory.Close())
 }
 
 // removeContent only logs a failure, because no row refers to path any more.

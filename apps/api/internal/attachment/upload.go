@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"io"
 	"mime"
-	"os"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -79,7 +78,7 @@ func (s *Service) insertFile(ctx context.Context, actor policy.Actor, file model
 		if err := audit.RecordAddition(tx, actor, getParent(file), "file", file.Name); err != nil {
 			return err
 		}
-		if err := os.Rename(temporaryPath, buildContentPath(s.FileDirectory, file.ID)); err != nil {
+		if err := moveContent(temporaryPath, buildContentPath(s.FileDirectory, file.ID)); err != nil {
 			return fmt.Errorf("move content of file %s: %w", file.ID, err)
 		}
 		return nil
