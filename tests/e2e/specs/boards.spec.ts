@@ -66,7 +66,7 @@ test("a board whose thresholds are removed asks for the colour", async ({ plant,
   await expect(page.getByRole("img", { name: /one value: 0 pcs · Amber/ })).toBeVisible();
 });
 
-test("a head creates and deletes a board", async ({ plant, openPhone }) => {
+test("a head creates a board", async ({ plant, openPhone }) => {
   const page = await openPhone(plant.head, "/boards");
   await pressButton(page, "New board");
   await findField(page, "Name").fill("Downtime");
@@ -74,6 +74,12 @@ test("a head creates and deletes a board", async ({ plant, openPhone }) => {
   await findField(page, "Red above").fill("45");
   await pressButton(page, "Create board");
   await expect(findText(page, "Above 45")).toBeVisible();
+});
+
+test("a head deletes a board", async ({ plant, openPhone }) => {
+  await plant.head.post("/boards", lineInput);
+  const page = await openPhone(plant.head, "/boards");
+  await pressButton(page, /^Line 1/);
 
   await pressMenuAction(page, "Delete board");
   await pressButton(page, "Delete");

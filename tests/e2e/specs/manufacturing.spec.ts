@@ -1,16 +1,17 @@
+import { randomUUID } from "node:crypto";
 import type { Material } from "@/api/generated/endpoints";
+import { getPeriodKey } from "@/formatting/periods";
 import { expect, test } from "../support/fixtures";
 import {
   findButton,
   findField,
   findText,
-  openPath,
   pickOption,
   pressButton,
   pressMenuAction,
   pressTab,
 } from "../support/phone";
-import type { ApiUser } from "../support/plant";
+import { getDate, type ApiUser } from "../support/plant";
 
 /** A bracket, a clamp with 125 on hand, and a handle. */
 async function createMaterials(lead: ApiUser) {
@@ -28,10 +29,24 @@ async function createBom(lead: ApiUser) {
   return materials;
 }
 
-test("a BOM and an MPS line give a shortage, which a firm order covers", async ({
-  plant,
-  openPhone,
-}) => {
+/** Schedules 50 brackets this week, which leaves 75 clamps short. */
+async function createShortage(lead: ApiUser) {
+  const materials = await createMaterials(lead);
+  await lead.post("/bom-lines", { parentItemCode: "A", childItemCode: "B", qtyPer: 4 });
+  await createPlanLine(lead, { type: "mps", itemCode: "A", quantity: 50 });
+  return materials;
+}
+
+/** The period defaults to the current week. */
+function createPlanLine(
+  lead: ApiUser,
+  line: { type: string; itemCode: string; quantity: number; periodKey?: string },
+) {
+  const periodKey = getPeriodKey("week", getDate(0));
+  return lead.post<{ id: string }>("/plan-lines", { periodKey, ...line });
+}
+
+test("a lead starts a bill of materials", async ({ plant, openPhone }) => {
   await createMaterials(plant.lead);
   const page = await openPhone(plant.lead, "/manufacturing");
 
@@ -41,31 +56,94 @@ test("a BOM and an MPS line give a shortage, which a firm order covers", async (
   await pickOption(page, "Component", "Clamp");
   await findField(page, "Quantity per").fill("4");
   await pressButton(page, "Add component");
-  await expect(findButton(page, /^Clamp.*4 pcs/)).toBeVisible();
 
-  await openPath(page, "/plans/mps");
+  await expect(findButton(page, /^Clamp.*4 pcs/)).toBeVisible();
+});
+
+test("a lead adds an MPS line", async ({ plant, openPhone }) => {
+  await createMaterials(plant.lead);
+  const page = await openPhone(plant.lead, "/plans/mps");
+
   await pressButton(page, "New MPS line");
   await pickOption(page, "Item", "Bracket");
   await findField(page, "Quantity").fill("50");
   await pressButton(page, "Add to plan");
-  await expect(findButton(page, /^Bracket.*50 pcs/)).toBeVisible();
 
-  await openPath(page, "/mrp");
+  await expect(findButton(page, /^Bracket.*50 pcs/)).toBeVisible();
+});
+
+test("an MRP run shows a shortage and its cause", async ({ plant, openPhone }) => {
+  await createShortage(plant.lead);
+  const page = await openPhone(plant.lead, "/mrp");
+
   await pressButton(page, "Run MRP");
   await pressButton(page, /^Clamp.*75 pcs/);
+
   await expect(page.getByRole("group", { name: /Gross need 200.*Net need 75/ })).toBeVisible();
   await expect(findText(page, /^50 in week \d+ × 4 each$/)).toBeVisible();
+});
+
+test("a firm order covers a shortage, and is offered only once", async ({ plant, openPhone }) => {
+  const { clamp } = await createShortage(plant.lead);
+  await plant.lead.post("/mrp-runs");
+  const page = await openPhone(plant.lead, `/mrp/${clamp.id}`);
 
   await pressButton(page, "Enter as a firm order");
   await expect(findField(page, "Quantity")).toHaveValue("75");
   await pressButton(page, "Add to plan");
+
+  await expect(findButton(page, "Recompute")).toBeVisible();
+  await expect(findButton(page, /firm order$/)).toHaveCount(0);
   await pressButton(page, "Recompute");
   await expect(page.getByRole("group", { name: /Firm orders 75.*Net need 0/ })).toBeVisible();
+});
 
-  await pressButton(page, "Back");
+test("a shortage in a week that has a firm order raises that order", async ({
+  plant,
+  openPhone,
+}) => {
+  const { clamp } = await createShortage(plant.lead);
+  await createPlanLine(plant.lead, { type: "mrp", itemCode: "B", quantity: 30 });
+  await plant.lead.post("/mrp-runs");
+  const page = await openPhone(plant.lead, `/mrp/${clamp.id}`);
+
+  await pressButton(page, "Add to that week's firm order");
+  await pressButton(page, "Save changes");
+  await pressButton(page, "Recompute");
+
+  await expect(page.getByRole("group", { name: /Firm orders 75.*Net need 0/ })).toBeVisible();
+});
+
+test("a firm order is still offered after another item's stock has moved", async ({
+  plant,
+  openPhone,
+}) => {
+  const { bracket, clamp } = await createShortage(plant.lead);
+  await plant.lead.post("/mrp-runs");
+  await plant.member.post("/stock-moves", {
+    clientId: randomUUID(),
+    materialId: bracket.id,
+    direction: "in",
+    quantity: 1,
+  });
+
+  const page = await openPhone(plant.lead, `/mrp/${clamp.id}`);
+
+  await expect(findText(page, /^Stock changed since this run/)).toBeVisible();
+  await expect(findButton(page, "Enter as a firm order")).toBeVisible();
+});
+
+test("an earlier run keeps its shortage", async ({ plant, openPhone }) => {
+  await createShortage(plant.lead);
+  await plant.lead.post("/mrp-runs");
+  await createPlanLine(plant.lead, { type: "mrp", itemCode: "B", quantity: 75 });
+  await plant.lead.post("/mrp-runs");
+  const page = await openPhone(plant.lead, "/mrp");
   await expect(findText(page, "No shortages")).toBeVisible();
+
   await pressMenuAction(page, "Earlier runs");
   await page.getByRole("radio", { name: "Run 1" }).click();
+
   await expect(findButton(page, /^Clamp.*75 pcs/)).toBeVisible();
   await pressButton(page, "Show latest");
   await expect(findText(page, "No shortages")).toBeVisible();
@@ -82,7 +160,7 @@ test("a component that closes a cycle is refused with its path", async ({ plant,
   await expect(findText(page, "An item cannot contain itself: C → A → B → C.")).toBeVisible();
 });
 
-test("a nested component is changed and removed in the tree", async ({ plant, openPhone }) => {
+test("a nested component's quantity is changed in the tree", async ({ plant, openPhone }) => {
   const { bracket } = await createBom(plant.lead);
   const page = await openPhone(plant.lead, `/boms/${bracket.id}`);
   await pressButton(page, /^Clamp/);
@@ -92,6 +170,12 @@ test("a nested component is changed and removed in the tree", async ({ plant, op
   await findField(page, "Quantity per").fill("2,5");
   await pressButton(page, "Save changes");
   await expect(findButton(page, /^Handle.*2\.5 pcs/)).toBeVisible();
+});
+
+test("a nested component is removed from the tree", async ({ plant, openPhone }) => {
+  const { bracket } = await createBom(plant.lead);
+  const page = await openPhone(plant.lead, `/boms/${bracket.id}`);
+  await pressButton(page, /^Clamp/);
 
   await pressButton(page, "Actions for Handle");
   await pressButton(page, "Remove component");
@@ -115,10 +199,11 @@ test("a member follows where-used upwards and is offered no change", async ({
   await expect(page.getByRole("dialog").getByRole("button").filter({ hasText: /\w/ })).toHaveText([
     "Show its components",
     "Show where it is used",
+    "Show stock",
   ]);
 });
 
-test("a forecast line is created, edited and deleted", async ({ plant, openPhone }) => {
+test("a forecast line is edited from its row", async ({ plant, openPhone }) => {
   await createMaterials(plant.lead);
   const page = await openPhone(plant.lead, "/plans/forecast");
   await pressButton(page, "New forecast line");
@@ -130,8 +215,19 @@ test("a forecast line is created, edited and deleted", async ({ plant, openPhone
   await findField(page, "Quantity").fill("240");
   await pressButton(page, "Save changes");
 
-  await pressButton(page, /^Bracket.*240 pcs/);
+  await expect(findButton(page, /^Bracket.*240 pcs/)).toBeVisible();
+});
+
+test("deleting a line with unsaved changes returns to the list", async ({ plant, openPhone }) => {
+  await createMaterials(plant.lead);
+  const periodKey = getPeriodKey("month", getDate(0));
+  await createPlanLine(plant.lead, { type: "forecast", itemCode: "A", quantity: 200, periodKey });
+  const page = await openPhone(plant.lead, "/plans/forecast");
+  await pressButton(page, /^Bracket.*200 pcs/);
+  await findField(page, "Quantity").fill("0");
+
   await pressMenuAction(page, "Delete line");
   await pressButton(page, "Delete");
+
   await expect(findText(page, "No forecast ahead")).toBeVisible();
 });

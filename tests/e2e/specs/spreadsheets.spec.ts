@@ -60,13 +60,14 @@ test("an export downloads, and imports again without a change", async ({ plant, 
   await expect(findText(page, "This file would change nothing.")).toBeVisible();
 });
 
-test("an unreadable file is refused with its cause, and the sample is accepted", async ({
-  plant,
-  openPhone,
-}) => {
+test("an unreadable file is refused with its cause", async ({ plant, openPhone }) => {
   const page = await openPhone(plant.lead, "/import/materials");
   await chooseFile(page, "drawing.pdf", "%PDF-1.7");
   await expect(findText(page, /^This file cannot be read/)).toBeVisible();
+});
+
+test("the sample file passes the preview", async ({ plant, openPhone }) => {
+  const page = await openPhone(plant.lead, "/import/materials");
 
   const sample = await receiveSharedFile(page, () => pressButton(page, "Get a sample file"));
   await chooseFile(page, sample.name, sample.content);

@@ -16,6 +16,7 @@ import { homeStrings } from "@/features/home/strings";
 import { indicatorsStrings } from "@/features/indicators/strings";
 import { manufacturingStrings } from "@/features/manufacturing/strings";
 import { messagesStrings } from "@/features/messages/strings";
+import { metricsStrings } from "@/features/metrics/strings";
 import { monitoringStrings } from "@/features/monitoring/strings";
 import { outputsStrings } from "@/features/outputs/strings";
 import { planHubStrings } from "@/features/planHub/strings";
@@ -47,6 +48,7 @@ const english = {
   indicators: indicatorsStrings,
   manufacturing: manufacturingStrings,
   messages: messagesStrings,
+  metrics: metricsStrings,
   monitoring: monitoringStrings,
   outputs: outputsStrings,
   planHub: planHubStrings,

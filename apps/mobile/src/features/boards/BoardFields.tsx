@@ -1,25 +1,13 @@
 import { useWatch, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
-import { zDecimal, zShortText, zTargetDirection, zTitle } from "@/api";
-import {
-  FieldGroup,
-  NumberField,
-  TextField,
-  zOptionalNumberText,
-  zRequiredPickId,
-} from "@/components";
-import { DepartmentField } from "@/features/directory";
-import { DirectionField } from "@/features/indicators";
-import { useHasPlantWideAccess } from "@/session";
+import type { z } from "zod";
+import { zDecimal } from "@/api";
+import { FieldGroup, NumberField, TextField, zOptionalNumberText } from "@/components";
+import { DirectionField, MetricDepartmentField, metricSchema, UnitField } from "@/features/metrics";
 
 const zThreshold = zOptionalNumberText.pipe(zDecimal.optional());
 
-export const boardSchema = z.object({
-  name: zTitle,
-  departmentId: zRequiredPickId,
-  unit: zShortText,
-  direction: zTargetDirection,
+export const boardSchema = metricSchema.extend({
   amberThreshold: zThreshold,
   redThreshold: zThreshold,
 });
@@ -29,25 +17,14 @@ type BoardFieldsProps = {
 };
 
 export function BoardFields({ control }: BoardFieldsProps) {
-  const { t } = useTranslation("boards");
-  const canChooseDepartment = useHasPlantWideAccess();
+  const { t } = useTranslation(["boards", "metrics"]);
   const direction = useWatch({ control, name: "direction" });
   return (
     <>
       <FieldGroup>
-        <TextField control={control} name="name" label={t("form.name")} />
-        {canChooseDepartment && (
-          <DepartmentField control={control} name="departmentId" label={t("form.department")} />
-        )}
-        <TextField
-          control={control}
-          name="unit"
-          label={t("form.unit")}
-          placeholder={t("form.unitPlaceholder")}
-          autoCapitalize="none"
-          autoCorrect={false}
-          isOptional
-        />
+        <TextField control={control} name="name" label={t("metrics:name")} />
+        <MetricDepartmentField control={control} name="departmentId" />
+        <UnitField control={control} name="unit" placeholder={t("form.unitPlaceholder")} />
       </FieldGroup>
       <FieldGroup>
         <DirectionField control={control} name="direction" />

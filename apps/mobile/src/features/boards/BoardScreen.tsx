@@ -1,12 +1,12 @@
 import { router } from "expo-router";
-import Lightbulb from "lucide-react-native/icons/lightbulb";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useApiQuery, useDeleteBoardMutation, type Board, type Query } from "@/api";
-import { ActionBar, Callout, Card, QueryGate, ScrollScreen, useDeleteAction } from "@/components";
+import { ActionBar, Card, QueryGate, ScrollScreen, useDeleteAction } from "@/components";
 import { History } from "@/features/history";
+import { StartTopicCallout } from "@/features/metrics";
 import { joinDetails } from "@/formatting";
 import { BoardChart } from "./BoardChart";
 import { BoardReading } from "./BoardReading";
@@ -27,7 +27,7 @@ export function BoardScreen() {
 }
 
 function BoardDetail({ board, query }: { board: Board; query: Query<Board> }) {
-  const { t } = useTranslation("boards");
+  const { t } = useTranslation(["boards", "metrics"]);
   const { id, name, departmentName, direction, allowedActions } = board;
   const values = useApiQuery("listBoardValues", { id, limit: chartValueCount });
   const entries = values.data?.items ?? [];
@@ -44,7 +44,7 @@ function BoardDetail({ board, query }: { board: Board; query: Query<Board> }) {
   return (
     <ScrollScreen
       title={name}
-      subtitle={joinDetails(departmentName, t(`directions.${direction}`))}
+      subtitle={joinDetails(departmentName, t(`metrics:directionRules.${direction}`))}
       query={query}
       menu={[
         allowedActions.includes("edit") && {
@@ -75,11 +75,7 @@ function BoardDetail({ board, query }: { board: Board; query: Query<Board> }) {
           {entries.length > 0 && <BoardChart board={board} entries={entries} />}
         </Card>
         {allowedActions.includes("startTopic") && (
-          <Callout
-            icon={Lightbulb}
-            label={t("startTopic")}
-            onPress={() => router.push(`/topics/new?sourceType=board&sourceId=${id}`)}
-          />
+          <StartTopicCallout sourceType="board" sourceId={id} />
         )}
       </View>
       <ThresholdSection board={board} />

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { Board, BoardValuePage, Query } from "@/api";
-import { Chip, NoteRow, QueryContent, Row, Section, ValueRow } from "@/components";
-import { formatQuantity, joinDetails, useDates } from "@/formatting";
+import { NoteRow, QueryContent, Section, ValueRow } from "@/components";
+import { WaitingEntryRow } from "@/features/metrics";
+import { formatQuantity } from "@/formatting";
 import { BoardValueRow } from "./BoardValueRow";
 import { useWaitingValues } from "./queuedValues";
 import { listThresholds } from "./status";
@@ -28,7 +29,6 @@ export function ThresholdSection({ board }: { board: Board }) {
 
 export function ValueSection({ board, query }: { board: Board; query: Query<BoardValuePage> }) {
   const { t } = useTranslation(["boards", "common"]);
-  const dates = useDates();
   const { id, unit } = board;
   const waitingEntries = useWaitingValues(id);
   return (
@@ -42,12 +42,11 @@ export function ValueSection({ board, query }: { board: Board; query: Query<Boar
         }
       }
     >
-      {waitingEntries.map(({ clientId, body, authorName, capturedAt }) => (
-        <Row
-          key={clientId}
-          title={formatQuantity(body.value, unit)}
-          subtitle={joinDetails(authorName, dates.formatDateTime(capturedAt))}
-          trailing={<Chip label={t("values.waiting")} />}
+      {waitingEntries.map((entry) => (
+        <WaitingEntryRow
+          key={entry.clientId}
+          title={formatQuantity(entry.body.value, unit)}
+          entry={entry}
         />
       ))}
       <QueryContent query={query}>

@@ -10,9 +10,7 @@ export const boardsStrings = {
   deleted: "Board deleted",
   emptyTitle: "No boards yet",
   emptyMessage: "A board shows how a line or machine is doing: green, amber or red.",
-  startTopic: "Start an improvement topic",
   statuses: { green: "Green", amber: "Amber", red: "Red" },
-  directions: { higher: "Higher is better", lower: "Lower is better" },
   noValue: "–",
   noValueYet: "No value yet",
   waitingValue: "{{value}} waiting to send",
@@ -32,7 +30,7 @@ export const boardsStrings = {
     },
     hint: "Leave both empty to let whoever enters a value pick its colour.",
   },
-  form: { name: "Name", department: "Department", unit: "Unit", unitPlaceholder: "pcs, min, %" },
+  form: { unitPlaceholder: "pcs, min, %" },
   values: {
     title: "Values",
     seeAll: "See all values",
@@ -45,7 +43,6 @@ export const boardsStrings = {
     turns: { amber: "This turns the board amber.", red: "This turns the board red." },
     save: "Save value",
     saved: "Value saved",
-    waiting: "Waiting to send",
     notAllowed: "Only people in {{department}} can enter values on this board.",
   },
 } as const;

@@ -44,7 +44,7 @@ function useFigures(summary: DoSummary | undefined): Figures {
   };
 }
 
-/** A row without a figure says what it leads to. */
+/** A row without a figure shows its hint as the subtitle. */
 export function DailyWork({ summary }: { summary: DoSummary | undefined }) {
   const { t } = useTranslation("doHub");
   const figures = useFigures(summary);

@@ -42,6 +42,7 @@ function ActualForm({ indicator }: { indicator: Indicator }) {
       value: toNumberText(queued?.value),
     };
   });
+  const [isReplacing] = useState(knownValues.get(defaultValues.periodKey) !== undefined);
   const form = useAppForm({
     schema: actualSchema,
     defaultValues,
@@ -54,7 +55,7 @@ function ActualForm({ indicator }: { indicator: Indicator }) {
 
   return (
     <FormScreen
-      title={t("actuals.add")}
+      title={t(isReplacing ? "actuals.replaceTitle" : "actuals.add")}
       subtitle={indicator.name}
       form={form}
       submitLabel={t("actuals.save")}

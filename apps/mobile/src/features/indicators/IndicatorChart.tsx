@@ -72,10 +72,13 @@ function TargetLine({ points, unit }: Pick<IndicatorChartProps, "points" | "unit
       return `${start}${getY(point.target)}H${getX(index + 0.5)}`;
     })
     .join("");
-  const reach = Math.round(targetLabelHalfWidth / slotWidth);
+  const labelSlotRadius = Math.round(targetLabelHalfWidth / slotWidth);
   const [labelSlot] = points
     .map((point, index) => {
-      const neighbours = points.slice(Math.max(0, index - reach), index + reach + 1);
+      const neighbours = points.slice(
+        Math.max(0, index - labelSlotRadius),
+        index + labelSlotRadius + 1,
+      );
       const peak = Math.max(...neighbours.map(({ value }) => value ?? -Number.MAX_VALUE));
       return { index, peak, hasLastTarget: point.target === target };
     })

@@ -1,25 +1,12 @@
 import type { Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
-import { zDecimal, zIndicatorPeriod, zShortText, zTargetDirection, zTitle } from "@/api";
-import {
-  FieldGroup,
-  NumberField,
-  SegmentedField,
-  TextField,
-  zNumberText,
-  zRequiredPickId,
-} from "@/components";
-import { DepartmentField } from "@/features/directory";
-import { useHasPlantWideAccess } from "@/session";
-import { DirectionField } from "./DirectionField";
+import type { z } from "zod";
+import { zDecimal, zIndicatorPeriod } from "@/api";
+import { FieldGroup, NumberField, SegmentedField, TextField, zNumberText } from "@/components";
+import { DirectionField, MetricDepartmentField, metricSchema, UnitField } from "@/features/metrics";
 
-export const indicatorSchema = z.object({
-  name: zTitle,
-  departmentId: zRequiredPickId,
-  unit: zShortText,
+export const indicatorSchema = metricSchema.extend({
   target: zNumberText.pipe(zDecimal),
-  direction: zTargetDirection,
   period: zIndicatorPeriod,
 });
 
@@ -29,15 +16,12 @@ type IndicatorFieldsProps = {
 };
 
 export function IndicatorFields({ control, hasActuals }: IndicatorFieldsProps) {
-  const { t } = useTranslation("indicators");
-  const canChooseDepartment = useHasPlantWideAccess();
+  const { t } = useTranslation(["indicators", "metrics"]);
   return (
     <>
       <FieldGroup>
-        <TextField control={control} name="name" label={t("form.name")} />
-        {canChooseDepartment && (
-          <DepartmentField control={control} name="departmentId" label={t("form.department")} />
-        )}
+        <TextField control={control} name="name" label={t("metrics:name")} />
+        <MetricDepartmentField control={control} name="departmentId" />
         {!hasActuals && (
           <SegmentedField
             control={control}
@@ -59,15 +43,7 @@ export function IndicatorFields({ control, hasActuals }: IndicatorFieldsProps) {
           hint={hasActuals ? t("form.targetHint") : undefined}
           allowsNegative
         />
-        <TextField
-          control={control}
-          name="unit"
-          label={t("form.unit")}
-          placeholder={t("form.unitPlaceholder")}
-          autoCapitalize="none"
-          autoCorrect={false}
-          isOptional
-        />
+        <UnitField control={control} name="unit" placeholder={t("form.unitPlaceholder")} />
         <DirectionField control={control} name="direction" />
       </FieldGroup>
     </>

@@ -7,7 +7,7 @@ import { formatNumber, formatQuantity, formatShortPeriod, joinDetails } from "@/
 import { getVerdict, verdictStyles } from "./verdict";
 
 const sparklineWidthRatio = 0.2;
-/** A longer value, or a shorter one in large text, needs the sparkline's room. */
+/** The sparkline is hidden when the value's length × fontScale exceeds this. */
 const maxValueLengthWithSparkline = 9;
 
 export function IndicatorRow({ indicator }: { indicator: Indicator }) {

@@ -24,7 +24,7 @@ export function IndicatorScreen() {
 }
 
 function IndicatorDetail({ indicator, query }: { indicator: Indicator; query: Query<Indicator> }) {
-  const { t } = useTranslation("indicators");
+  const { t } = useTranslation(["indicators", "metrics"]);
   const { id, name, departmentName, period, direction, series, allowedActions } = indicator;
   const [selectedKey, setSelectedKey] = useState<string>();
   const [deleteIndicator] = useDeleteIndicatorMutation();
@@ -44,7 +44,11 @@ function IndicatorDetail({ indicator, query }: { indicator: Indicator; query: Qu
   return (
     <ScrollScreen
       title={name}
-      subtitle={joinDetails(departmentName, t(`periods.${period}`), t(`directions.${direction}`))}
+      subtitle={joinDetails(
+        departmentName,
+        t(`periods.${period}`),
+        t(`metrics:directionRules.${direction}`),
+      )}
       query={query}
       menu={[
         allowedActions.includes("edit") && {

@@ -1,11 +1,10 @@
 import Big from "big.js";
-import { router } from "expo-router";
-import Lightbulb from "lucide-react-native/icons/lightbulb";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Indicator, IndicatorPoint } from "@/api";
-import { Callout, Card, Chip, SegmentedControl, Text } from "@/components";
+import { Card, Chip, SegmentedControl, Text } from "@/components";
+import { StartTopicCallout } from "@/features/metrics";
 import { formatNumber, formatPeriod, formatQuantity, joinDetails } from "@/formatting";
 import { IndicatorChart } from "./IndicatorChart";
 import { getVerdict, verdictStyles } from "./verdict";
@@ -53,16 +52,7 @@ export function IndicatorTrend({ indicator, selectedKey, onSelect }: IndicatorTr
         )}
       </Card>
       {canStartTopic && (
-        <Callout
-          icon={Lightbulb}
-          label={t("startTopic")}
-          onPress={() =>
-            router.push({
-              pathname: "/topics/new",
-              params: { sourceType: "indicator", sourceId: id, sourceKey: shownPoint?.periodKey },
-            })
-          }
-        />
+        <StartTopicCallout sourceType="indicator" sourceId={id} sourceKey={shownPoint?.periodKey} />
       )}
     </View>
   );

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useApiQuery, type Indicator } from "@/api";
-import { NoteRow, QueryContent, Row, Section, Text } from "@/components";
-import { formatPeriod, formatQuantity, joinDetails } from "@/formatting";
+import { NoteRow, QueryContent, Section } from "@/components";
+import { WaitingEntryRow } from "@/features/metrics";
+import { formatPeriod, formatQuantity } from "@/formatting";
 import { ActualRow } from "./ActualRow";
 import { useWaitingActuals } from "./queuedActuals";
 
@@ -25,12 +26,14 @@ export function RecentActuals({ indicator }: { indicator: Indicator }) {
         }
       }
     >
-      {waitingActuals.map(({ clientId, authorName, body: { periodKey, value } }) => (
-        <Row
-          key={clientId}
-          title={formatPeriod(periodKey)}
-          subtitle={joinDetails(authorName, t("actuals.waiting"))}
-          trailing={<Text weight="semibold">{formatQuantity(value, unit)}</Text>}
+      {waitingActuals.map((entry) => (
+        <WaitingEntryRow
+          key={entry.clientId}
+          title={t("actuals.summary", {
+            period: formatPeriod(entry.body.periodKey),
+            value: formatQuantity(entry.body.value, unit),
+          })}
+          entry={entry}
         />
       ))}
       <QueryContent query={query}>

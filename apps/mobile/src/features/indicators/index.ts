@@ -1,6 +1,5 @@
 export { ActualListScreen } from "./ActualListScreen";
 export { ActualScreen } from "./ActualScreen";
-export { DirectionField } from "./DirectionField";
 export { EditIndicatorScreen } from "./EditIndicatorScreen";
 export { IndicatorListScreen } from "./IndicatorListScreen";
 export { IndicatorRow } from "./IndicatorRow";

@@ -7,7 +7,6 @@ export const manufacturingStrings = {
     demand: "Demand",
     supply: "Production and supply",
     structure: "Products",
-
     outOfDate: "Out of date",
   },
   plans: {
@@ -63,9 +62,11 @@ export const manufacturingStrings = {
     orders: "Orders {{quantity}}",
     create: "Add to plan",
     created: "Added to the plan",
+    savedQuantity: "Ordered so far: {{quantity}}",
     delete: "Delete line",
     deleteQuestion: "Delete this line?",
     deleteMessage: "{{item}}, {{period}} is removed from the plan.",
+    deleted: "Line deleted",
   },
   boms: {
     title: "Bills of materials",
@@ -174,6 +175,7 @@ export const manufacturingStrings = {
     demandInWeek: "{{quantity}} in {{week}} × {{qtyPer}} each",
     demandInWeeks: "{{quantity}} over {{weekCount}} weeks from {{week}} × {{qtyPer}} each",
     each: "{{quantity}} each",
-    firm: "Enter as a firm order",
+    createFirmOrder: "Enter as a firm order",
+    raiseFirmOrder: "Add to that week's firm order",
   },
 } as const;

@@ -32,7 +32,6 @@ export function OrderListScreen() {
       search={search}
       menu={menu}
       toolbar={<Pills options={statusOptions} value={status} onChange={setStatus} />}
-      isFiltered={status === "shipped" || status === "closed"}
       create={
         canCreate && {
           label: t("new"),
@@ -40,11 +39,7 @@ export function OrderListScreen() {
             router.push({ pathname: "/orders/new", params: materialId ? { materialId } : {} }),
         }
       }
-      empty={
-        status === "open"
-          ? { icon: Truck, title: t("noOpenTitle"), message: t("noOpenMessage") }
-          : { icon: Truck, title: t("emptyTitle"), message: t("emptyMessage") }
-      }
+      empty={{ icon: Truck, ...t(`empty.${status ?? "all"}`, { returnObjects: true }) }}
       renderItem={(order) => <OrderRow order={order} />}
     />
   );

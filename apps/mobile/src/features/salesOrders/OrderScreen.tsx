@@ -1,14 +1,16 @@
 import Big from "big.js";
-import { router, useLocalSearchParams } from "expo-router";
+import { router } from "expo-router";
+import ArrowUpFromLine from "lucide-react-native/icons/arrow-up-from-line";
 import Package from "lucide-react-native/icons/package";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useTranslation } from "react-i18next";
-import { useApiQuery, zSalesOrderStatus, type SalesOrder } from "@/api";
+import { zSalesOrderStatus, type Query, type SalesOrder } from "@/api";
 import {
+  Callout,
   Chip,
   FigureCard,
   IconTile,
-  QueryGate,
+  ResourceGate,
   Row,
   ScrollScreen,
   Section,
@@ -16,64 +18,80 @@ import {
   WorkflowSteps,
 } from "@/components";
 import { History } from "@/features/history";
-import { formatQuantity, joinDetails, useDates } from "@/formatting";
+import { formatQuantity, joinDetails, toNumberText, useDates } from "@/formatting";
 import { useMaterial } from "@/offline";
 import { TransitionBar } from "./TransitionBar";
 
 export function OrderScreen() {
   const { t } = useTranslation("salesOrders");
+  return (
+    <ResourceGate operationId="getSalesOrder" title={t("order")}>
+      {(order, query) => <OrderDetail order={order} query={query} />}
+    </ResourceGate>
+  );
+}
+
+function OrderDetail({ order, query }: { order: SalesOrder; query: Query<SalesOrder> }) {
+  const { t } = useTranslation("salesOrders");
   const dates = useDates();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery("getSalesOrder", { id });
+  const { id, number, customer, materialId, quantity, dueDate, status, allowedActions } = order;
+  const nextAction = allowedActions.find((action) => action !== "edit");
   const steps = zSalesOrderStatus.options.map((value) => ({
     value,
     label: t(`statuses.${value}`),
   }));
 
+  const openBooking = () =>
+    router.push({
+      pathname: `/materials/${materialId}/book`,
+      params: { direction: "out", quantity: toNumberText(quantity), comment: number },
+    });
+
   return (
-    <QueryGate query={query} title={t("order")}>
-      {(order) => {
-        const nextAction = order.allowedActions.find((action) => action !== "edit");
-        return (
-          <ScrollScreen
-            title={order.number}
-            subtitle={order.customer}
-            query={query}
-            headerContent={<WorkflowSteps steps={steps} current={order.status} />}
-            menu={[
-              order.allowedActions.includes("edit") && {
-                label: t("edit"),
-                icon: Pencil,
-                onPress: () => router.push(`/orders/${id}/edit`),
-              },
-            ]}
-            footer={nextAction && <TransitionBar order={order} actionName={nextAction} />}
-          >
-            <FigureCard
-              className="mt-3"
-              figures={[
-                { label: t("ordered"), value: formatQuantity(order.quantity, order.unit) },
-                order.isOverdue
-                  ? {
-                      label: dates.formatDueDate(order.dueDate),
-                      value: dates.formatDate(order.dueDate),
-                      color: "danger",
-                    }
-                  : { label: t("dueDate"), value: dates.formatRelativeDate(order.dueDate) },
-              ]}
-            />
-            <Section title={t("item")}>
-              <ItemRow order={order} />
-            </Section>
-            <Section title={t("details")}>
-              <ValueRow label={t("number")} value={order.number} />
-              <ValueRow label={t("customer")} value={order.customer} />
-            </Section>
-            <History refType="sales_order" refId={id} />
-          </ScrollScreen>
-        );
-      }}
-    </QueryGate>
+    <ScrollScreen
+      title={number}
+      subtitle={customer}
+      query={query}
+      headerContent={<WorkflowSteps steps={steps} current={status} />}
+      menu={[
+        allowedActions.includes("edit") && {
+          label: t("edit"),
+          icon: Pencil,
+          onPress: () => router.push(`/orders/${id}/edit`),
+        },
+      ]}
+      footer={nextAction && <TransitionBar order={order} actionName={nextAction} />}
+    >
+      <FigureCard
+        className="mt-3"
+        figures={[
+          { label: t("ordered"), value: formatQuantity(quantity, order.unit) },
+          order.isOverdue
+            ? {
+                label: dates.formatDueDate(dueDate),
+                value: dates.formatDate(dueDate),
+                color: "danger",
+              }
+            : { label: t("dueDate"), value: dates.formatRelativeDate(dueDate) },
+        ]}
+      />
+      <Section title={t("item")}>
+        <ItemRow order={order} />
+        {status !== "closed" && (
+          <Callout
+            className="mt-2"
+            icon={ArrowUpFromLine}
+            label={t("bookOut")}
+            onPress={openBooking}
+          />
+        )}
+      </Section>
+      <Section title={t("details")}>
+        <ValueRow label={t("number")} value={number} />
+        <ValueRow label={t("customer")} value={customer} />
+      </Section>
+      <History refType="sales_order" refId={id} />
+    </ScrollScreen>
   );
 }
 
@@ -82,7 +100,7 @@ function ItemRow({ order }: { order: SalesOrder }) {
   const { materialId, quantity, unit, status } = order;
   const material = useMaterial(materialId);
   const shortage =
-    material && status === "open" && new Big(quantity).minus(material.onHand).toNumber();
+    material && status === "open" ? new Big(quantity).minus(material.onHand).toNumber() : 0;
   return (
     <Row
       leading={<IconTile icon={Package} />}
@@ -92,9 +110,9 @@ function ItemRow({ order }: { order: SalesOrder }) {
         material && t("onHand", { quantity: formatQuantity(material.onHand, unit) }),
       )}
       trailing={
-        shortage && shortage > 0 ? (
+        shortage > 0 && (
           <Chip tone="danger" label={t("shortage", { quantity: formatQuantity(shortage, unit) })} />
-        ) : null
+        )
       }
       hasChevron
       onPress={() => router.push(`/materials/${materialId}`)}

@@ -9,13 +9,9 @@ const transitions = {
   close: { state: "closed", icon: Check },
 } as const;
 
-export function TransitionBar({
-  order,
-  actionName,
-}: {
-  order: SalesOrder;
-  actionName: keyof typeof transitions;
-}) {
+type TransitionBarProps = { order: SalesOrder; actionName: keyof typeof transitions };
+
+export function TransitionBar({ order, actionName }: TransitionBarProps) {
   const { t } = useTranslation("salesOrders");
   const [transitionOrder] = useTransitionSalesOrderMutation();
   const action = useAction();

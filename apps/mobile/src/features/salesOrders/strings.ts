@@ -4,10 +4,21 @@ export const salesOrdersStrings = {
   new: "New order",
   create: "Create order",
   edit: "Edit order",
-  emptyTitle: "No sales orders",
-  emptyMessage: "Orders say what each customer expects, and by when.",
-  noOpenTitle: "No open orders",
-  noOpenMessage: "Orders that are waiting to be shipped appear here.",
+  empty: {
+    open: {
+      title: "No open orders",
+      message: "Orders that are waiting to be shipped appear here.",
+    },
+    shipped: {
+      title: "No shipped orders",
+      message: "Shipped orders stay here until they are closed.",
+    },
+    closed: { title: "No closed orders", message: "Finished orders are kept here." },
+    all: {
+      title: "No sales orders",
+      message: "Orders say what each customer expects, and by when.",
+    },
+  },
   statuses: { open: "Open", shipped: "Shipped", closed: "Closed" },
   number: "Order number",
   customer: "Customer",
@@ -18,11 +29,11 @@ export const salesOrdersStrings = {
   dueDate: "Due date",
   details: "Details",
   shortage: "{{quantity}} short",
+  bookOut: "Book the goods out of stock",
   ship: {
     label: "Mark as shipped",
     question: "Mark {{number}} as shipped?",
-    message:
-      "It can no longer be edited. This does not change the stock, so book the goods out as usual.",
+    message: "It can no longer be edited. The stock changes only when the goods are booked out.",
     done: "Order shipped",
   },
   close: {

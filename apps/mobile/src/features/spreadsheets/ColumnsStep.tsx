@@ -28,7 +28,7 @@ export function ColumnsStep({ flow, result }: StepProps) {
   const encodingAmbiguity = flow.ambiguities.find(({ option }) => option === "encoding");
   const isReadable = !result.ambiguities.some(({ option }) => option === "encoding");
 
-  /** Column indexes and row numbers mean something else in another layout. */
+  /** Resets mapping and excludedRows, whose indexes are valid only for the previous layout. */
   function changeLayout(changes: ImportOptions) {
     setEditedMapping(undefined);
     flow.send({ ...changes, mapping: undefined, excludedRows: undefined });

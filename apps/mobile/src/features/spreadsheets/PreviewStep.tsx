@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ActionBar, Text } from "@/components";
+import { ActionBar, Text, useBackButton } from "@/components";
 import { AmbiguityCard } from "./AmbiguityCard";
 import { ExcludedRows, Issues } from "./previewSections";
 import { RowCounts } from "./RowCounts";
@@ -19,6 +19,7 @@ export function PreviewStep({ flow, result }: StepProps) {
       : []),
     ...result.notices,
   ];
+  useBackButton(!flow.isBusy, flow.showColumns);
 
   function getDisabledReason() {
     if (flow.isBusy || errorMessage) return false;

@@ -19,13 +19,16 @@ export function StepScreen({
   children,
 }: PropsWithChildren<{ flow: ImportFlow; footer: ReactNode }>) {
   const { t } = useTranslation("spreadsheets");
-  const isCommitting = flow.isBusy && flow.request?.nextStep === "done";
   return (
     <Screen
       title={t(`types.${flow.type}.title`)}
       menu={[
         flow.step !== "file" &&
-          !isCommitting && { label: t("file.replace"), icon: FileUp, onPress: flow.chooseFile },
+          !flow.isCommitting && {
+            label: t("file.replace"),
+            icon: FileUp,
+            onPress: flow.chooseFile,
+          },
       ]}
       headerContent={
         <WorkflowSteps
@@ -44,12 +47,13 @@ export function StepScreen({
   );
 }
 
-function ChosenFile({ flow: { request, result, uploadPercent } }: { flow: ImportFlow }) {
+function ChosenFile({ flow }: { flow: ImportFlow }) {
+  const { request, result, uploadPercent, isCommitting } = flow;
   const { t } = useTranslation("spreadsheets");
   if (!request) return null;
   const { name, sizeBytes } = request.file;
   if (uploadPercent !== undefined) {
-    const serverActivity = request.nextStep === "done" ? "importing" : "checking";
+    const serverActivity = isCommitting ? "importing" : "checking";
     const activity = t(`activity.${uploadPercent < 100 ? "sending" : serverActivity}`);
     return <TransferRow name={name} activity={activity} percent={uploadPercent} />;
   }

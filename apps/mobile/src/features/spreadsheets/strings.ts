@@ -20,8 +20,8 @@ export const spreadsheetsStrings = {
     },
     "plan-lines": {
       title: "Import plan lines",
-      required: "Plan, item code, period, quantity",
-      optional: "Completed quantity",
+      required: "Item code, period, quantity",
+      optional: "Completed quantity, plan (if not this one)",
     },
   },
   steps: { file: "File", columns: "Columns", preview: "Preview", done: "Done" },
@@ -31,9 +31,9 @@ export const spreadsheetsStrings = {
     importing: "Importing the rows",
   },
   file: {
-    title: "Bring your own spreadsheet",
+    title: "Choose a spreadsheet",
     message:
-      "Choose an Excel or CSV file of up to 20 MB. Nothing is saved until you have seen the preview.",
+      "Excel and CSV files of up to 20 MB work. Nothing is saved until you have seen the preview.",
     choose: "Choose a file",
     replace: "Choose another file",
     sample: "Get a sample file",

@@ -85,15 +85,17 @@ export function useImport(type: ImportType, planType: string | undefined) {
 
   const { request } = state;
   const options = request?.options ?? {};
+  const isBusy = state.uploadPercent !== undefined;
+  const isCommitting = isBusy && request?.nextStep === "done";
   return {
     ...state,
     type,
     options,
-    isBusy: state.uploadPercent !== undefined,
+    isBusy,
+    isCommitting,
     chooseFile: () => void chooseFile(),
     /** Sends the file with the changed options, and shows nextStep once the server has answered. */
     send(changes: ImportOptions, nextStep: ImportStep = state.step) {
-      const isCommitting = request?.nextStep === "done" && state.uploadPercent !== undefined;
       if (!request || isCommitting) return;
       void sendRequest({ file: request.file, options: { ...options, ...changes }, nextStep });
     },

@@ -6,5 +6,6 @@ export { MaterialScreen } from "./materials/MaterialScreen";
 export { NewMaterialScreen } from "./materials/NewMaterialScreen";
 export { CountScreen } from "./moves/CountScreen";
 export { MaterialMovesScreen } from "./moves/MaterialMovesScreen";
+export { QuantityColumn } from "./QuantityColumn";
 export { StockScreen } from "./StockScreen";
 export { useItemCodeLookup } from "./useItemCodeLookup";

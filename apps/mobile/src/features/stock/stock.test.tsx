@@ -71,3 +71,12 @@ it("corrects a refused move under its clientId and capture time", async () => {
     quantity: 4,
   });
 });
+
+it("says that there is no stock when an Out is prefilled for 0 on hand", async () => {
+  const { phone, store } = await prepareOfflinePhone();
+  await store.dispatch(submitEntry(buildMoveEntry("out", 9)));
+
+  await renderApp({ path: `/materials/${material.id}/book?direction=out`, phone });
+
+  expect(await screen.findByText("There is no stock to book out.")).toBeOnTheScreen();
+});

@@ -7,8 +7,8 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import type { BomLine } from "@/api";
 import { Icon, IconButton, IconTile, QueryContent, Text } from "@/components";
+import { QuantityColumn } from "@/features/stock";
 import { formatQuantity, joinDetails } from "@/formatting";
-import { QuantityColumn } from "../QuantityColumn";
 import { ShowMoreRow } from "../ShowMoreRow";
 import { getTreeItem, useBomLevel, type TreeDirection } from "./bomTree";
 

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import CornerLeftUp from "lucide-react-native/icons/corner-left-up";
 import ListTree from "lucide-react-native/icons/list-tree";
+import Package from "lucide-react-native/icons/package";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
@@ -39,6 +40,11 @@ export function useBomLineActions(direction: TreeDirection) {
         label: t("boms.showWhereUsed"),
         icon: CornerLeftUp,
         onPress: () => router.push(`/boms/${materialId}?direction=whereUsed`),
+      },
+      {
+        label: t("openMaterial"),
+        icon: Package,
+        onPress: () => router.push(`/materials/${materialId}`),
       },
       canCreate &&
         isComponent && {

@@ -3,8 +3,8 @@ import Package from "lucide-react-native/icons/package";
 import { useTranslation } from "react-i18next";
 import type { MrpItem, MrpRun } from "@/api";
 import { IconTile, Row } from "@/components";
+import { QuantityColumn } from "@/features/stock";
 import { formatNumber, formatPeriod, formatQuantity, joinDetails, useDates } from "@/formatting";
-import { QuantityColumn } from "../QuantityColumn";
 import { openMrpItem } from "./openMrpItem";
 
 export function MrpItemRow({ run, item }: { run: MrpRun; item: MrpItem }) {

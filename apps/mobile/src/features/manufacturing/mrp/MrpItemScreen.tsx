@@ -15,11 +15,10 @@ import {
 } from "@/components";
 import { useExportAction } from "@/features/spreadsheets";
 import { formatNumber, formatPeriod, joinDetails, useDates } from "@/formatting";
-import { useIsAllowed } from "@/session";
-import { findFirstPlannedOrder } from "./findFirstPlannedOrder";
 import { Components, Demands } from "./relatedItems";
 import { useRunCreation, useSelectedRun } from "./runHooks";
 import { StaleBanner } from "./StaleBanner";
+import { useFirmOrderAction } from "./useFirmOrderAction";
 import { WeeklyTable } from "./WeeklyTable";
 
 export function MrpItemScreen() {
@@ -43,9 +42,7 @@ function ItemPlan({ detail, query }: { detail: MrpItemDetail; query: Query<unkno
   const { today } = useDates();
   const creation = useRunCreation();
   const exportAction = useExportAction("mrp-results", { runId: run.id, materialId });
-  const canCreateLine = useIsAllowed("createPlanLine");
-  // A stale run may still show the shortage that a new firm order has covered.
-  const plannedOrder = canCreateLine && !run.isStale && findFirstPlannedOrder(detail);
+  const firmOrderAction = useFirmOrderAction(detail);
   const settingsText = joinDetails(
     t("mrp.unit", { unit }),
     item.safetyStock > 0 && t("mrp.safetyStock", { quantity: formatNumber(item.safetyStock) }),
@@ -67,20 +64,7 @@ function ItemPlan({ detail, query }: { detail: MrpItemDetail; query: Query<unkno
         { label: t("boms.one"), icon: ListTree, onPress: () => router.push(`/boms/${materialId}`) },
       ]}
       toolbar={<StaleBanner run={run} creation={creation} />}
-      footer={
-        plannedOrder && (
-          <ActionBar
-            primary={{
-              label: t("mrp.firm"),
-              onPress: () =>
-                router.push({
-                  pathname: "/plans/mrp/new",
-                  params: { materialId, ...plannedOrder },
-                }),
-            }}
-          />
-        )
-      }
+      footer={firmOrderAction && <ActionBar primary={firmOrderAction} />}
     >
       <View className="gap-2 pt-3">
         <FigureCard

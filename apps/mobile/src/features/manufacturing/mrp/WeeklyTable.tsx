@@ -1,25 +1,20 @@
-import { useRef, type PropsWithChildren } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 import type { MrpPeriod } from "@/api";
 import { Card, Text } from "@/components";
 import { formatNumber, formatPeriodName } from "@/formatting";
 import type { ColorName } from "@/theme/tokens";
 
 type Figure = Exclude<keyof MrpPeriod, "periodKey" | "isLate">;
-
-const rowHeight = 36;
-const characterWidth = 9;
-const columnGap = 12;
-/** The weeks that stay in view before the first one in which something happens. */
-const leadingWeekCount = 1;
+type RowHeights = Partial<Record<Figure, number>>;
 
 const figureColors: Partial<Record<Figure, ColorName>> = {
   netRequirement: "danger-strong",
   plannedRelease: "info",
 };
 
-/** Leaves out the figures that would only repeat another or be empty. */
+/** Omits the optional figures that are all 0 or equal to another figure. */
 function listFigures(periods: MrpPeriod[]): Figure[] {
   const figures: (Figure | false)[] = [
     periods.some((week) => week.masterSchedule > 0) && "masterSchedule",
@@ -37,33 +32,45 @@ function formatCell(period: MrpPeriod, figure: Figure): string {
   return period[figure] === 0 && figure !== "projectedOnHand" ? "–" : formatNumber(period[figure]);
 }
 
-/** One column per week. The labels stay while the weeks scroll sideways. */
-export function WeeklyTable({ periods }: { periods: MrpPeriod[] }) {
-  const { t } = useTranslation("manufacturing");
-  const scrollView = useRef<ScrollView>(null);
-  const scale = useTextScale();
-  const figures = listFigures(periods);
-  const textLengths = periods.flatMap((week) =>
-    figures.map((name) => formatCell(week, name).length),
-  );
-  const columnWidth = Math.max(3, ...textLengths) * characterWidth * scale + columnGap;
+/** Returns the index of the week before the first one that has a requirement, receipt or release. */
+function findInitialIndex(periods: MrpPeriod[]): number {
   const firstActiveIndex = periods.findIndex(
     (week) => week.grossRequirement > 0 || week.firmReceipt > 0 || week.plannedRelease > 0,
   );
-  const initialOffset = Math.max(0, firstActiveIndex - leadingWeekCount) * columnWidth;
+  return Math.max(0, firstActiveIndex - 1);
+}
+
+/** One column per week, scrolling horizontally beside a fixed column of labels. */
+export function WeeklyTable({ periods }: { periods: MrpPeriod[] }) {
+  const { t } = useTranslation("manufacturing");
+  const scrollView = useRef<ScrollView>(null);
+  // A label wraps in large text, so each row takes the measured height of its label.
+  const [rowHeights, setRowHeights] = useState<RowHeights>({});
+  const figures = listFigures(periods);
+  const initialIndex = findInitialIndex(periods);
+
+  function scrollToColumn({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    scrollView.current?.scrollTo({ x: layout.x, animated: false });
+    scrollView.current?.flashScrollIndicators();
+  }
 
   return (
     <Card className="flex-row py-2">
-      <View aria-hidden className="max-w-[45%]">
-        {[t("lines.week"), ...figures.map((figure) => t(`mrp.figures.${figure}`))].map(
-          (label, index) => (
-            <Cell key={label} isHeader={index === 0}>
-              <Text color="secondary" numberOfLines={1} adjustsFontSizeToFit className="pr-1">
-                {label}
-              </Text>
-            </Cell>
-          ),
-        )}
+      <View aria-hidden className="max-w-[50%]">
+        <Text color="secondary" className="py-2">
+          {t("lines.week")}
+        </Text>
+        {figures.map((figure) => (
+          <View
+            key={figure}
+            className="border-t border-separator py-2 pr-1"
+            onLayout={({ nativeEvent: { layout } }) =>
+              setRowHeights((heights) => ({ ...heights, [figure]: layout.height }))
+            }
+          >
+            <Text color="secondary">{t(`mrp.figures.${figure}`)}</Text>
+          </View>
+        ))}
       </View>
       <ScrollView
         ref={scrollView}
@@ -71,63 +78,57 @@ export function WeeklyTable({ periods }: { periods: MrpPeriod[] }) {
         persistentScrollbar
         className="flex-1"
         contentContainerClassName="grow"
-        onContentSizeChange={() => {
-          scrollView.current?.scrollTo({ x: initialOffset, animated: false });
-          scrollView.current?.flashScrollIndicators();
-        }}
       >
-        {periods.map((period) => (
-          <View
+        {periods.map((period, index) => (
+          <WeekColumn
             key={period.periodKey}
-            accessible
-            role="group"
-            aria-label={[
-              formatPeriodName(period.periodKey),
-              ...figures.map((name) => `${t(`mrp.figures.${name}`)} ${formatNumber(period[name])}`),
-            ].join(", ")}
-            className="grow"
-            style={{ width: columnWidth }}
-          >
-            <Cell isHeader>
-              <Text weight="medium" color="secondary" className="text-right">
-                {Number(period.periodKey.slice(-2))}
-              </Text>
-            </Cell>
-            {figures.map((figure) => {
-              const color = period[figure] > 0 ? figureColors[figure] : undefined;
-              return (
-                <Cell key={figure}>
-                  <Text
-                    color={color}
-                    weight={color && "semibold"}
-                    numberOfLines={1}
-                    className="text-right"
-                  >
-                    {formatCell(period, figure)}
-                  </Text>
-                </Cell>
-              );
-            })}
-          </View>
+            {...{ period, figures, rowHeights }}
+            onLayout={index === initialIndex ? scrollToColumn : undefined}
+          />
         ))}
       </ScrollView>
     </Card>
   );
 }
 
-/** Text grows to at most twice its size. */
-function useTextScale(): number {
-  return Math.min(useWindowDimensions().fontScale, 2);
-}
+type WeekColumnProps = {
+  period: MrpPeriod;
+  figures: Figure[];
+  rowHeights: RowHeights;
+  onLayout?: (event: LayoutChangeEvent) => void;
+};
 
-/** Every cell has the same height, which keeps the labels level with the scrolled columns. */
-function Cell({ isHeader, children }: PropsWithChildren<{ isHeader?: boolean }>) {
+function WeekColumn({ period, figures, rowHeights, onLayout }: WeekColumnProps) {
+  const { t } = useTranslation("manufacturing");
+  const accessibleLabel = [
+    formatPeriodName(period.periodKey),
+    ...figures.map((figure) => `${t(`mrp.figures.${figure}`)} ${formatNumber(period[figure])}`),
+  ].join(", ");
   return (
     <View
-      className={isHeader ? "justify-center" : "justify-center border-t border-separator"}
-      style={{ height: rowHeight * useTextScale() }}
+      accessible
+      role="group"
+      aria-label={accessibleLabel}
+      className="min-w-10 grow"
+      onLayout={onLayout}
     >
-      {children}
+      <Text weight="medium" color="secondary" className="py-2 pl-3 text-right">
+        {Number(period.periodKey.slice(-2))}
+      </Text>
+      {figures.map((figure) => {
+        const color = period[figure] > 0 ? figureColors[figure] : undefined;
+        return (
+          <View
+            key={figure}
+            className="items-end justify-center border-t border-separator py-2 pl-3"
+            style={{ height: rowHeights[figure] }}
+          >
+            <Text color={color} weight={color && "semibold"}>
+              {formatCell(period, figure)}
+            </Text>
+          </View>
+        );
+      })}
     </View>
   );
 }

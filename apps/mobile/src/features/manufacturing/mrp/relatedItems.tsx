@@ -4,8 +4,8 @@ import Package from "lucide-react-native/icons/package";
 import { useTranslation } from "react-i18next";
 import { skipToken, usePagedList, type MrpDemand, type MrpItemDetail } from "@/api";
 import { Chip, IconTile, Row, Section } from "@/components";
+import { QuantityColumn } from "@/features/stock";
 import { formatNumber, formatPeriodName, joinDetails } from "@/formatting";
-import { QuantityColumn } from "../QuantityColumn";
 import { ShowMoreRow } from "../ShowMoreRow";
 import { openMrpItem } from "./openMrpItem";
 

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useDeletePlanLineMutation, useUpdatePlanLineMutation, type PlanLine } from "@/api";
 import {
@@ -19,6 +20,7 @@ import {
 import { PlanLineFields, planLineSchema } from "./PlanLineFields";
 import { usePlanTypeParam } from "./planTypes";
 
+/** The parameter quantity prefills the form in place of the saved quantity. */
 export function EditPlanLineScreen() {
   const { t } = useTranslation("manufacturing");
   const type = usePlanTypeParam();
@@ -32,6 +34,7 @@ export function EditPlanLineScreen() {
 function PlanLineForm({ line }: { line: PlanLine }) {
   const { t } = useTranslation(["manufacturing", "common"]);
   const { id, type, unit, forecastPeriodKey, forecastQuantity } = line;
+  const params = useLocalSearchParams<{ quantity?: string }>();
   const [updatePlanLine] = useUpdatePlanLineMutation();
   const [deletePlanLine] = useDeletePlanLineMutation();
   const form = useAppForm({
@@ -39,7 +42,7 @@ function PlanLineForm({ line }: { line: PlanLine }) {
     defaultValues: {
       itemCode: { id: line.materialId, label: line.itemName },
       periodKey: line.periodKey,
-      quantity: toNumberText(line.quantity),
+      quantity: params.quantity ?? toNumberText(line.quantity),
       completedQuantity: toNumberText(line.completedQuantity || undefined),
     },
     version: line.version,
@@ -58,6 +61,7 @@ function PlanLineForm({ line }: { line: PlanLine }) {
       item: line.itemName,
       period: formatPeriod(line.periodKey),
     }),
+    successMessage: t("lines.deleted"),
     deleteResource: () => deletePlanLine({ id }).unwrap(),
   });
 
@@ -92,6 +96,10 @@ function PlanLineForm({ line }: { line: PlanLine }) {
           type={type}
           unit={unit}
           savedPeriodKey={line.periodKey}
+          quantityAside={
+            params.quantity &&
+            t("lines.savedQuantity", { quantity: formatQuantity(line.quantity, unit) })
+          }
         />
       </FieldGroup>
     </FormScreen>

@@ -26,10 +26,12 @@ type PlanLineFieldsProps = {
   type: PlanLineType;
   unit: string | undefined;
   savedPeriodKey?: string;
+  quantityAside?: string;
 };
 
 /** The fields that both creating and editing offer. */
-export function PlanLineFields({ control, type, unit, savedPeriodKey }: PlanLineFieldsProps) {
+export function PlanLineFields(props: PlanLineFieldsProps) {
+  const { control, type, unit, savedPeriodKey, quantityAside } = props;
   const { t } = useTranslation("manufacturing");
   const dates = useDates();
   const { periodKind } = planTypes[type];
@@ -52,7 +54,13 @@ export function PlanLineFields({ control, type, unit, savedPeriodKey }: PlanLine
         label={t(type === "mrp" ? "lines.dueWeek" : `lines.${periodKind}`)}
         options={periodOptions}
       />
-      <NumberField control={control} name="quantity" label={t("lines.quantity")} unit={unit} />
+      <NumberField
+        control={control}
+        name="quantity"
+        label={t("lines.quantity")}
+        aside={quantityAside}
+        unit={unit}
+      />
       {periodKind === "week" && (
         <NumberField
           control={control}

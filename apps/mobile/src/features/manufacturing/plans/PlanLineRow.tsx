@@ -2,8 +2,8 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { PlanLine } from "@/api";
 import { Row } from "@/components";
+import { QuantityColumn } from "@/features/stock";
 import { formatNumber, formatQuantity, formatShortPeriod, joinDetails } from "@/formatting";
-import { QuantityColumn } from "../QuantityColumn";
 
 export function PlanLineRow({ line }: { line: PlanLine }) {
   const { t } = useTranslation("manufacturing");

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { zStockMoveDirection } from "@/api";
 import { FieldGroup, FormScreen, goBack, QueryGate, TextField } from "@/components";
 import { useQueueEntry, type CatalogueMaterial } from "@/offline";
 import { MaterialSummary } from "../MaterialSummary";
@@ -7,26 +8,37 @@ import { useMaterialQuery } from "../useMaterialQuery";
 import { BookingFields } from "./BookingFields";
 import { useBooking } from "./useBooking";
 
+type BookParams = { direction?: string; quantity?: string; comment?: string; queueEntry?: string };
+
+/** The parameters direction, quantity and comment prefill the form. */
 export function BookScreen() {
   const { t } = useTranslation("stock");
-  const { id, queueEntry } = useLocalSearchParams<{ id: string; queueEntry?: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <QueryGate query={useMaterialQuery(id)} title={t("booking.title")}>
-      {(material) => <BookForm material={material} clientId={queueEntry} />}
+      {(material) => <BookForm material={material} />}
     </QueryGate>
   );
 }
 
-function BookForm({ material, clientId }: { material: CatalogueMaterial; clientId?: string }) {
+function BookForm({ material }: { material: CatalogueMaterial }) {
   const { t } = useTranslation("stock");
-  const booking = useBooking({ material, queueEntry: useQueueEntry(clientId), onBooked: goBack });
+  const { direction, quantity, comment, queueEntry } = useLocalSearchParams<BookParams>();
+  const booking = useBooking({
+    material,
+    initialValues: { direction: zStockMoveDirection.safeParse(direction).data, quantity, comment },
+    queueEntry: useQueueEntry(queueEntry),
+    onBooked: goBack,
+  });
   const { form, submitLabel, shortageMessage } = booking;
   return (
     <FormScreen
       title={t("booking.title")}
       form={form}
       submitLabel={submitLabel}
-      disabledReason={!!shortageMessage && t("booking.lowerQuantity")}
+      disabledReason={
+        !!shortageMessage && t(material.onHand > 0 ? "booking.lowerQuantity" : "booking.noStock")
+      }
     >
       <FieldGroup>
         <MaterialSummary material={material} />

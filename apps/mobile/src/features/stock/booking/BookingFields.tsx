@@ -9,8 +9,15 @@ import { parseNumberText } from "@/formatting";
 import { directionIcons } from "../directionIcons";
 import type { Booking } from "./useBooking";
 
+type BookingFieldsProps = {
+  booking: Booking;
+  /** "done" adds iOS's Done bar to the number pad, for a screen without a keyboard toolbar. */
+  returnKeyType?: "default" | "done";
+};
+
 /** The direction and the quantity of a move. */
-export function BookingFields({ booking: { form, shortageMessage } }: { booking: Booking }) {
+export function BookingFields({ booking, returnKeyType = "default" }: BookingFieldsProps) {
+  const { form, shortageMessage } = booking;
   const { t } = useTranslation("stock");
   const { field: direction } = useController({ control: form.control, name: "direction" });
   const { field: quantity, fieldState } = useController({
@@ -52,7 +59,7 @@ export function BookingFields({ booking: { form, shortageMessage } }: { booking:
               onSubmitEditing={() => Keyboard.dismiss()}
               status={errorMessage ? "error" : undefined}
               inputMode="numeric"
-              returnKeyType="default"
+              returnKeyType={returnKeyType}
               selectTextOnFocus
               isLarge
             />
@@ -64,15 +71,9 @@ export function BookingFields({ booking: { form, shortageMessage } }: { booking:
   );
 }
 
-function StepButton({
-  icon,
-  label,
-  onPress,
-}: {
-  icon: IconComponent;
-  label: string;
-  onPress: () => void;
-}) {
+type StepButtonProps = { icon: IconComponent; label: string; onPress: () => void };
+
+function StepButton({ icon, label, onPress }: StepButtonProps) {
   return (
     <Pressable
       role="button"

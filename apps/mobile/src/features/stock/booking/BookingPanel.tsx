@@ -18,10 +18,18 @@ type BookingPanelProps = {
 };
 
 /** Books the material that was just scanned. */
-export function BookingPanel({ onCancel, ...options }: BookingPanelProps) {
+export function BookingPanel({
+  material,
+  initialDirection,
+  onBooked,
+  onCancel,
+}: BookingPanelProps) {
   const { t } = useTranslation(["stock", "common"]);
-  const { material } = options;
-  const booking = useBooking(options);
+  const booking = useBooking({
+    material,
+    initialValues: { direction: initialDirection },
+    onBooked,
+  });
   const { form, submitLabel, shortageMessage } = booking;
   const [hasComment, setHasComment] = useState(false);
 
@@ -34,7 +42,7 @@ export function BookingPanel({ onCancel, ...options }: BookingPanelProps) {
       >
         <MaterialSummary material={material} />
       </Pressable>
-      <BookingFields booking={booking} />
+      <BookingFields booking={booking} returnKeyType="done" />
       {hasComment && (
         <TextField
           control={form.control}

@@ -99,7 +99,7 @@ it("ignores the last code for three seconds after resuming", async () => {
   expect(screen.getByText("O-ring")).toBeOnTheScreen();
 });
 
-it("goes on to the next code in the same direction", async () => {
+it("keeps the direction for the next code", async () => {
   serveStock((await openScan()).server, 3);
   readCode("MAT-0012");
   await userEvent.press(screen.getByRole("radio", { name: "Out" }));

@@ -10,7 +10,7 @@ import { useMaterialSource } from "../MaterialField";
 import { BookingPanel } from "./BookingPanel";
 import { NotFoundPanel } from "./NotFoundPanel";
 
-/** Reads a code, books its material, and goes straight on to the next code. */
+/** Reads a code, books its material, and resumes scanning. */
 export function ScanScreen() {
   const { t } = useTranslation("stock");
   const isFocused = useIsFocused();
@@ -18,7 +18,7 @@ export function ScanScreen() {
   const materialSource = useMaterialSource();
   const [code, setCode] = useState<string>();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  // A delivery or a pick list is a run of moves in one direction.
+  // Consecutive moves of one delivery or pick list have the same direction.
   const [lastDirection, setLastDirection] = useState<StockMoveDirection>();
   const material = useMaterial(
     code && catalogue.data && findMaterialByScan(catalogue.data, code)?.id,

@@ -17,19 +17,14 @@ const schema = z.object({
 
 type BookingOptions = {
   material: CatalogueMaterial;
-  initialDirection?: StockMoveDirection;
+  initialValues: Partial<z.input<typeof schema>>;
   /** The refused entry that this booking corrects. */
   queueEntry?: QueueEntry;
   onBooked: (direction: StockMoveDirection) => void;
 };
 
 /** The form of a stock move. It refuses an Out above the shown stock, and queues everything else. */
-export function useBooking({
-  material,
-  initialDirection = "in",
-  queueEntry,
-  onBooked,
-}: BookingOptions) {
+export function useBooking({ material, initialValues, queueEntry, onBooked }: BookingOptions) {
   const { t } = useTranslation(["stock", "common"]);
   const dispatch = useAppDispatch();
   const { showToast } = useFeedback();
@@ -41,9 +36,9 @@ export function useBooking({
   const form = useAppForm({
     schema,
     defaultValues: {
-      direction: queuedMove?.direction ?? initialDirection,
-      quantity: String(queuedMove?.quantity ?? 1),
-      comment: queuedMove?.comment ?? "",
+      direction: queuedMove?.direction ?? initialValues.direction ?? "in",
+      quantity: String(queuedMove?.quantity ?? initialValues.quantity ?? 1),
+      comment: queuedMove?.comment ?? initialValues.comment ?? "",
     },
     async save(values) {
       const { direction } = values;

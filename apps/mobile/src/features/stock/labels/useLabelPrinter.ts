@@ -4,7 +4,7 @@ import type { CatalogueMaterial } from "@/offline";
 import { useServices } from "@/services/ServicesContext";
 import { buildLabelPage } from "./buildLabelPage";
 
-/** Ten pages. The codes are encoded on the JavaScript thread, which more would block for seconds. */
+/** Ten pages. QR encoding runs on the JavaScript thread, and a larger batch blocks it for seconds. */
 const maxLabelCount = 210;
 
 export function useLabelPrinter(): (materials: CatalogueMaterial[]) => void {

@@ -4,15 +4,15 @@ import Package from "lucide-react-native/icons/package";
 import Printer from "lucide-react-native/icons/printer";
 import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { IconTile, ListScreen, Row, Text, useSearch, type ScreenProps } from "@/components";
+import { IconTile, ListScreen, Row, useSearch, type ScreenProps } from "@/components";
 import { useExportAction, useImportAction } from "@/features/spreadsheets";
 import { formatNumber, joinDetails } from "@/formatting";
 import { useMaterial, useMaterialSearch } from "@/offline";
 import { useIsAllowed } from "@/session";
 import { useLabelPrinter } from "../labels/useLabelPrinter";
+import { QuantityColumn } from "../QuantityColumn";
 
-/** Lists the offline catalogue, so that it needs no connection and search needs no pause in typing. */
+/** Lists the offline catalogue, so it needs no connection and its search needs no debounce. */
 export function MaterialList({ isArchived, ...screen }: ScreenProps & { isArchived: boolean }) {
   const { t } = useTranslation("stock");
   const parameters = useLocalSearchParams<{ search?: string }>();
@@ -68,14 +68,11 @@ function MaterialRow({ id }: { id: string }) {
       title={name}
       subtitle={joinDetails(code, location)}
       trailing={
-        <View className="shrink items-end">
-          <Text variant="control" weight="semibold" color={onHand === 0 ? "secondary" : "text"}>
-            {formatNumber(onHand)}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {unit}
-          </Text>
-        </View>
+        <QuantityColumn
+          quantity={formatNumber(onHand)}
+          color={onHand === 0 ? "secondary" : "text"}
+          caption={unit}
+        />
       }
       onPress={() => router.push(`/materials/${id}`)}
     />

@@ -24,13 +24,9 @@ export function MaterialScreen() {
   );
 }
 
-function MaterialDetail({
-  material,
-  query,
-}: {
-  material: CatalogueMaterial;
-  query: Query<unknown>;
-}) {
+type MaterialDetailProps = { material: CatalogueMaterial; query: Query<unknown> };
+
+function MaterialDetail({ material, query }: MaterialDetailProps) {
   const { t } = useTranslation("stock");
   const { id, name, code, unit, barcodes } = material;
   // The catalogue lacks the planning values and the allowed actions.

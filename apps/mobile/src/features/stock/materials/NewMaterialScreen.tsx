@@ -1,19 +1,21 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useCreateMaterialMutation } from "@/api";
-import { FormScreen, useAppForm } from "@/components";
+import { FormScreen, goBack, useAppForm } from "@/components";
 import { MaterialFields } from "./MaterialFields";
 import { materialSchema, toMaterialValues } from "./materialSchema";
 
+/** With the parameter code, the form is prefilled and returns to the scanner that read the code. */
 export function NewMaterialScreen() {
   const { t } = useTranslation("stock");
+  const { code } = useLocalSearchParams<{ code?: string }>();
   const [createMaterial] = useCreateMaterialMutation();
   const form = useAppForm({
     schema: materialSchema,
-    defaultValues: toMaterialValues({}),
-    draftKey: "newMaterial",
+    defaultValues: toMaterialValues({ code }),
+    draftKey: code ? undefined : "newMaterial",
     save: (values, { id }) => createMaterial({ materialInput: { ...values, id } }).unwrap(),
-    onSaved: ({ id }) => router.replace(`/materials/${id}`),
+    onSaved: ({ id }) => (code ? goBack() : router.replace(`/materials/${id}`)),
   });
   return (
     <FormScreen title={t("material.new")} form={form} submitLabel={t("material.create")}>

@@ -2,10 +2,11 @@ import { router } from "expo-router";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import { useTranslation } from "react-i18next";
 import type { StockMove } from "@/api";
-import { IconTile, Row, Text } from "@/components";
+import { IconTile, Row } from "@/components";
 import { joinDetails, useDates } from "@/formatting";
 import { directionIcons } from "../directionIcons";
 import { formatStockChange } from "../formatStockChange";
+import { QuantityColumn } from "../QuantityColumn";
 
 /** With showsMaterial, as in the plant's list, the row names its material and opens it. */
 export function MoveRow({ move, showsMaterial }: { move: StockMove; showsMaterial?: boolean }) {
@@ -30,14 +31,10 @@ export function MoveRow({ move, showsMaterial }: { move: StockMove; showsMateria
         move.comment,
       )}
       trailing={
-        <Text
-          weight="semibold"
+        <QuantityColumn
+          quantity={formatStockChange(isIn ? quantity : -quantity, unit)}
           color={isIn ? "success" : "text"}
-          numberOfLines={2}
-          className="shrink text-right"
-        >
-          {formatStockChange(isIn ? quantity : -quantity, unit)}
-        </Text>
+        />
       }
       onPress={showsMaterial ? () => router.push(`/materials/${move.materialId}`) : undefined}
     />
