@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Board } from "@/api/generated/endpoints";
 import { test as plantTest } from "../support/fixtures";
-import { findField, openPath, pressButton, pressMenuAction } from "../support/phone";
+import { findField, findText, openPath, pressButton, pressMenuAction } from "../support/phone";
 import { capture, captureStates, test } from "../support/screenshots";
 
 test("Do tab", async ({ openDemo }) => {
@@ -48,6 +48,13 @@ test("board value", async ({ openDemo }) => {
   await pressButton(page, /^Tool changes/);
   await pressButton(page, "Enter value");
   await capture(page, "boards/value--colour");
+
+  await page.context().setOffline(true);
+  await findField(page, "Value").fill("3");
+  await page.getByRole("radio", { name: "Amber" }).click();
+  await pressButton(page, "Save value");
+  await findText(page, "Waiting to send").waitFor();
+  await capture(page, "boards/detail--waiting");
 });
 
 plantTest("boards with no, extreme and long content", async ({ plant, openPhone }) => {

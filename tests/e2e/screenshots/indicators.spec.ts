@@ -45,6 +45,11 @@ test("actual entry", async ({ openDemo }) => {
   await pressButton(page, "Save actual");
   await page.getByText(/^Replace the actual/).waitFor();
   await capture(page, "indicators/actual--replace");
+
+  await page.context().setOffline(true);
+  await pressButton(page, "Replace");
+  await findText(page, "Waiting to send").waitFor();
+  await capture(page, "indicators/detail--waiting");
 });
 
 test("indicator charts", async ({ openDemo }) => {
@@ -84,6 +89,16 @@ plantTest("indicators with no and long content", async ({ plant, openPhone }) =>
     const actual = { clientId: randomUUID(), periodKey, value: 1_600_000.25 - index * 90_000 };
     await plant.head.post(`/indicators/${id}/actuals`, actual);
   }
+  const overdue = await plant.head.post<Indicator>("/indicators", {
+    name: "Audit findings",
+    target: 3,
+    direction: "lower",
+  });
+  await plant.head.post(`/indicators/${overdue.id}/actuals`, {
+    clientId: randomUUID(),
+    periodKey: series[0]?.periodKey,
+    value: 2,
+  });
   await page.reload();
   await findText(page, "Missed").waitFor();
   await capture(page, "indicators/list--long-title");

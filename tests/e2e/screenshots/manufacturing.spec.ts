@@ -1,4 +1,6 @@
+import type { Page } from "@playwright/test";
 import type { Material } from "@/api/generated/endpoints";
+import { getPeriodKey } from "@/formatting/periods";
 import { test as emptyPlantTest } from "../support/fixtures";
 import {
   findButton,
@@ -8,12 +10,20 @@ import {
   pressMenuAction,
   pressTab,
 } from "../support/phone";
+import { getDate } from "../support/plant";
 import { capture, captureStates, test } from "../support/screenshots";
+
+async function captureNoMatch(page: Page, name: string) {
+  await pressButton(page, "Search");
+  await page.getByRole("searchbox").fill("zinc");
+  await findText(page, "No matches").waitFor();
+  await capture(page, `${name}--no-match`);
+}
 
 test("plans", async ({ openDemo }) => {
   const page = await openDemo("lead", "/manufacturing");
   await findText(page, /shortages$/).waitFor();
-  await capture(page, "manufacturing/hub");
+  await captureStates(page, "manufacturing/hub");
 
   await pressButton(page, /^Master schedule/);
   await captureStates(page, "manufacturing/mps");
@@ -57,6 +67,7 @@ test("MRP", async ({ openDemo }) => {
   await captureStates(page, "manufacturing/mrp");
   await pressMenuAction(page, "Recompute");
   await findText(page, /^Run 2/).waitFor();
+  await findText(page, /^MRP found/).waitFor({ state: "hidden" });
   await pressMenuAction(page, "Earlier runs");
   await capture(page, "manufacturing/mrp--runs");
   await page.getByRole("radio", { name: "Run 1" }).click();
@@ -65,6 +76,12 @@ test("MRP", async ({ openDemo }) => {
   await pressButton(page, "Show latest");
   await findButton(page, "Enter as a firm order").waitFor();
   await captureStates(page, "manufacturing/mrp-item");
+
+  await openPath(page, "/mrp");
+  await pressButton(page, /^O-ring/);
+  await capture(page, "manufacturing/mrp-item--late");
+  await pressButton(page, /firm order$/);
+  await capture(page, "manufacturing/line--from-mrp");
 });
 
 emptyPlantTest("empty, no match and long titles", async ({ plant: { lead }, openPhone }) => {
@@ -83,7 +100,16 @@ emptyPlantTest("empty, no match and long titles", async ({ plant: { lead }, open
   });
   await lead.post("/bom-lines", { parentItemCode: "A", childItemCode: "B", qtyPer: 12345.678 });
   await lead.post("/mrp-runs");
+  const periodKey = getPeriodKey("week", getDate(0));
+  await lead.post("/plan-lines", { type: "mps", itemCode: "A", periodKey, quantity: 1234567.5 });
   await page.setViewportSize({ width: 320, height: 640 });
+  for (const path of ["/plans/mps", "/boms"]) {
+    const listName = `manufacturing/${path.split("/").at(-1)}`;
+    await openPath(page, path);
+    await findText(page, name).waitFor();
+    await capture(page, `${listName}--long`);
+    await captureNoMatch(page, listName);
+  }
   await openPath(page, `/boms/${parent.id}`);
   await capture(page, "manufacturing/bom--long");
   await openPath(page, `/mrp/${child.id}`);
@@ -91,8 +117,5 @@ emptyPlantTest("empty, no match and long titles", async ({ plant: { lead }, open
   await openPath(page, "/mrp");
   await pressTab(page, "All items");
   await capture(page, "manufacturing/mrp--long");
-  await pressButton(page, "Search");
-  await page.getByRole("searchbox").fill("zinc");
-  await findText(page, "No matches").waitFor();
-  await capture(page, "manufacturing/mrp--no-match");
+  await captureNoMatch(page, "manufacturing/mrp");
 });

@@ -1,3 +1,4 @@
+import { enlargeText } from "../support/accessibility";
 import { chooseFile, readRoverPartsList } from "../support/files";
 import { test } from "../support/fixtures";
 import { findButton, findText, openPath, pickOption, pressButton } from "../support/phone";
@@ -6,6 +7,9 @@ import { capture } from "../support/screenshots";
 test("import", async ({ plant, openPhone }) => {
   const page = await openPhone(plant.lead, "/import/materials");
   await capture(page, "import/file");
+  await chooseFile(page, "drawing.pdf", "%PDF-1.7");
+  await findText(page, /^This file cannot be read/).waitFor();
+  await capture(page, "import/file--unreadable");
   await chooseFile(page, "parts_list.csv", await readRoverPartsList());
   await pickOption(page, "Code", "part #");
   await capture(page, "import/columns");
@@ -31,4 +35,12 @@ test("import", async ({ plant, openPhone }) => {
   await pressButton(page, "Preview the import");
   await findText(page, "Decimal separator").waitFor();
   await capture(page, "import/preview--ambiguous");
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.context().setOffline(true);
+  await page.getByRole("radio", { name: "Decimal comma" }).click();
+  await findButton(page, "Check again").waitFor();
+  await capture(page, "import/preview--offline");
+  await enlargeText(page);
+  await capture(page, "import/preview--large-text");
 });

@@ -1,4 +1,6 @@
 import { join } from "node:path";
+import type { Page } from "@playwright/test";
+import { enlargeText } from "../support/accessibility";
 import { test as plantTest } from "../support/fixtures";
 import { screenshotDirectory } from "../support/paths";
 import {
@@ -10,11 +12,20 @@ import {
   pressTab,
 } from "../support/phone";
 import { getDate } from "../support/plant";
-import { capture, captureStates, test } from "../support/screenshots";
+import { capture, captureStates, captureWholeScreen, test } from "../support/screenshots";
 import { createMaterial } from "../support/stock";
 
+async function saveLabels(page: Page, name: string) {
+  const popup = page.waitForEvent("popup");
+  await pressMenuAction(page, "Print labels for this list");
+  const labelPage = await popup;
+  await labelPage.waitForLoadState();
+  await labelPage.pdf({ path: join(screenshotDirectory, `${name}.pdf`), preferCSSPageSize: true });
+  await labelPage.close();
+}
+
 test("scan without a camera", async ({ openDemo }) => {
-  const page = await openDemo("member", "/scan");
+  const page = await openDemo("lead", "/scan");
   await findText(page, "Scanning needs the camera").waitFor();
   await capture(page, "scan/permission");
 
@@ -24,6 +35,14 @@ test("scan without a camera", async ({ openDemo }) => {
 
   await pressButton(page, "Search materials");
   await capture(page, "scan/search");
+
+  await page.getByRole("radio", { name: "MAT-0012" }).click();
+  await pressButton(page, "Add a comment");
+  await page.context().setOffline(true);
+  await findText(page, /^Offline/).waitFor();
+  await capture(page, "scan/booking--offline");
+  await enlargeText(page);
+  await capture(page, "scan/booking--large-text");
 });
 
 test("materials", async ({ openDemo }) => {
@@ -36,19 +55,15 @@ test("materials", async ({ openDemo }) => {
   await capture(page, "stock/archived");
 
   await pressTab(page, "Materials");
-  const [labelPage] = await Promise.all([
-    page.waitForEvent("popup"),
-    pressMenuAction(page, "Print labels for this list"),
-  ]);
-  await labelPage.setViewportSize({ width: 794, height: 1123 });
-  await labelPage.screenshot({ path: join(screenshotDirectory, "stock/labels.png") });
-  await labelPage.close();
+  await saveLabels(page, "stock/labels");
 
   await pressButton(page, "Search");
   await page.getByRole("searchbox").fill("turbine");
   await capture(page, "stock/materials--no-match");
   await pressButton(page, "New material");
   await capture(page, "stock/new-material");
+  await pressButton(page, "Create material");
+  await captureWholeScreen(page, "stock/new-material--invalid");
 });
 
 test("material", async ({ openDemo }) => {
@@ -58,16 +73,17 @@ test("material", async ({ openDemo }) => {
   const { pathname } = new URL(page.url());
 
   await findText(page, "Lead time").waitFor();
+  await captureWholeScreen(page, "stock/material--whole");
   await pressButton(page, "More actions");
   await capture(page, "stock/material--menu");
   await pressButton(page, "Count stock");
   await findField(page, "Counted quantity").fill("2");
   await capture(page, "stock/count");
 
-  for (const name of ["book", "edit"]) {
-    await openPath(page, `${pathname}/${name}`);
-    await capture(page, `stock/material-${name}`);
-  }
+  await openPath(page, `${pathname}/edit`);
+  await capture(page, "stock/material-edit");
+  await openPath(page, `${pathname}/book?direction=out&quantity=5`);
+  await captureStates(page, "stock/material-book");
 });
 
 test("moves of a material", async ({ openDemo }) => {
@@ -93,7 +109,12 @@ test("orders", async ({ openDemo }) => {
   await pressMenuAction(page, "Edit order");
   await capture(page, "orders/edit");
 
-  await openPath(page, "/orders/new");
+  await openPath(page, "/orders");
+  await pressButton(page, "Search");
+  await page.getByRole("searchbox").fill("turbine");
+  await findText(page, "No matches").waitFor();
+  await capture(page, "orders/list--no-match");
+  await pressButton(page, "New order");
   await capture(page, "orders/new");
 });
 
@@ -126,10 +147,25 @@ plantTest("empty lists and long titles", async ({ plant, openPhone }) => {
     "orders/list": "/orders",
     "orders/order": `/orders/${order.id}`,
   };
+  for (let index = 0; index < 22; index++) {
+    await createMaterial(plant, {
+      code: `VALVE-HOUSING-DN${index}`,
+      name: title.slice(0, 10 + 4 * index),
+      location: "Rack B-04",
+    });
+  }
+  await openPath(page, "/materials");
+  await findText(page, "23 materials").waitFor();
+  await saveLabels(page, "stock/labels--long");
+
   await page.setViewportSize({ width: 320, height: 640 });
   for (const [name, path] of Object.entries(pathsByName)) {
     await openPath(page, path);
     await findText(page, title).first().waitFor();
     await capture(page, `${name}--long`);
   }
+});
+
+test("form that the role may not use", async ({ openDemo }) => {
+  await capture(await openDemo("member", "/materials/new"), "stock/new-material--not-allowed");
 });

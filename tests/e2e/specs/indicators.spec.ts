@@ -128,6 +128,19 @@ test("touching a missed period offers a topic for that period", async ({ plant, 
   await expect(page).toHaveURL(new RegExp(`/topics/new.*sourceKey=${getMonth(-6).key}`));
 });
 
+test("the list names a finished period that has no actual", async ({ plant, openPhone }) => {
+  const path = await createScrapRate(plant);
+  await plant.head.post(`${path}/actuals`, {
+    clientId: randomUUID(),
+    periodKey: getMonth(-2).key,
+    value: 4,
+  });
+
+  const page = await openPhone(plant.member, "/indicators");
+
+  await expect(findText(page, `${lastMonth.label.split(" ")[0]} not entered`)).toBeVisible();
+});
+
 test("a new target does not change a past verdict", async ({ plant, openPhone }) => {
   const page = await openPhone(plant.head, await createScrapRate(plant, [6]));
 

@@ -73,5 +73,5 @@ test("the sample file passes the preview", async ({ plant, openPhone }) => {
   await chooseFile(page, sample.name, sample.content);
   await pressButton(page, "Preview the import");
 
-  await expect(findText(page, "No problems found.")).toBeVisible();
+  await expect(findText(page, "No problems found")).toBeVisible();
 });

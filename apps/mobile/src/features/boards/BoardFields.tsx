@@ -18,7 +18,7 @@ type BoardFieldsProps = {
 
 export function BoardFields({ control }: BoardFieldsProps) {
   const { t } = useTranslation(["boards", "metrics"]);
-  const direction = useWatch({ control, name: "direction" });
+  const [direction, unit] = useWatch({ control, name: ["direction", "unit"] });
   return (
     <>
       <FieldGroup>
@@ -32,6 +32,7 @@ export function BoardFields({ control }: BoardFieldsProps) {
           control={control}
           name="amberThreshold"
           label={t(`thresholds.labels.${direction}.amber`)}
+          unit={unit}
           allowsNegative
           isOptional
         />
@@ -39,6 +40,7 @@ export function BoardFields({ control }: BoardFieldsProps) {
           control={control}
           name="redThreshold"
           label={t(`thresholds.labels.${direction}.red`)}
+          unit={unit}
           hint={t("thresholds.hint")}
           allowsNegative
           isOptional

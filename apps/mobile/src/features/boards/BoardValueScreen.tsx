@@ -138,7 +138,7 @@ function ValueField({ control, board, onSubmit }: ValueFieldProps) {
       autoFocus
       status={passedStatus && "warning"}
       below={
-        passedStatus && <InlineMessage tone="warning" text={t(`values.turns.${passedStatus}`)} />
+        passedStatus && <InlineMessage tone="warning" text={t(`values.warnings.${passedStatus}`)} />
       }
       onSubmitEditing={onSubmit}
     />

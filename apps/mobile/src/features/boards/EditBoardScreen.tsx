@@ -8,7 +8,7 @@ import { BoardFields, boardSchema } from "./BoardFields";
 export function EditBoardScreen() {
   const { t } = useTranslation("boards");
   return (
-    <ResourceGate operationId="getBoard" title={t("edit")}>
+    <ResourceGate operationId="getBoard" requiredAction="edit" title={t("edit")}>
       {(board) => <BoardForm board={board} />}
     </ResourceGate>
   );

@@ -1,20 +1,28 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useCreateBoardMutation } from "@/api";
-import { FormScreen, useAppForm } from "@/components";
-import { toPickedDepartment } from "@/features/directory";
-import { useCurrentUser } from "@/session";
+import { FormScreen, PermissionGate, useAppForm } from "@/components";
+import { useDefaultDepartment } from "@/features/directory";
 import { BoardFields, boardSchema } from "./BoardFields";
 
 export function NewBoardScreen() {
   const { t } = useTranslation("boards");
-  const user = useCurrentUser();
+  return (
+    <PermissionGate operationId="createBoard" title={t("new")}>
+      <NewBoardForm />
+    </PermissionGate>
+  );
+}
+
+function NewBoardForm() {
+  const { t } = useTranslation("boards");
+  const defaultDepartment = useDefaultDepartment();
   const [createBoard] = useCreateBoardMutation();
   const form = useAppForm({
     schema: boardSchema,
     defaultValues: {
       name: "",
-      departmentId: toPickedDepartment(user),
+      departmentId: defaultDepartment,
       unit: "",
       amberThreshold: "",
       redThreshold: "",

@@ -11,7 +11,6 @@ export const boardsStrings = {
   emptyTitle: "No boards yet",
   emptyMessage: "A board shows how a line or machine is doing: green, amber or red.",
   statuses: { green: "Green", amber: "Amber", red: "Red" },
-  noValue: "–",
   noValueYet: "No value yet",
   waitingValue: "{{value}} waiting to send",
   chart: {
@@ -40,7 +39,10 @@ export const boardsStrings = {
     value: "Value",
     last: "Last: {{value}}",
     status: "Colour",
-    turns: { amber: "This turns the board amber.", red: "This turns the board red." },
+    warnings: {
+      amber: "With this value the board is amber.",
+      red: "With this value the board is red.",
+    },
     save: "Save value",
     saved: "Value saved",
     notAllowed: "Only people in {{department}} can enter values on this board.",

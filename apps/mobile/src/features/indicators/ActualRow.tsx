@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Indicator, IndicatorActual } from "@/api";
 import { Chip, Row, Text } from "@/components";
-import { formatPeriod, formatQuantity, joinDetails, useDates } from "@/formatting";
+import { appendUnit, formatPeriod, formatQuantity, joinDetails, useDates } from "@/formatting";
+import { formatActual } from "./formatActual";
 import { openActualForm } from "./openActualForm";
 import { getVerdict, verdictStyles } from "./verdict";
 
@@ -32,7 +33,7 @@ export function ActualRow({ actual, indicator }: ActualRowProps) {
             color={replacedAt ? "secondary" : "text"}
             className="shrink text-right"
           >
-            {formatQuantity(value, indicator.unit)}
+            {appendUnit(formatActual(value, indicator), indicator.unit)}
           </Text>
           {replacedAt ? (
             <Chip label={t("actuals.replaced")} />

@@ -8,7 +8,7 @@ import { IndicatorFields, indicatorSchema } from "./IndicatorFields";
 export function EditIndicatorScreen() {
   const { t } = useTranslation("indicators");
   return (
-    <ResourceGate operationId="getIndicator" title={t("edit")}>
+    <ResourceGate operationId="getIndicator" requiredAction="edit" title={t("edit")}>
       {(indicator) => <IndicatorForm indicator={indicator} />}
     </ResourceGate>
   );

@@ -52,15 +52,17 @@ export function IndicatorChart({ points, unit, ...selection }: IndicatorChartPro
       axisLabels={points.map((point) => formatShortPeriod(point.periodKey, { hasYear }))}
     >
       {!isLineChart && <Bars values={values} getColor={getColor} />}
-      <TargetLine points={points} unit={unit} />
+      <TargetLine points={points} unit={unit} hasBars={!isLineChart} />
       {isLineChart && <LineSeries values={values} getColor={getColor} />}
       {isLineChart && <MissingMarks values={values} />}
     </Chart>
   );
 }
 
+type TargetLineProps = Pick<IndicatorChartProps, "points" | "unit"> & { hasBars: boolean };
+
 /** Steps wherever the target changed. Its label names the last target, above the lowest actuals. */
-function TargetLine({ points, unit }: Pick<IndicatorChartProps, "points" | "unit">) {
+function TargetLine({ points, unit, hasBars }: TargetLineProps) {
   const { t } = useTranslation("indicators");
   const { left, right, slotWidth, getX, getY } = useChart();
   const target = points.at(-1)?.target;
@@ -86,6 +88,7 @@ function TargetLine({ points, unit }: Pick<IndicatorChartProps, "points" | "unit
     .sort((a, b) => a.peak - b.peak || b.index - a.index);
   const labelUnit = unit.length <= maxLabelUnitLength ? unit : undefined;
   const x = getX(labelSlot?.index ?? 0);
+  const labelValue = hasBars ? Math.max(target, labelSlot?.peak ?? target) : target;
   const isAtStart = x - left < 2 * targetLabelHalfWidth;
   const isAtEnd = right - x < 2 * targetLabelHalfWidth;
 
@@ -94,7 +97,7 @@ function TargetLine({ points, unit }: Pick<IndicatorChartProps, "points" | "unit
       <Path d={path} stroke={colors.text} strokeDasharray="4 3" fill="none" />
       <ChartText
         x={isAtStart ? left : isAtEnd ? right : x}
-        y={getY(target) - 10}
+        y={getY(labelValue) - 10}
         textAnchor={isAtStart ? "start" : isAtEnd ? "end" : "middle"}
         color="text"
         hasOutline

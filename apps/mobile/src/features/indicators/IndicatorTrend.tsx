@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { Indicator, IndicatorPoint } from "@/api";
 import { Card, Chip, SegmentedControl, Text } from "@/components";
-import { StartTopicCallout } from "@/features/metrics";
-import { formatNumber, formatPeriod, formatQuantity, joinDetails } from "@/formatting";
+import { MetricFigure, StartTopicCallout } from "@/features/metrics";
+import { formatPeriod, formatQuantity, joinDetails } from "@/formatting";
+import { formatActual } from "./formatActual";
 import { IndicatorChart } from "./IndicatorChart";
 import { getVerdict, verdictStyles } from "./verdict";
 
@@ -62,10 +63,13 @@ function PeriodFigure({ point, indicator }: { point: IndicatorPoint; indicator: 
   const { t } = useTranslation("indicators");
   const { periodKey, value, target } = point;
   const verdict = getVerdict(point);
-  const difference = formatNumber(new Big(value ?? 0).minus(target).abs().toNumber());
+  const difference = formatActual(new Big(value ?? 0).minus(target).abs().toNumber(), indicator);
   const hasEarlierTarget = target !== indicator.target;
   return (
-    <View aria-live="polite" className="flex-row flex-wrap items-center justify-between gap-x-3">
+    <View
+      aria-live="polite"
+      className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1"
+    >
       <View className="shrink">
         <Text variant="caption">
           {joinDetails(
@@ -74,9 +78,10 @@ function PeriodFigure({ point, indicator }: { point: IndicatorPoint; indicator: 
               t("earlierTarget", { target: formatQuantity(target, indicator.unit) }),
           )}
         </Text>
-        <Text variant="figure" color={value === undefined ? "secondary" : "text"}>
-          {value === undefined ? t("noValue") : formatQuantity(value, indicator.unit)}
-        </Text>
+        <MetricFigure
+          numberText={value === undefined ? undefined : formatActual(value, indicator)}
+          unit={indicator.unit}
+        />
       </View>
       <Chip
         tone={verdictStyles[verdict].tone}

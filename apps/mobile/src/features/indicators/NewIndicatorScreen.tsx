@@ -1,20 +1,28 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useCreateIndicatorMutation } from "@/api";
-import { FormScreen, useAppForm } from "@/components";
-import { toPickedDepartment } from "@/features/directory";
-import { useCurrentUser } from "@/session";
+import { FormScreen, PermissionGate, useAppForm } from "@/components";
+import { useDefaultDepartment } from "@/features/directory";
 import { IndicatorFields, indicatorSchema } from "./IndicatorFields";
 
 export function NewIndicatorScreen() {
   const { t } = useTranslation("indicators");
-  const user = useCurrentUser();
+  return (
+    <PermissionGate operationId="createIndicator" title={t("new")}>
+      <NewIndicatorForm />
+    </PermissionGate>
+  );
+}
+
+function NewIndicatorForm() {
+  const { t } = useTranslation("indicators");
+  const defaultDepartment = useDefaultDepartment();
   const [createIndicator] = useCreateIndicatorMutation();
   const form = useAppForm({
     schema: indicatorSchema,
     defaultValues: {
       name: "",
-      departmentId: toPickedDepartment(user),
+      departmentId: defaultDepartment,
       unit: "",
       target: "",
       direction: "higher",

@@ -12,6 +12,7 @@ export const indicatorsStrings = {
   emptyMessage: "An indicator follows one figure against its target, by month or by quarter.",
   verdicts: { met: "Met", missed: "Missed", missing: "No actual" },
   missedBy: "Missed by {{difference}}",
+  missingPeriod: "{{period}} not entered",
   noValue: "–",
   targets: { higher: "Target ≥ {{target}}", lower: "Target ≤ {{target}}" },
   target: "Target {{target}}",

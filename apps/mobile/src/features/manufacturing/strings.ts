@@ -48,6 +48,7 @@ export const manufacturingStrings = {
     upcoming: "Upcoming",
     month: "Month",
     week: "Week",
+    thisWeek: "This week",
     dueWeek: "Week due",
     quantity: "Quantity",
     completed: "Completed so far",
@@ -126,7 +127,7 @@ export const manufacturingStrings = {
     neverRunMessage:
       "It nets the master schedule against bills of materials and stock, and lists what runs short.",
     stale: {
-      superseded: "There is a later run than this ({{time}})",
+      superseded: "This is an earlier run ({{time}})",
       plan: "The plan changed since this run ({{time}})",
       bom: "A bill of materials changed since this run ({{time}})",
       material: "Planning data changed since this run ({{time}})",
@@ -167,6 +168,7 @@ export const manufacturingStrings = {
       plannedReceipt: "Arrives in week",
       plannedRelease: "Order in week",
     },
+    scrollHint: "Swipe for all weeks",
     lateNote: "Late: the first week includes a quantity that was due earlier.",
     unit: "Quantities in {{unit}}",
     safetyStock: "Safety stock {{quantity}}",

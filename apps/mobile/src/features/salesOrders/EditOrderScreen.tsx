@@ -8,7 +8,7 @@ import { OrderFields, orderSchema } from "./OrderFields";
 export function EditOrderScreen() {
   const { t } = useTranslation("salesOrders");
   return (
-    <ResourceGate operationId="getSalesOrder" title={t("edit")}>
+    <ResourceGate operationId="getSalesOrder" requiredAction="edit" title={t("edit")}>
       {(order) => <EditOrderForm order={order} />}
     </ResourceGate>
   );

@@ -1,12 +1,21 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useCreateSalesOrderMutation } from "@/api";
-import { FormScreen, useAppForm } from "@/components";
+import { FormScreen, PermissionGate, useAppForm } from "@/components";
 import { toPickedMaterial, useItemCodeLookup } from "@/features/stock";
 import { useMaterial } from "@/offline";
 import { OrderFields, orderSchema } from "./OrderFields";
 
 export function NewOrderScreen() {
+  const { t } = useTranslation("salesOrders");
+  return (
+    <PermissionGate operationId="createSalesOrder" title={t("new")}>
+      <NewOrderForm />
+    </PermissionGate>
+  );
+}
+
+function NewOrderForm() {
   const { t } = useTranslation("salesOrders");
   const { materialId } = useLocalSearchParams<{ materialId?: string }>();
   const material = useMaterial(materialId);

@@ -14,7 +14,6 @@ import {
   Row,
   ScrollScreen,
   Section,
-  ValueRow,
   WorkflowSteps,
 } from "@/components";
 import { History } from "@/features/history";
@@ -85,10 +84,6 @@ function OrderDetail({ order, query }: { order: SalesOrder; query: Query<SalesOr
             onPress={openBooking}
           />
         )}
-      </Section>
-      <Section title={t("details")}>
-        <ValueRow label={t("number")} value={number} />
-        <ValueRow label={t("customer")} value={customer} />
       </Section>
       <History refType="sales_order" refId={id} />
     </ScrollScreen>

@@ -27,7 +27,6 @@ export const salesOrdersStrings = {
   ordered: "Ordered",
   onHand: "{{quantity}} on hand",
   dueDate: "Due date",
-  details: "Details",
   shortage: "{{quantity}} short",
   bookOut: "Book the goods out of stock",
   ship: {

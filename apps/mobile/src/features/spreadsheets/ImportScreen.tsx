@@ -1,6 +1,7 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
 import { zImportType, type ImportType } from "@/api";
-import { useIsAllowed } from "@/session";
+import { PermissionGate } from "@/components";
 import { ColumnsStep } from "./ColumnsStep";
 import { DoneStep } from "./DoneStep";
 import { FileStep } from "./FileStep";
@@ -8,11 +9,15 @@ import { PreviewStep } from "./PreviewStep";
 import { useImport } from "./useImport";
 
 export function ImportScreen() {
+  const { t } = useTranslation("spreadsheets");
   const params = useLocalSearchParams<{ type: string; planType?: string }>();
   const type = zImportType.safeParse(params.type).data;
-  const isAllowed = useIsAllowed("importSpreadsheet");
-  if (!type || !isAllowed) return <Redirect href="/" />;
-  return <ImportSteps type={type} planType={params.planType} />;
+  if (!type) return <Redirect href="/" />;
+  return (
+    <PermissionGate operationId="importSpreadsheet" title={t(`types.${type}.title`)}>
+      <ImportSteps type={type} planType={params.planType} />
+    </PermissionGate>
+  );
 }
 
 function ImportSteps({ type, planType }: { type: ImportType; planType?: string }) {

@@ -1,6 +1,7 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ActionBar, Text, useBackButton } from "@/components";
+import { ActionBar, Text, useBackButton, VerdictCard } from "@/components";
 import { AmbiguityCard } from "./AmbiguityCard";
 import { ExcludedRows, Issues } from "./previewSections";
 import { RowCounts } from "./RowCounts";
@@ -12,8 +13,8 @@ export function PreviewStep({ flow, result }: StepProps) {
   const excludedRows = options.excludedRows ?? [];
   const writeCount = result.newCount + result.changedCount;
   const hasAmbiguity = result.ambiguities.length > 0;
+  const isReady = result.canCommit && writeCount > 0;
   const notices = [
-    ...(result.canCommit ? [t("preview.ready")] : []),
     ...(result.duplicateCount > 0
       ? [t("preview.duplicates", { count: result.duplicateCount })]
       : []),
@@ -32,10 +33,7 @@ export function PreviewStep({ flow, result }: StepProps) {
   const mainAction = errorMessage
     ? { label: t("preview.checkAgain"), onPress: () => flow.send({}) }
     : {
-        label:
-          result.canCommit && writeCount > 0
-            ? t("preview.commitRows", { count: writeCount })
-            : t("preview.commit"),
+        label: isReady ? t("preview.commitRows", { count: writeCount }) : t("preview.commit"),
         onPress: () => flow.send({}, "done"),
       };
 
@@ -55,7 +53,17 @@ export function PreviewStep({ flow, result }: StepProps) {
         />
       }
     >
-      <RowCounts result={result} />
+      {result.canCommit && (
+        <View className="-mb-4">
+          <VerdictCard
+            icon={CircleCheck}
+            tone="success"
+            title={t("preview.ready")}
+            subtitle={isReady ? t("preview.unsaved") : undefined}
+          />
+        </View>
+      )}
+      {!hasAmbiguity && <RowCounts result={result} />}
       <View className="gap-1 px-4 pt-2">
         {notices.map((notice) => (
           <Text key={notice} variant="caption">

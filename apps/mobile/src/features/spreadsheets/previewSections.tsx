@@ -24,26 +24,26 @@ export function Issues({ result: { issues, issueCount, issueRows }, onExclude }:
       }
     >
       {groupIssuesByRow(issues).map(([row, rowIssues]) => (
-        <View
-          key={row ?? 0}
-          className="flex-row items-start gap-3 border-b border-separator bg-surface px-4 py-3"
-        >
-          <IconTile icon={CircleAlert} tone="danger" />
-          <View className="flex-1 gap-1">
-            <Text weight="semibold">{row ? t("row", { row }) : t("preview.wholeFile")}</Text>
+        <View key={row ?? 0} className="border-b border-separator bg-surface px-4 pb-3 pt-2">
+          <View className="min-h-11 flex-row items-center gap-3">
+            <IconTile icon={CircleAlert} tone="danger" />
+            <Text weight="semibold" className="flex-1">
+              {row ? t("row", { row }) : t("preview.wholeFile")}
+            </Text>
+            {row !== undefined && (
+              <TextButton
+                variant="caption"
+                label={t("preview.exclude")}
+                accessibleLabel={t("preview.excludeRow", { row })}
+                onPress={() => onExclude([row])}
+              />
+            )}
+          </View>
+          <View className="gap-1 pl-12">
             {rowIssues.map((issue, index) => (
               <IssueText key={index} issue={issue} />
             ))}
           </View>
-          {row !== undefined && (
-            <TextButton
-              variant="caption"
-              className="-mt-3"
-              label={t("preview.exclude")}
-              accessibleLabel={t("preview.excludeRow", { row })}
-              onPress={() => onExclude([row])}
-            />
-          )}
         </View>
       ))}
       <UnlistedCount count={issueCount - issues.length} />

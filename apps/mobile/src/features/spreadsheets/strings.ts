@@ -62,7 +62,8 @@ export const spreadsheetsStrings = {
   rowCount_other: "{{count, number}} rows",
   counts: { new: "New", changed: "Changed", unchanged: "Unchanged", excluded: "Left out" },
   preview: {
-    ready: "No problems found.",
+    ready: "No problems found",
+    unsaved: "Nothing is saved until you import.",
     duplicates_one: "1 row repeats another and counts once.",
     duplicates_other: "{{count, number}} rows repeat others and count once.",
     problems_one: "1 problem",

@@ -17,7 +17,7 @@ const schema = z.object({ qtyPer: zNumberText.pipe(zBomLineQuantity) });
 export function EditBomLineScreen() {
   const { t } = useTranslation("manufacturing");
   return (
-    <ResourceGate operationId="getBomLine" title={t("boms.edit")}>
+    <ResourceGate operationId="getBomLine" requiredAction="edit" title={t("boms.edit")}>
       {(line) => <BomLineForm line={line} />}
     </ResourceGate>
   );

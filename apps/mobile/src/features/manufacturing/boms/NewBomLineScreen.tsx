@@ -8,6 +8,7 @@ import {
   FormScreen,
   goBack,
   NumberField,
+  PermissionGate,
   useAppForm,
   useFeedback,
   zNumberText,
@@ -23,6 +24,15 @@ const schema = z.object({
 });
 
 export function NewBomLineScreen() {
+  const { t } = useTranslation("manufacturing");
+  return (
+    <PermissionGate operationId="createBomLine" title={t("boms.add")}>
+      <NewBomLineForm />
+    </PermissionGate>
+  );
+}
+
+function NewBomLineForm() {
   const { t } = useTranslation("manufacturing");
   const { parentMaterialId } = useLocalSearchParams<{ parentMaterialId?: string }>();
   const parent = useMaterial(parentMaterialId);

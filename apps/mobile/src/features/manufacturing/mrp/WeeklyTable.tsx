@@ -1,8 +1,9 @@
+import MoveHorizontal from "lucide-react-native/icons/move-horizontal";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 import type { MrpPeriod } from "@/api";
-import { Card, Text } from "@/components";
+import { Card, Icon, Text } from "@/components";
 import { formatNumber, formatPeriodName } from "@/formatting";
 import type { ColorName } from "@/theme/tokens";
 
@@ -46,6 +47,8 @@ export function WeeklyTable({ periods }: { periods: MrpPeriod[] }) {
   const scrollView = useRef<ScrollView>(null);
   // A label wraps in large text, so each row takes the measured height of its label.
   const [rowHeights, setRowHeights] = useState<RowHeights>({});
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
   const figures = listFigures(periods);
   const initialIndex = findInitialIndex(periods);
 
@@ -55,38 +58,53 @@ export function WeeklyTable({ periods }: { periods: MrpPeriod[] }) {
   }
 
   return (
-    <Card className="flex-row py-2">
-      <View aria-hidden className="max-w-[50%]">
-        <Text color="secondary" className="py-2">
-          {t("lines.week")}
-        </Text>
-        {figures.map((figure) => (
-          <View
-            key={figure}
-            className="border-t border-separator py-2 pr-1"
-            onLayout={({ nativeEvent: { layout } }) =>
-              setRowHeights((heights) => ({ ...heights, [figure]: layout.height }))
-            }
-          >
-            <Text color="secondary">{t(`mrp.figures.${figure}`)}</Text>
-          </View>
-        ))}
+    <Card className="py-2">
+      <View className="flex-row">
+        <View aria-hidden className="max-w-[50%]">
+          <Text color="secondary" className="py-2">
+            {t("lines.week")}
+          </Text>
+          {figures.map((figure) => (
+            <View
+              key={figure}
+              className="border-t border-separator py-2 pr-1"
+              onLayout={({ nativeEvent: { layout } }) =>
+                setRowHeights((heights) => ({ ...heights, [figure]: layout.height }))
+              }
+            >
+              <Text color="secondary">{t(`mrp.figures.${figure}`)}</Text>
+            </View>
+          ))}
+        </View>
+        <ScrollView
+          ref={scrollView}
+          horizontal
+          persistentScrollbar
+          className="flex-1"
+          contentContainerClassName="grow"
+          onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+          onContentSizeChange={setContentWidth}
+        >
+          {periods.map((period, index) => (
+            <WeekColumn
+              key={period.periodKey}
+              {...{ period, figures, rowHeights }}
+              onLayout={index === initialIndex ? scrollToColumn : undefined}
+            />
+          ))}
+        </ScrollView>
       </View>
-      <ScrollView
-        ref={scrollView}
-        horizontal
-        persistentScrollbar
-        className="flex-1"
-        contentContainerClassName="grow"
-      >
-        {periods.map((period, index) => (
-          <WeekColumn
-            key={period.periodKey}
-            {...{ period, figures, rowHeights }}
-            onLayout={index === initialIndex ? scrollToColumn : undefined}
-          />
-        ))}
-      </ScrollView>
+      {contentWidth - viewportWidth > 1 && (
+        <View
+          aria-hidden
+          className="flex-row items-center justify-end gap-1.5 border-t border-separator pb-1 pt-2"
+        >
+          <Icon icon={MoveHorizontal} size={14} />
+          <Text variant="caption" className="shrink">
+            {t("mrp.scrollHint")}
+          </Text>
+        </View>
+      )}
     </Card>
   );
 }

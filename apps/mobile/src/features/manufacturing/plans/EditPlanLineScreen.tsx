@@ -25,7 +25,7 @@ export function EditPlanLineScreen() {
   const { t } = useTranslation("manufacturing");
   const type = usePlanTypeParam();
   return (
-    <ResourceGate operationId="getPlanLine" title={t(`plans.${type}.edit`)}>
+    <ResourceGate operationId="getPlanLine" requiredAction="edit" title={t(`plans.${type}.edit`)}>
       {(line) => <PlanLineForm line={line} />}
     </ResourceGate>
   );

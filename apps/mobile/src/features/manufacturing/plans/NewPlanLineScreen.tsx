@@ -2,15 +2,32 @@ import { useLocalSearchParams } from "expo-router";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCreatePlanLineMutation } from "@/api";
-import { FieldGroup, FormScreen, goBack, useAppForm, useFeedback } from "@/components";
+import {
+  FieldGroup,
+  FormScreen,
+  goBack,
+  PermissionGate,
+  useAppForm,
+  useFeedback,
+} from "@/components";
 import { MaterialField, toPickedMaterial, useItemCodeLookup } from "@/features/stock";
 import { getPeriodKey, useDates } from "@/formatting";
 import { useMaterial } from "@/offline";
 import { PlanLineFields, planLineSchema } from "./PlanLineFields";
 import { planTypes, usePlanTypeParam } from "./planTypes";
 
-/** The parameters materialId, periodKey and quantity prefill the form. */
 export function NewPlanLineScreen() {
+  const { t } = useTranslation("manufacturing");
+  const type = usePlanTypeParam();
+  return (
+    <PermissionGate operationId="createPlanLine" title={t(`plans.${type}.new`)}>
+      <NewPlanLineForm />
+    </PermissionGate>
+  );
+}
+
+/** The parameters materialId, periodKey and quantity prefill the form. */
+function NewPlanLineForm() {
   const { t } = useTranslation("manufacturing");
   const type = usePlanTypeParam();
   const params = useLocalSearchParams<{

@@ -52,6 +52,7 @@ export function PlanLineFields(props: PlanLineFieldsProps) {
         control={control}
         name="periodKey"
         label={t(type === "mrp" ? "lines.dueWeek" : `lines.${periodKind}`)}
+        hint={formatWeekDates(chosenKey, dates)}
         options={periodOptions}
       />
       <NumberField

@@ -1,9 +1,11 @@
+import i18next from "i18next";
 import {
   addCalendarDays,
   addPeriods,
   getPeriodKey,
   getPeriodKind,
   getPeriodStart,
+  joinDetails,
   type DateFormatter,
 } from "@/formatting";
 
@@ -19,9 +21,12 @@ export function listPeriodKeys(kind: "week" | "month", today: string, savedKey?:
   return savedKey && !keys.includes(savedKey) ? [...keys, savedKey].sort() : keys;
 }
 
-/** "1 Mar – 7 Mar" for a week. A month needs no dates. */
+/** "1 Mar – 7 Mar" or "1 Mar – 7 Mar · This week" for a week, and undefined for a month. */
 export function formatWeekDates(periodKey: string, dates: DateFormatter): string | undefined {
   if (getPeriodKind(periodKey) !== "week") return undefined;
   const monday = getPeriodStart(periodKey);
-  return `${dates.formatDate(monday)} – ${dates.formatDate(addCalendarDays(monday, 6))}`;
+  return joinDetails(
+    `${dates.formatDate(monday)} – ${dates.formatDate(addCalendarDays(monday, 6))}`,
+    periodKey === getPeriodKey("week", dates.today) && i18next.t("manufacturing:lines.thisWeek"),
+  );
 }

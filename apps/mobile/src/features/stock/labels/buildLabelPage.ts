@@ -29,7 +29,7 @@ function renderLabel({ code, name, location }: LabelContent): Html {
     <div class="text">
       <div class="code">${code}</div>
       <div class="name">${name}</div>
-      <div>${location}</div>
+      <div class="location">${location}</div>
     </div>
   </div>`;
 }
@@ -76,7 +76,10 @@ export function buildLabelPage(title: string, materials: LabelContent[]): string
             overflow-wrap: anywhere;
           }
           .code {
-            font-size: 12pt;
+            max-height: 3.6em;
+            overflow: hidden;
+            font-size: 11pt;
+            line-height: 1.2;
             font-weight: bold;
           }
           .name {
@@ -84,6 +87,11 @@ export function buildLabelPage(title: string, materials: LabelContent[]): string
             margin: 1mm 0;
             overflow: hidden;
             line-height: 1.2;
+          }
+          .location {
+            overflow: hidden;
+            white-space: nowrap;
+            text-overflow: ellipsis;
           }
         </style>
       </head>

@@ -7,7 +7,7 @@ import { materialSchema, toMaterialValues } from "./materialSchema";
 export function EditMaterialScreen() {
   const { t } = useTranslation("stock");
   return (
-    <ResourceGate operationId="getMaterial" title={t("material.edit")}>
+    <ResourceGate operationId="getMaterial" requiredAction="edit" title={t("material.edit")}>
       {(material) => <EditMaterialForm material={material} />}
     </ResourceGate>
   );

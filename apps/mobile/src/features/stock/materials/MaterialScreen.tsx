@@ -51,13 +51,11 @@ function MaterialDetail({ material, query }: MaterialDetailProps) {
     >
       <StockCard material={material} safetyStock={details?.safetyStock} />
       <RecentMoves materialId={id} />
-      <Section title={t("material.details")}>
-        <ValueRow label={t("material.name")} value={name} />
-        <ValueRow label={t("material.code")} value={code} />
-        {barcodes.length > 0 && (
+      {barcodes.length > 0 && (
+        <Section title={t("material.details")}>
           <ValueRow label={t("barcodes.title")} value={barcodes.join("\n")} />
-        )}
-      </Section>
+        </Section>
+      )}
       <Section title={t("material.planning")}>
         {details && (
           <>

@@ -1,12 +1,21 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useCreateMaterialMutation } from "@/api";
-import { FormScreen, goBack, useAppForm } from "@/components";
+import { FormScreen, goBack, PermissionGate, useAppForm } from "@/components";
 import { MaterialFields } from "./MaterialFields";
 import { materialSchema, toMaterialValues } from "./materialSchema";
 
-/** With the parameter code, the form is prefilled and returns to the scanner that read the code. */
 export function NewMaterialScreen() {
+  const { t } = useTranslation("stock");
+  return (
+    <PermissionGate operationId="createMaterial" title={t("material.new")}>
+      <NewMaterialForm />
+    </PermissionGate>
+  );
+}
+
+/** With the parameter code, the form is prefilled and returns to the scanner that read the code. */
+function NewMaterialForm() {
   const { t } = useTranslation("stock");
   const { code } = useLocalSearchParams<{ code?: string }>();
   const [createMaterial] = useCreateMaterialMutation();

@@ -33,7 +33,7 @@ export function StockCard({ material, safetyStock = 0 }: StockCardProps) {
       {location ? (
         <View className="flex-row items-center gap-1.5">
           <Icon icon={MapPin} size={16} />
-          <Text color="neutral" className="flex-1">
+          <Text color="neutral" selectable className="flex-1">
             {location}
           </Text>
         </View>

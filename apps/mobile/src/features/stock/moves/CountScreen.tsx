@@ -8,6 +8,7 @@ import {
   FormScreen,
   goBack,
   NumberField,
+  PermissionGate,
   QueryGate,
   Text,
   TextField,
@@ -29,10 +30,13 @@ const schema = z.object({
 export function CountScreen() {
   const { t } = useTranslation("stock");
   const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useMaterialQuery(id);
   return (
-    <QueryGate query={useMaterialQuery(id)} title={t("count.title")}>
-      {(material) => <CountForm material={material} />}
-    </QueryGate>
+    <PermissionGate operationId="createStockCount" title={t("count.title")}>
+      <QueryGate query={query} title={t("count.title")}>
+        {(material) => <CountForm material={material} />}
+      </QueryGate>
+    </PermissionGate>
   );
 }
 
