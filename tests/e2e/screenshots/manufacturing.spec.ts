@@ -23,7 +23,7 @@ async function captureNoMatch(page: Page, name: string) {
 test("plans", async ({ openDemo }) => {
   const page = await openDemo("lead", "/manufacturing");
   await findText(page, /shortages$/).waitFor();
-  await captureStates(page, "manufacturing/hub");
+  await capture(page, "manufacturing/hub");
 
   await pressButton(page, /^Master schedule/);
   await captureStates(page, "manufacturing/mps");

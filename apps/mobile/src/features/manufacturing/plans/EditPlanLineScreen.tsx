@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useDeletePlanLineMutation, useUpdatePlanLineMutation, type PlanLine } from "@/api";
 import {
@@ -54,6 +55,8 @@ function PlanLineForm({ line }: { line: PlanLine }) {
     onSaved: goBack,
   });
 
+  // Leaving a deleted line must not ask about its unsaved changes.
+  const isDeleted = useRef(false);
   const deleteAction = useDeleteAction({
     label: t("lines.delete"),
     question: t("lines.deleteQuestion"),
@@ -62,7 +65,10 @@ function PlanLineForm({ line }: { line: PlanLine }) {
       period: formatPeriod(line.periodKey),
     }),
     successMessage: t("lines.deleted"),
-    deleteResource: () => deletePlanLine({ id }).unwrap(),
+    async deleteResource() {
+      await deletePlanLine({ id }).unwrap();
+      isDeleted.current = true;
+    },
   });
 
   return (
@@ -70,7 +76,7 @@ function PlanLineForm({ line }: { line: PlanLine }) {
       title={t(`plans.${type}.edit`)}
       subtitle={joinDetails(line.itemCode, line.itemName)}
       menu={[line.allowedActions.includes("delete") && deleteAction]}
-      form={form}
+      form={{ ...form, getIsSaved: () => isDeleted.current || form.getIsSaved() }}
       submitLabel={t("common:saveChanges")}
     >
       {forecastPeriodKey && (
