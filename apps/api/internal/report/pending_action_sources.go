@@ -1,10 +1,13 @@
 package report
 
 import (
+	"fmt"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"rondel/internal/database"
+	"rondel/internal/message"
 	"rondel/internal/model"
 	"rondel/internal/policy"
 )
@@ -19,36 +22,52 @@ func selectRecordsAwaitingReview(db *gorm.DB, actor policy.Actor) *gorm.DB {
 			NULL::text AS topic_kind, nullif(lot, '') AS lot, false AS needs_new_owner`)
 }
 
-// selectPendingActions is the union of the sources that apply to the actor, who is responsible for
-// departmentIDs. It omits the others, because planning a source takes longer than reading it.
-func selectPendingActions(db *gorm.DB, actor policy.Actor, departmentIDs []uuid.UUID) *gorm.DB {
+// selectPendingActions is the union of the sources that apply to the actor. It looks up what
+// is escalated to them first, because planning a union with those subqueries takes longer than reading it.
+func selectPendingActions(db *gorm.DB, actor policy.Actor) (*gorm.DB, error) {
+	departmentIDs, err := message.FindResponsibleDepartmentIDs(db, actor)
+	if err != nil {
+		return nil, err
+	}
+	escalatedProjectIDs, err := findLeaderlessProjectIDs(db, departmentIDs)
+	if err != nil {
+		return nil, err
+	}
 	union := selectRecordsAwaitingReview(db, actor).Where("department_id IN ?", departmentIDs)
 	addSource := func(source *gorm.DB) { union = db.Raw("(?) UNION ALL (?)", union, source) }
 	addSource(selectTopicsToDecide(db, actor, departmentIDs))
 	if actor.Role != model.RoleMember {
-		addSource(selectNodesAwaitingLead(db, actor, departmentIDs))
+		addSource(selectNodesToDecide(db, actor, escalatedProjectIDs).Where("nodes.state = 'submitted'"))
+		addSource(selectNodesToDecide(db, actor, escalatedProjectIDs).Where("nodes.state <> 'submitted' AND " + model.UnassignedNodeCondition))
 	}
 	if actor.Role == model.RoleHead || actor.Role == model.RoleManager {
 		addSource(selectChangesToApprove(db, actor))
 	}
-	return union
+	return union, nil
 }
 
-// selectNodesAwaitingLead is the SQL form of policy.IsNodeTurn for an actor who is not a member,
-// without the actor's own work.
-func selectNodesAwaitingLead(db *gorm.DB, actor policy.Actor, departmentIDs []uuid.UUID) *gorm.DB {
-	isTurn := db.Where("projects.owner_id = ?", actor.UserID)
+func findLeaderlessProjectIDs(db *gorm.DB, departmentIDs []uuid.UUID) ([]uuid.UUID, error) {
+	if len(departmentIDs) == 0 {
+		return nil, nil
+	}
+	var projectIDs []uuid.UUID
+	err := db.Table("projects").Where("department_id IN ?", departmentIDs).Where(model.LeaderlessProjectCondition).Pluck("id", &projectIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("find leaderless projects of %d departments: %w", len(departmentIDs), err)
+	}
+	return projectIDs, nil
+}
+
+// selectNodesToDecide is the SQL form of policy.IsNodeTurn for an actor who is not a member. The
+// caller adds the condition under which a node awaits a lead.
+func selectNodesToDecide(db *gorm.DB, actor policy.Actor, escalatedProjectIDs []uuid.UUID) *gorm.DB {
+	isTurn := db.Where("projects.owner_id = ?", actor.UserID).Or("projects.id IN ?", escalatedProjectIDs)
 	if actor.Role == model.RoleLead {
 		isTurn = isTurn.Or("projects.department_id = ?", actor.DepartmentID)
 	}
-	if len(departmentIDs) > 0 {
-		isTurn = isTurn.Or("projects.department_id IN ? AND "+model.LeaderlessProjectCondition, departmentIDs)
-	}
-	return db.Table("nodes").Joins("JOIN projects ON projects.id = nodes.project_id").Scopes(database.InOrganisation(actor.OrgID)).
+	return db.Table("nodes").Joins("JOIN projects ON projects.id = nodes.project_id").Where(isTurn).
 		Select(`nodes.id, 'node', nodes.title, nodes.updated_at, nodes.owner_id, projects.number, projects.title, NULL, NULL, NULL,
-			nodes.state <> 'submitted'`).
-		Where(isTurn).Where("nodes.state IN ('todo', 'in_progress', 'rejected', 'submitted')").
-		Where("(nodes.state = 'submitted' OR nodes.owner_id = ANY (" + model.InactiveUserIDs + "))")
+			nodes.state <> 'submitted'`)
 }
 
 // selectChangesToApprove is the SQL form of policy.CanApproveChange for a head or a manager.

@@ -10,7 +10,6 @@ import (
 	"gorm.io/gorm"
 
 	"rondel/internal/database"
-	"rondel/internal/message"
 	"rondel/internal/model"
 	"rondel/internal/policy"
 )
@@ -53,11 +52,11 @@ var pendingActionKeyset = database.Keyset[PendingAction, time.Time]{
 // ListPendingActions returns what awaits the actor's decision, newest first.
 func (s *Service) ListPendingActions(ctx context.Context, actor policy.Actor, request database.PageRequest) (PendingActionPage, error) {
 	db := s.DB.WithContext(ctx)
-	departmentIDs, err := message.FindResponsibleDepartmentIDs(db, actor)
+	source, err := selectPendingActions(db, actor)
 	if err != nil {
 		return PendingActionPage{}, err
 	}
-	return findPendingActions(db, selectPendingActions(db, actor, departmentIDs), request)
+	return findPendingActions(db, source, request)
 }
 
 func findPendingActions(db, source *gorm.DB, request database.PageRequest) (PendingActionPage, error) {
