@@ -41,3 +41,11 @@ func getValueOrZero[T any](value *T) T {
 func toUserSummary(user model.UserSummary) openapi.UserSummary {
 	return openapi.UserSummary{ID: user.ID, DisplayName: user.DisplayName, Active: user.Active}
 }
+
+func omitZeroValue[T comparable](value T) *T {
+	var zero T
+	if value == zero {
+		return nil
+	}
+	return &value
+}

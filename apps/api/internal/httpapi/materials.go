@@ -102,10 +102,3 @@ func toMaterialChange(row inventory.CatalogueRow) openapi.MaterialChange {
 		OnHand:   int(row.OnHand),
 	}
 }
-
-func omitBlankText(text string) *string {
-	if text == "" {
-		return nil
-	}
-	return &text
-}

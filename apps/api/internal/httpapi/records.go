@@ -85,7 +85,7 @@ func toQualityRecordSummary(record qualityrecord.RecordView) openapi.QualityReco
 		OutputTitle:     record.OutputTitle,
 		TemplateVersion: record.TemplateVersion,
 		Headline:        record.Headline,
-		Lot:             omitBlankText(record.Lot),
+		Lot:             omitZeroValue(record.Lot),
 		Material:        toQualityRecordMaterial(record),
 		OutOfSpec:       record.OutOfSpec,
 		Verdict:         openapi.QualityRecordVerdict(record.GetVerdict()),
@@ -112,7 +112,7 @@ func toQualityRecord(record qualityrecord.RecordView) openapi.QualityRecord {
 		DepartmentName:         record.DepartmentName,
 		Values:                 record.FieldValues,
 		Headline:               record.Headline,
-		Lot:                    omitBlankText(record.Lot),
+		Lot:                    omitZeroValue(record.Lot),
 		Material:               toQualityRecordMaterial(record),
 		OutOfSpec:              record.OutOfSpec,
 		OutOfSpecKeys:          record.OutOfSpecKeys,
@@ -145,7 +145,7 @@ func toQualityRecordReview(record qualityrecord.RecordView) *openapi.QualityReco
 	}
 	return &openapi.QualityRecordReview{
 		Disposition: openapi.QualityRecordDisposition(*record.Disposition),
-		Comment:     omitBlankText(record.ReviewComment),
+		Comment:     omitZeroValue(record.ReviewComment),
 		Reviewer:    toUserSummary(*record.Reviewer),
 		ReviewedAt:  *record.ReviewedAt,
 	}

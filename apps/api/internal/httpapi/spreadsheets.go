@@ -161,11 +161,3 @@ func toImportIssue(issue spreadsheet.Issue) openapi.ImportIssue {
 		Message: issue.Message,
 	}
 }
-
-func omitZeroValue[T comparable](value T) *T {
-	var zero T
-	if value == zero {
-		return nil
-	}
-	return &value
-}
