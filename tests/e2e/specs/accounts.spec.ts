@@ -229,6 +229,23 @@ test("an invitation that starts from a department is for that department", async
   await expect(findButton(page, "Department: Paint shop")).toBeVisible();
 });
 
+test("a department without a head gets one from its member list", async ({ plant, openPhone }) => {
+  await deactivateUser(plant.admin, plant.head);
+  const page = await openPhone(plant.admin, "/admin/departments");
+  await pressButton(page, /^Machining/);
+
+  await pressButton(page, /Lena Tran/);
+  await pressButton(page, "Edit user");
+  await pickOption(page, "Role", "Department head");
+  await pressButton(page, "Save changes");
+  await expect(findButton(page, "Edit user")).toBeVisible();
+  await pressButton(page, "Back");
+  await expect(findButton(page, "Head: Lena Tran")).toBeVisible();
+  await pressButton(page, "Save changes");
+
+  await expect(findButton(page, /Head: Lena Tran$/)).toContainText("Machining");
+});
+
 test("a finished set-up step opens its list", async ({ plant, openPhone }) => {
   const page = await openPhone(plant.admin);
 

@@ -42,3 +42,16 @@ test("a department's performance opens its due nodes", async ({ plant, openPhone
   await expect(findText(page, "Control plan")).toBeVisible();
   await expect(findText(page, "Run at rate")).toBeHidden();
 });
+
+test("the chart pages through more than five departments", async ({ plant, openPhone }) => {
+  for (const name of ["Assembly", "Casting", "Paint shop", "Packing", "Welding"]) {
+    await plant.admin.post("/departments", { name });
+  }
+  const page = await openPhone(plant.manager, "/monitoring");
+  await expect(findText(page, "1–5 of 6")).toBeVisible();
+
+  await pressButton(page, "Next departments");
+
+  await expect(page.getByRole("radio", { name: /^Welding/ })).toBeChecked();
+  await expect(findText(page, "No members")).toBeVisible();
+});

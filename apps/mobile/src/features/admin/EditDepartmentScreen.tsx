@@ -62,7 +62,8 @@ function DepartmentForm({ department }: { department: Department }) {
       title={t("departments.edit")}
       subtitle={name}
       menu={[deleteAction]}
-      form={form}
+      // Making a listed member the head raises the version, so an unedited form would conflict.
+      form={form.isDirty ? form : { ...form, submit: goBack }}
       submitLabel={t("common:saveChanges")}
     >
       <FieldGroup>

@@ -30,8 +30,7 @@ export function DepartmentFigures({ department }: { department: DepartmentPerfor
     },
     {
       title: t("overdueNodes"),
-      subtitle:
-        openCount > 0 ? t("overdueDetail", { overdueCount, count: openCount }) : t("nothingOpen"),
+      subtitle: openCount > 0 ? t("overdueDetail", { count: openCount }) : t("nothingOpen"),
       value: formatNumber(overdueCount),
       status: "overdue",
     },

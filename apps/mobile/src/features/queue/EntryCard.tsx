@@ -20,9 +20,9 @@ export function EntryCard({ entry }: { entry: QueueEntry }) {
 
   return (
     <Card className="mb-2 gap-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <IconTile icon={icons[kind]} tone={isWaiting ? "info" : "danger"} />
-        <View className="flex-1">
+        <View className="grow basis-32">
           <Text weight="semibold" numberOfLines={2}>
             {entry.title}
           </Text>
