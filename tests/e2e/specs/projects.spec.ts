@@ -225,6 +225,23 @@ test("a head reassigns a deactivated user's project to anyone but a member", asy
   expect((await plant.head.get<Project>(`/projects/${id}`)).ownerId).toBe(plant.head.id);
 });
 
+test("a submitted node without a lead links to its project's reassignment", async ({
+  plant,
+  openPhone,
+}) => {
+  const node = await createNode(plant.lead, await createProject(plant.lead), {
+    title: "Burst test",
+    ownerId: plant.member.id,
+  });
+  await submitNode(plant.member, node);
+  await deactivateUser(plant.admin, plant.lead);
+  const page = await openPhone(plant.head, `/nodes/${node.id}`);
+
+  await pressButton(page, "Open project");
+
+  await expect(findButton(page, "Reassign")).toBeVisible();
+});
+
 test("a member finds a teammate's project under Team", async ({ plant, openPhone }) => {
   await createProject(plant.lead);
   const page = await openPhone(plant.member, "/projects");

@@ -54,6 +54,7 @@ function DepartmentForm({ department }: { department: Department }) {
     label: t("departments.delete"),
     question: t("departments.deleteQuestion", { name }),
     message: t("departments.deleteMessage"),
+    form,
     deleteResource: () => deleteDepartment({ id }).unwrap(),
   });
 

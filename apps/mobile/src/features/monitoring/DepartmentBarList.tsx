@@ -9,25 +9,34 @@ import { colors } from "@/theme/tokens";
 import { describeDepartment, series, type DepartmentPlotProps } from "./departmentSeries";
 import { formatPercent } from "./formatPercent";
 
-const pageSize = 5;
+const maxPageSize = 5;
+
+/** Returns the page that holds index. Page sizes differ by at most 1, and endIndex is exclusive. */
+function findPageBounds(index: number, count: number) {
+  const pageCount = Math.ceil(count / maxPageSize);
+  const pageIndex = Math.floor((index * pageCount) / count);
+  return {
+    startIndex: Math.ceil((pageIndex * count) / pageCount),
+    endIndex: Math.ceil(((pageIndex + 1) * count) / pageCount),
+  };
+}
 
 /** Horizontal bars, in pages, so that the selected department's figures stay in view below them. */
 export function DepartmentBarList({ departments, selected, onSelect }: DepartmentPlotProps) {
   const { t } = useTranslation("monitoring");
   const count = departments.length;
-  const startIndex = Math.floor(departments.indexOf(selected) / pageSize) * pageSize;
-  const endIndex = Math.min(startIndex + pageSize, count);
+  const { startIndex, endIndex } = findPageBounds(departments.indexOf(selected), count);
   const selectIndex = (index: number) => onSelect(departments[index]?.departmentId);
 
   return (
     <View className="-mx-2">
-      {count > pageSize && (
+      {count > maxPageSize && (
         <View className="flex-row items-center justify-between">
           <IconButton
             icon={ChevronLeft}
             label={t("previousPage")}
             isDisabled={startIndex === 0}
-            onPress={() => selectIndex(startIndex - pageSize)}
+            onPress={() => selectIndex(startIndex - 1)}
           />
           <Text variant="caption">
             {t("pageRange", { first: startIndex + 1, last: endIndex, count })}

@@ -86,6 +86,8 @@ export const projectsStrings = {
     inDays: "In {{count}} days",
     formerOwner: "Was {{name}}",
     rejectionReason: "Why it was rejected",
+    needsProjectOwner: "The project needs a new owner before this node can be reviewed.",
+    openProject: "Open project",
     startTopic: "Start an improvement topic",
     delete: "Delete node",
     deleteQuestion: "Delete {{title}}?",

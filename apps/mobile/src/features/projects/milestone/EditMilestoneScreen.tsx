@@ -30,6 +30,7 @@ function MilestoneForm({ milestone }: { milestone: Milestone }) {
     label: t("milestones.delete"),
     question: t("milestones.deleteQuestion", { title }),
     message: t("milestones.deleteMessage"),
+    form,
     deleteResource: () => deleteMilestone({ id }).unwrap(),
   });
 

@@ -1,9 +1,11 @@
 import { router } from "expo-router";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
 import Pencil from "lucide-react-native/icons/pencil";
+import UserX from "lucide-react-native/icons/user-x";
 import { useTranslation } from "react-i18next";
 import { useDeleteNodeMutation, type Node, type NodeState, type Query } from "@/api";
 import {
+  Banner,
   Callout,
   ResourceGate,
   ScrollScreen,
@@ -66,6 +68,18 @@ function NodeDetail({ node, query }: { node: Node; query: Query<Node> }) {
         actionBar.menuAction,
         allowedActions.includes("delete") && deleteAction,
       ]}
+      toolbar={
+        node.needsProjectOwner && (
+          <Banner
+            icon={UserX}
+            text={t("node.needsProjectOwner")}
+            action={{
+              label: t("node.openProject"),
+              onPress: () => router.push(`/projects/${node.projectId}`),
+            }}
+          />
+        )
+      }
       footer={actionBar.footer}
     >
       <NodeSummary node={node} />
