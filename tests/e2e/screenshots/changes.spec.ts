@@ -15,6 +15,8 @@ test("change list", async ({ openDemo }) => {
 
   await openPath(page, "/changes/new");
   await captureWholeScreen(page, "changes/new");
+  await pressButton(page, "Save as draft");
+  await capture(page, "changes/new--errors");
 });
 
 test("change in review", async ({ openDemo }) => {
@@ -41,7 +43,16 @@ test("implemented change", async ({ openDemo }) => {
   await captureWholeScreen(page, "changes/change--implemented");
 
   await pressButton(page, "Edit change point");
-  await capture(page, "changes/change-point");
+  await captureStates(page, "changes/change-point");
+});
+
+test("draft change", async ({ openDemo }) => {
+  const page = await openDemo("manager", "/changes");
+  await pressButton(page, /^Deburr shafts/);
+  await capture(page, "changes/change--draft");
+
+  await pressButton(page, "Edit change");
+  await captureStates(page, "changes/edit");
 });
 
 emptyPlantTest("no changes, and long text", async ({ plant, openPhone }) => {

@@ -5,7 +5,6 @@ import {
   findField,
   findStep,
   findText,
-  openPath,
   pickOption,
   pressButton,
 } from "../support/phone";
@@ -33,9 +32,9 @@ test("acceptance 10: a member cannot move a change from draft directly to implem
   const page = await openPhone(plant.member, `/changes/${change.id}`);
 
   await expect(findButton(page, "Submit for approval")).toBeEnabled();
-  await pressButton(page, "More actions");
-
   await expect(findButton(page, "Edit change")).toBeVisible();
+
+  await expect(findButton(page, "More actions")).toBeHidden();
   await expect(page.getByRole("button", { name: /implement/i })).toHaveCount(0);
   await expect(transitionChange(plant.member, change, "implemented")).rejects.toThrow(
     "invalid_transition",
@@ -83,7 +82,7 @@ test("a rejected change shows the reason and can be revised", async ({ plant, op
   await findField(page, "Reason").fill("Run a trial first");
   await pressButton(page, "Reject change");
   await pressButton(page, "Revise as a draft");
-  await pressButton(page, "Edit related elements");
+  await pressButton(page, "Edit change");
   await findField(page, "Title").fill("New coolant, after a trial");
   await pressButton(page, "Save changes");
 
@@ -110,18 +109,25 @@ test("approving from a stale screen is a version conflict", async ({ plant, open
   expect((await member.get<Change>(`/changes/${submitted.id}`)).state).toBe("under_review");
 });
 
-test("the list narrows to one product and to one type", async ({ plant, openPhone }) => {
+test("a change leads to all changes of its product", async ({ plant, openPhone }) => {
   const change = await createChange(plant.member);
   await createChange(plant.member, { title: "Deeper groove", productRef: "HOUSING" });
-  await createChange(plant.member, { title: "Tumble", productRef: "Shaft", type: "process" });
+  await createChange(plant.member, { title: "Tumble", productRef: "Shaft" });
   const page = await openPhone(plant.member, `/changes/${change.id}`);
 
   await pressButton(page, /All changes of this product/);
+
   await expect(findText(page, "Deeper groove")).toBeVisible();
   await expect(findText(page, "Tumble")).toBeHidden();
+});
 
-  await openPath(page, "/changes");
+test("the list is filtered by type", async ({ plant, openPhone }) => {
+  await createChange(plant.member, { title: "Deeper groove", type: "product" });
+  await createChange(plant.member, { title: "Tumble", type: "process" });
+  const page = await openPhone(plant.member, "/changes");
+
   await pickOption(page, "Type", "Process");
+
   await expect(findText(page, "Tumble")).toBeVisible();
   await expect(findText(page, "Deeper groove")).toBeHidden();
 });

@@ -1,7 +1,7 @@
 import PackageSearch from "lucide-react-native/icons/package-search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useController, type Control } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { zChangeType } from "@/api";
 import {
   FieldGroup,
@@ -14,10 +14,8 @@ import {
 } from "@/components";
 import { DepartmentField } from "@/features/directory";
 import { useMaterialSource } from "@/features/stock";
-import type { ChangeOutput, ChangeValues } from "./changeForm";
+import type { ChangeFieldsProps } from "./changeForm";
 import { ChangePointFields } from "./ChangePointFields";
-
-type ChangeFieldsProps = { control: Control<ChangeValues, unknown, ChangeOutput> };
 
 export function ChangeFields({ control }: ChangeFieldsProps) {
   const { t } = useTranslation("changes");

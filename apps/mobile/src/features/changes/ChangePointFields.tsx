@@ -1,36 +1,33 @@
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { Control, FieldPathByValue } from "react-hook-form";
 import { DateField, FieldGroup, TextField } from "@/components";
-import type { ChangePointValues } from "./changeForm";
+import { ScanButton } from "@/features/scan";
+import type { ChangeFieldsProps } from "./changeForm";
 
-/** The fields that stay editable after approval, for any form whose values include them. */
-export function ChangePointFields<Values extends ChangePointValues, Output>({
-  control,
-}: {
-  control: Control<Values, unknown, Output>;
-}) {
+/** The fields that stay editable after approval. */
+export function ChangePointFields({ control }: ChangeFieldsProps) {
   const { t } = useTranslation("changes");
-  // TypeScript cannot resolve the paths of a type parameter.
-  const toPath = <Value,>(name: keyof ChangePointValues) => name as FieldPathByValue<Values, Value>;
+  const { field: firstLot } = useController({ control, name: "firstLot" });
   return (
     <FieldGroup>
       <DateField
         control={control}
-        name={toPath<string | null>("effectiveDate")}
+        name="effectiveDate"
         label={t("fields.effectiveDate")}
         isOptional
       />
       <TextField
         control={control}
-        name={toPath<string>("firstLot")}
+        name="firstLot"
         label={t("fields.firstLot")}
         autoCapitalize="characters"
         autoCorrect={false}
         isOptional
+        trailing={<ScanButton onScan={firstLot.onChange} />}
       />
       <TextField
         control={control}
-        name={toPath<string>("productStatus")}
+        name="productStatus"
         label={t("fields.productStatus")}
         hint={t("fields.productStatusHint")}
         isOptional

@@ -42,7 +42,7 @@ async function renderChange(overrides: Partial<Change>, subpath = "") {
   server.respond("getChange", change);
   server.respond("updateChange", change);
   await renderApp({ path: `/changes/${change.id}${subpath}`, user: buildUser(), server });
-  await screen.findAllByText("New coolant");
+  await screen.findByText(/^(New coolant|Not available)$/);
   return server;
 }
 
@@ -74,6 +74,12 @@ it("shows blockedReason to a user who has no action", async () => {
   await renderChange({ state: "under_review", blockedReason: "Nobody can approve this." });
 
   expect(screen.getByText("Nobody can approve this.")).toBeOnTheScreen();
+});
+
+it("does not open the edit form of a submitted change", async () => {
+  await renderChange({ state: "under_review", allowedActions: ["approve"] }, "/edit");
+
+  expect(screen.getByText("Not available")).toBeOnTheScreen();
 });
 
 it("sends only the change point and product status after approval", async () => {

@@ -1,7 +1,5 @@
-import { router } from "expo-router";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleX from "lucide-react-native/icons/circle-x";
-import Pencil from "lucide-react-native/icons/pencil";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useTranslation } from "react-i18next";
 import type { Change, ChangeDecision, Query } from "@/api";
@@ -16,7 +14,9 @@ import {
 import { Attachments } from "@/features/files";
 import { History } from "@/features/history";
 import { joinDetails, useDates } from "@/formatting";
-import { ChangePointSection, ChecklistSection, DetailsSection } from "./changeSections";
+import { ChangePointSection } from "./ChangePointSection";
+import { ChecklistSection } from "./ChecklistSection";
+import { DetailsSection } from "./DetailsSection";
 import { useChangeActions } from "./useChangeActions";
 import { listSteps } from "./workflow";
 
@@ -41,13 +41,6 @@ function ChangeDetail({ change, query }: { change: Change; query: Query<Change> 
       subtitle={joinDetails(t("number", { number }), t("typeChange", { type: t(`types.${type}`) }))}
       query={query}
       actions={isYourTurn && <YourTurnChip />}
-      menu={[
-        change.allowedActions.includes("edit") && {
-          label: t("edit"),
-          icon: Pencil,
-          onPress: () => router.push(`/changes/${id}/edit`),
-        },
-      ]}
       headerContent={
         <WorkflowSteps
           steps={listSteps(state).map((value) => ({ value, label: t(`states.${value}`) }))}
@@ -63,7 +56,7 @@ function ChangeDetail({ change, query }: { change: Change; query: Query<Change> 
       {change.decision && <DecisionCard decision={change.decision} />}
       <DetailsSection change={change} />
       <ChangePointSection change={change} />
-      <ChecklistSection change={change} />
+      <ChecklistSection change={change} query={query} />
       <Attachments parentType="change" parentId={id} />
       <History refType="change" refId={id} />
       {sheet}

@@ -2,15 +2,14 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useCreateChangeMutation } from "@/api";
 import { FormScreen, useAppForm } from "@/components";
-import { toPickedDepartment } from "@/features/directory";
-import { useCurrentUser } from "@/session";
+import { useDefaultDepartment } from "@/features/directory";
 import { ChangeFields } from "./ChangeFields";
 import { changeSchema } from "./changeForm";
 
 export function NewChangeScreen() {
   const { t } = useTranslation("changes");
   const { productRef = "" } = useLocalSearchParams<{ productRef?: string }>();
-  const user = useCurrentUser();
+  const defaultDepartment = useDefaultDepartment();
   const [createChange] = useCreateChangeMutation();
   const form = useAppForm({
     schema: changeSchema,
@@ -20,7 +19,7 @@ export function NewChangeScreen() {
       productRef,
       element: "",
       description: "",
-      departmentId: toPickedDepartment(user),
+      departmentId: defaultDepartment,
       effectiveDate: null,
       firstLot: "",
       productStatus: "",

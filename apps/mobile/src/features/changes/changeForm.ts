@@ -1,3 +1,4 @@
+import type { Control } from "react-hook-form";
 import { z } from "zod";
 import {
   zChangeChecklistTitles,
@@ -26,24 +27,23 @@ export const changeSchema = changePointSchema.extend({
   checklistTitles: zTextList.pipe(zChangeChecklistTitles),
 });
 
-export type ChangePointValues = z.input<typeof changePointSchema>;
-export type ChangeValues = z.input<typeof changeSchema>;
-export type ChangeOutput = z.output<typeof changeSchema>;
+type ChangeValues = z.input<typeof changeSchema>;
 
-export function toChangePointValues(change: Change): ChangePointValues {
-  const { effectiveDate = null, firstLot, productStatus } = change;
-  return { effectiveDate, firstLot, productStatus };
-}
+export type ChangeFieldsProps = {
+  control: Control<ChangeValues, unknown, z.output<typeof changeSchema>>;
+};
 
 export function toChangeValues(change: Change): ChangeValues {
-  const { title, type, productRef, element, description } = change;
+  const { title, type, productRef, element, description, firstLot, productStatus } = change;
   return {
-    ...toChangePointValues(change),
     title,
     type,
     productRef,
     element,
     description,
+    effectiveDate: change.effectiveDate ?? null,
+    firstLot,
+    productStatus,
     departmentId: toPickedDepartment(change),
     checklistTitles: change.checklist.map((item) => item.title),
   };

@@ -37,7 +37,12 @@ export const changesStrings = {
     productStatusHint: "What happens to existing stock, such as “Use up” or “Rework”.",
   },
   details: "Details",
-  changePoint: { title: "Change point", edit: "Edit change point", notSet: "Not set" },
+  changePoint: {
+    title: "Change point",
+    edit: "Edit change point",
+    notSet: "Not set",
+    none: "No effective date, first lot or product status is set.",
+  },
   checklist: {
     title: "Related elements",
     progress: "Related elements · {{doneCount}} of {{itemCount}}",

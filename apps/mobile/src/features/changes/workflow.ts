@@ -28,6 +28,10 @@ export function listTransitions(change: Pick<Change, "state" | "allowedActions">
   );
 }
 
+export function canEditChangePoint({ allowedActions }: Change): boolean {
+  return allowedActions.includes("edit") || allowedActions.includes("record_change_point");
+}
+
 export function listSteps(state: ChangeState): ChangeState[] {
   if (state === "rejected") return ["draft", "under_review", "rejected"];
   return ["draft", "under_review", "approved", "implemented", "closed"];
