@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import type { Topic } from "@/api/generated/endpoints";
 import { test as emptyPlantTest } from "../support/fixtures";
 import { screenshotDirectory } from "../support/paths";
-import { openPath, pickOption, pressButton, pressTab } from "../support/phone";
+import { findButton, openPath, pickOption, pressButton, pressTab } from "../support/phone";
 import { getDate } from "../support/plant";
 import { capture, captureStates, captureWholeScreen, test } from "../support/screenshots";
 
@@ -31,6 +31,7 @@ test("topic in progress", async ({ openDemo }) => {
   await pressButton(page, /Oversize bores on Line 2/);
   await captureStates(page, "topics/topic");
   await captureWholeScreen(page, "topics/topic--whole");
+  await saveReport(page, "topics/report--interim");
 
   const formButtons = {
     edit: "Edit topic",
@@ -40,7 +41,7 @@ test("topic in progress", async ({ openDemo }) => {
   };
   for (const [name, button] of Object.entries(formButtons)) {
     await pressButton(page, button);
-    await captureWholeScreen(page, `topics/${name}`);
+    await capture(page, `topics/${name}`);
     await pressButton(page, "Back");
   }
 
@@ -48,7 +49,7 @@ test("topic in progress", async ({ openDemo }) => {
   await page.waitForURL(/records/);
   const recordId = new URL(page.url()).pathname.split("/").at(-1);
   await openPath(page, `/topics/new?sourceType=record&sourceId=${recordId}`);
-  await captureWholeScreen(page, "topics/new");
+  await captureStates(page, "topics/new");
 });
 
 test("topic in review, and without an owner", async ({ openDemo }) => {
@@ -73,6 +74,10 @@ test("closed topic and its report", async ({ openDemo }) => {
   await pressButton(page, /Valves fail the leak test/);
   await captureWholeScreen(page, "topics/topic--closed");
   await saveReport(page, "topics/report");
+
+  await pressButton(page, "Back");
+  await pressButton(page, /Handle cracks/);
+  await capture(page, "topics/topic--not-effective");
 });
 
 emptyPlantTest("no topics, and long text", async ({ plant, openPhone }) => {
@@ -91,6 +96,7 @@ emptyPlantTest("no topics, and long text", async ({ plant, openPhone }) => {
     await plant.lead.post(`/topics/${topic.id}/tasks`, { title: text });
   }
   await page.setViewportSize({ width: 320, height: 640 });
+  await findButton(page, /Bores <b>.*0 of 24 tasks/).waitFor();
   await capture(page, "topics/list--long");
   await pressButton(page, /Bores <b>/);
   await capture(page, "topics/topic--long");

@@ -1,3 +1,4 @@
+import type { Route } from "@playwright/test";
 import type { Topic, TopicState, User } from "@/api/generated/endpoints";
 import { expect, test } from "../support/fixtures";
 import {
@@ -11,6 +12,7 @@ import {
   pressTab,
 } from "../support/phone";
 import { getDate, type ApiUser } from "../support/plant";
+import { createRecord, createTemplate } from "../support/records";
 
 function createTopic(owner: ApiUser, overrides: object = {}) {
   const input = { title: "Oversize bores", kind: "inspection", dueDate: getDate(30) };
@@ -96,7 +98,58 @@ test("a task's owner edits it without managing the topic", async ({ plant, openP
   await expect(findButton(page, "Edit topic")).toBeHidden();
 });
 
-test("the list and its export follow the filters", async ({ plant, openPhone }) => {
+test("a ticked task stays busy until the topic has been read again", async ({
+  plant,
+  openPhone,
+}) => {
+  const topic = await createTopic(plant.lead);
+  await plant.lead.post(`/topics/${topic.id}/tasks`, { title: "Sort" });
+  const page = await openPhone(plant.lead, `/topics/${topic.id}`);
+  const checkbox = page.getByRole("checkbox", { name: "Sort" });
+  await expect(checkbox).toBeVisible();
+  const pendingRoutes: Route[] = [];
+  await page.route(`**/topics/${topic.id}`, (route) => void pendingRoutes.push(route));
+
+  await checkbox.click();
+  await expect.poll(() => pendingRoutes.length).toBeGreaterThan(0);
+
+  await expect(checkbox).toBeHidden();
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+  await expect(checkbox).toBeChecked();
+});
+
+test("a task of an overdue topic is due today by default", async ({ plant, openPhone }) => {
+  const topic = await createTopic(plant.lead, { dueDate: getDate(-3) });
+  const page = await openPhone(plant.lead, `/topics/${topic.id}`);
+
+  await pressButton(page, "Add task");
+  await findField(page, "Task").fill("Sort");
+  await pressButton(page, "Add task");
+
+  await expect(findButton(page, /^Sort.*Due today/)).toBeVisible();
+});
+
+test("an ineffective fix leads to a follow-up topic on the same source", async ({
+  plant,
+  openPhone,
+}) => {
+  const { id: outputId } = await createTemplate(plant);
+  const record = await createRecord(plant, { outputId, values: { gap: 12 } });
+  const source = { type: "record", id: record.id };
+  const { id, version } = await createSubmittedTopic(plant.lead, { source });
+  await plant.head.post(`/topics/${id}/transitions`, {
+    state: "closed",
+    version,
+    isEffective: false,
+  });
+  const page = await openPhone(plant.lead, `/topics/${id}`);
+
+  await pressButton(page, "Start a follow-up topic");
+
+  await expect(findField(page, "Title")).toHaveValue("Gap out of spec");
+});
+
+test("the list follows the module and role filters", async ({ plant, openPhone }) => {
   await createTopic(plant.lead);
   await createTopic(plant.lead, { title: "Late plans", kind: "rd_schedule" });
   await createTopic(plant.member, { title: "Handle cracks", kind: "rd_design" });
@@ -104,8 +157,15 @@ test("the list and its export follow the filters", async ({ plant, openPhone }) 
 
   await pressTab(page, "R&D");
   await pickOption(page, "My role", "Owner");
+
   await expect(findText(page, "Late plans")).toBeVisible();
   await expect(findText(page, /Oversize bores|Handle cracks/)).toHaveCount(0);
+});
+
+test("the export follows the list's filters", async ({ plant, openPhone }) => {
+  const page = await openPhone(plant.lead, "/topics");
+  await pressTab(page, "R&D");
+  await pickOption(page, "My role", "Owner");
 
   const request = page.waitForRequest(/exports\/topics/);
   await pressMenuAction(page, "Export to Excel");

@@ -1,7 +1,7 @@
 import Big from "big.js";
 import i18next from "i18next";
-import type { EffectComparison, EffectPoint } from "@/api";
-import type { ReferenceLine } from "@/components/charts";
+import type { EffectComparison } from "@/api";
+import type { Plot, ReferenceLine } from "@/components/charts";
 import { formatPeriod, formatQuantity, type ReportFact } from "@/formatting";
 
 const getTranslator = () => i18next.getFixedT(null, "topics");
@@ -19,12 +19,15 @@ export function getEffectFigures(comparison: EffectComparison): [ReportFact, Rep
   const t = getTranslator();
   const { before, after, isImproved } = comparison;
   const metric = t(`effect.metrics.${comparison.metric}`);
+  // A mean can meet its target although single values miss it.
+  const isBeforeFailing =
+    comparison.metric !== "mean" && before.points.some((point) => !point.isPassing);
   const afterTone = isImproved ? "success" : "danger";
   return [
     {
       label: t("effect.before", { metric }),
       value: formatMetric(comparison, before.value),
-      tone: before.points.some((point) => !point.isPassing) ? "danger" : undefined,
+      tone: isBeforeFailing ? "danger" : undefined,
     },
     {
       label: t("effect.after", { metric }),
@@ -50,31 +53,46 @@ export function describeEvidence(comparison: EffectComparison, isCorrected: bool
   return isPreliminary ? `${counts} ${t("effect.preliminary")}` : counts;
 }
 
-/** Returns what a chart of the comparison draws. `formatInstant` labels a point without a period. */
-export function buildEffectSeries(
-  comparison: EffectComparison,
+/** Returns the points before and after the fix, oldest first, each with its axis label. */
+export function listEffectPoints(
+  { before, after }: EffectComparison,
   formatInstant: (instant: string) => string,
 ) {
+  return [...before.points, ...after.points].map((point) => ({
+    ...point,
+    label: point.periodKey ? formatPeriod(point.periodKey) : formatInstant(point.enteredAt),
+  }));
+}
+
+/** Returns the chart that the screen and the report draw, or undefined without points. */
+export function buildEffectPlot(
+  comparison: EffectComparison,
+  formatInstant: (instant: string) => string,
+): Plot | undefined {
   const t = getTranslator();
   const { metric, before, after } = comparison;
-  const points = [...before.points, ...after.points];
+  const points = listEffectPoints(comparison, formatInstant);
+  if (points.length === 0) return undefined;
   const limits = [
     { label: t("effect.max"), value: comparison.upperSpecificationLimit, color: "danger" },
     { label: t("effect.min"), value: comparison.lowerSpecificationLimit, color: "danger" },
     { label: t("effect.target"), value: comparison.target, color: "neutral" },
   ] as const;
-  const formatPointLabel = ({ periodKey, enteredAt }: EffectPoint) =>
-    periodKey ? formatPeriod(periodKey) : formatInstant(enteredAt);
+  const fixIndex = before.points.length - 0.5;
   return {
-    points,
+    mark: "line",
     values: points.map((point) => point.value),
-    labels: points.map(formatPointLabel),
-    /** Whether the values are only 1 for a pass and 0 for a failure. */
-    isPassFail: metric === "pass_percent" && !before.capability && !after.capability,
-    /** Between the last point before the fix and the first after it. */
-    fixIndex: after.points.length > 0 ? before.points.length - 0.5 : undefined,
+    colors: points.map((point) => (point.isPassing ? undefined : "danger-strong")),
     referenceLines: limits.flatMap(({ label, value, color }): ReferenceLine[] =>
       value === undefined ? [] : [{ label, value, color, labelColor: color, isDashed: true }],
     ),
+    verticalLines:
+      after.points.length > 0
+        ? [{ index: fixIndex, label: t("effect.fix"), color: "success" }]
+        : [],
+    axisLabels: points
+      .filter((_point, index) => index === 0 || index === points.length - 1)
+      .map((point) => point.label),
+    hidesValueAxis: metric === "pass_percent" && !before.capability && !after.capability,
   };
 }

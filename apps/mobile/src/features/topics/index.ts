@@ -1,8 +1,8 @@
-export { EditTaskScreen } from "./EditTaskScreen";
-export { EditTopicScreen } from "./EditTopicScreen";
-export { NewTaskScreen } from "./NewTaskScreen";
-export { NewTopicScreen } from "./NewTopicScreen";
-export { RootCauseScreen } from "./RootCauseScreen";
-export { SourceTopics } from "./SourceTopics";
-export { TopicListScreen } from "./TopicListScreen";
-export { TopicScreen } from "./TopicScreen";
+export { EditTaskScreen } from "./editor/EditTaskScreen";
+export { EditTopicScreen } from "./editor/EditTopicScreen";
+export { NewTaskScreen } from "./editor/NewTaskScreen";
+export { NewTopicScreen } from "./editor/NewTopicScreen";
+export { RootCauseScreen } from "./editor/RootCauseScreen";
+export { SourceTopics } from "./list/SourceTopics";
+export { TopicListScreen } from "./list/TopicListScreen";
+export { TopicScreen } from "./detail/TopicScreen";

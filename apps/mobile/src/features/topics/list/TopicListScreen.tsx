@@ -7,7 +7,7 @@ import { ListScreen, useSearch } from "@/components";
 import { ReminderStrip } from "@/features/messages";
 import { useExportAction } from "@/features/spreadsheets";
 import { useIsAllowed } from "@/session";
-import { modules, TopicFilterBar, type TopicFilters } from "./TopicFilterBar";
+import { topicModules, TopicFilterBar, type TopicFilters } from "./TopicFilterBar";
 import { TopicRow } from "./TopicRow";
 
 export function TopicListScreen() {
@@ -44,7 +44,7 @@ export function TopicListScreen() {
       isFiltered={isFiltered}
       listHeader={
         !search.query &&
-        (module ? [module] : modules).map((name) => <ReminderStrip key={name} module={name} />)
+        (module ? [module] : topicModules).map((name) => <ReminderStrip key={name} module={name} />)
       }
       empty={{ icon: Lightbulb, title: t("emptyTitle"), message: t("emptyMessage") }}
       renderItem={(topic) => <TopicRow topic={topic} />}

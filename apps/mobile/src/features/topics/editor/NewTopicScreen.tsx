@@ -9,10 +9,10 @@ import {
   type TopicSourceType,
 } from "@/api";
 import { FormScreen, QueryGate, useAppForm } from "@/components";
-import { toPickedDepartment, toPickedUser } from "@/features/directory";
+import { toPickedDepartment, toPickedUser, useDefaultDepartment } from "@/features/directory";
 import { addCalendarDays, useDates } from "@/formatting";
 import { useCurrentUser } from "@/session";
-import { SourceRow } from "./SourceRow";
+import { SourceRow } from "../SourceRow";
 import { TopicFields } from "./TopicFields";
 import { topicSchema } from "./topicForm";
 
@@ -40,6 +40,7 @@ export function NewTopicScreen() {
 function NewTopicForm({ defaults }: { defaults: TopicDefaults }) {
   const { t } = useTranslation("topics");
   const user = useCurrentUser();
+  const defaultDepartment = useDefaultDepartment();
   const { today } = useDates();
   const [createTopic] = useCreateTopicMutation();
   const { title = "", kind = null } = defaults;
@@ -55,7 +56,7 @@ function NewTopicForm({ defaults }: { defaults: TopicDefaults }) {
       kind,
       problemStatement: "",
       dueDate: addCalendarDays(today, defaultDurationDays),
-      departmentId: toPickedDepartment(defaults),
+      departmentId: toPickedDepartment(defaults) ?? defaultDepartment,
       ownerId: toPickedUser(user),
       reviewerId: null,
       participantIds: [],

@@ -18,7 +18,7 @@ const schema = z.object({ rootCauseSteps: zTextList.pipe(zTopicRootCauseSteps) }
 export function RootCauseScreen() {
   const { t } = useTranslation("topics");
   return (
-    <ResourceGate operationId="getTopic" title={t("rootCause.title")}>
+    <ResourceGate operationId="getTopic" requiredAction="edit" title={t("rootCause.title")}>
       {(topic) => <RootCauseForm topic={topic} />}
     </ResourceGate>
   );

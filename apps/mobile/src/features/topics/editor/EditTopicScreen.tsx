@@ -8,7 +8,7 @@ import { topicSchema } from "./topicForm";
 export function EditTopicScreen() {
   const { t } = useTranslation("topics");
   return (
-    <ResourceGate operationId="getTopic" title={t("edit")}>
+    <ResourceGate operationId="getTopic" requiredAction="edit" title={t("edit")}>
       {(topic) => <TopicForm topic={topic} />}
     </ResourceGate>
   );

@@ -11,6 +11,7 @@ import {
   EmptyState,
   FormScreen,
   goBack,
+  NotAllowedScreen,
   ResourceGate,
   Screen,
   useAppForm,
@@ -26,7 +27,9 @@ export function EditTaskScreen() {
     <ResourceGate operationId="getTopic" title={t("tasks.edit")}>
       {(topic) => {
         const task = topic.tasks.find(({ id }) => id === taskId);
-        if (task) return <EditTaskForm topic={topic} task={task} />;
+        if (task?.allowedActions.includes("edit"))
+          return <EditTaskForm topic={topic} task={task} />;
+        if (task) return <NotAllowedScreen title={t("tasks.edit")} />;
         return (
           <Screen title={t("tasks.edit")}>
             <EmptyState

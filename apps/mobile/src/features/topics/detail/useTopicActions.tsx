@@ -28,10 +28,11 @@ export function useTopicActions(
   const [review, setReview] = useState<PendingReview>();
   const { id, version, reviewer, allowedActions } = topic;
 
-  async function sendTransition(topicTransition: TopicTransition) {
+  async function sendTransition(topicTransition: TopicTransition, resultText?: string) {
     await transitionTopic({ id, topicTransition }).unwrap();
     // Until the refetch, the footer would repeat this transition with a stale version.
     await query.refetch();
+    if (resultText) showToast(resultText);
   }
 
   const mainActions = ["start", "submit", "close"] as const;
@@ -45,9 +46,7 @@ export function useTopicActions(
         ? t("actions.submit", { name: getFirstName(reviewer.displayName) })
         : t("actions.submitWithoutReviewer"),
       onPress: () =>
-        run(() => sendTransition({ state: "in_review", version }), {
-          successMessage: t("actions.submitted"),
-        }),
+        run(() => sendTransition({ state: "in_review", version }, t("actions.submitted"))),
     },
     close: {
       label: t("actions.close"),
@@ -60,11 +59,10 @@ export function useTopicActions(
   const renderSheet = ({ action, version }: PendingReview) =>
     action === "close" ? (
       <ClosingSheet
-        comparison={effect?.comparison}
-        onSubmit={async (verdict) => {
-          await sendTransition({ ...verdict, state: "closed", version });
-          showToast(t("actions.closed"));
-        }}
+        effect={effect}
+        onSubmit={(verdict) =>
+          sendTransition({ ...verdict, state: "closed", version }, t("actions.closed"))
+        }
         onClose={() => setReview(undefined)}
       />
     ) : (
@@ -72,7 +70,9 @@ export function useTopicActions(
         title={t("actions.returnTitle", { name: topic.owner.displayName })}
         fieldLabel={t("actions.returnReason")}
         submitLabel={t("actions.returnSubmit")}
-        onSubmit={(comment) => sendTransition({ state: "in_progress", version, comment })}
+        onSubmit={(comment) =>
+          sendTransition({ state: "in_progress", version, comment }, t("actions.returned"))
+        }
         onClose={() => setReview(undefined)}
       />
     );

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Topic } from "@/api";
 import { VerdictCard } from "@/components";
 import { joinDetails, useDates } from "@/formatting";
-import { getVerdict } from "./verdict";
+import { getVerdict } from "../verdict";
 
 export function ReviewVerdict({ topic }: { topic: Topic }) {
   const { t } = useTranslation("topics");

@@ -1,19 +1,19 @@
 import i18next, { type TFunction } from "i18next";
 import type { Topic, TopicEffect, TopicTaskType } from "@/api";
+import { renderPlotSvg } from "@/components/charts";
 import {
   formatReportDate,
   html,
   joinDetails,
   renderReportFigures,
   renderReportPage,
-  renderReportSection,
   renderReportTable,
   type DateFormatter,
   type Html,
 } from "@/formatting";
-import { describeEvidence, getEffectFigures } from "./effect";
-import { renderEffectChart } from "./reportChart";
-import { getVerdict } from "./verdict";
+import { colors } from "@/theme/tokens";
+import { buildEffectPlot, describeEvidence, getEffectFigures } from "../effect";
+import { getVerdict } from "../verdict";
 
 type ReportInput = {
   topic: Topic;
@@ -27,6 +27,34 @@ type ReportContext = ReportInput & {
   t: TFunction<"topics">;
   formatInstant: (instant: string) => string;
 };
+
+const chartWidth = 560;
+const chartHeight = 140;
+
+/** Each heading floats beside its content, so that a typical report fits on one page. */
+const disciplineStyles = html`<style>
+  .discipline {
+    display: flow-root;
+    margin-top: 7pt;
+    padding-top: 5pt;
+    border-top: 0.5pt solid ${colors["control-border"]};
+  }
+  .discipline h2 {
+    float: left;
+    display: flex;
+    gap: 6pt;
+    width: 104pt;
+    margin: 3pt 0 0;
+    font-size: 9.5pt;
+    overflow-wrap: normal;
+  }
+  .discipline > div {
+    margin-left: 116pt;
+  }
+  .discipline tbody tr:last-child td {
+    border-bottom: none;
+  }
+</style>`;
 
 const renderNote = (text: string) => html`<p class="secondary">${text}</p>`;
 const renderText = (text: string) => html`<p class="multiline">${text}</p>`;
@@ -51,22 +79,34 @@ export function renderTopicReport(input: ReportInput): string {
         ? { label: t("report.closed"), value: formatInstant(topic.closedAt) }
         : { label: t("fields.dueDate"), value: formatReportDate(topic.dueDate) },
     ],
-    body: html`${[
-      renderReportSection(t("report.team"), renderTeam(context)),
-      renderReportSection(t("report.problem"), renderProblem(context)),
-      renderReportSection(t("report.containment"), renderTasks(context, "containment")),
-      renderReportSection(t("report.rootCause"), renderRootCause(context)),
-      renderReportSection(t("report.corrective"), renderTasks(context, "corrective")),
-      renderReportSection(t("report.verification"), renderVerification(context)),
-      renderReportSection(t("report.preventive"), renderTasks(context, "preventive")),
-      renderReportSection(t("report.closure"), renderClosure(context)),
-    ]}`,
+    body: renderDisciplines(context),
     footer: t("report.footer", {
       number,
       name: input.issuerName,
       date: formatReportDate(dates.today),
     }),
   });
+}
+
+function renderDisciplines(context: ReportContext): Html {
+  const disciplines = [
+    ["team", renderTeam(context)],
+    ["problem", renderProblem(context)],
+    ["containment", renderTasks(context, "containment")],
+    ["rootCause", renderRootCause(context)],
+    ["corrective", renderTasks(context, "corrective")],
+    ["verification", renderVerification(context)],
+    ["preventive", renderTasks(context, "preventive")],
+    ["closure", renderClosure(context)],
+  ] as const;
+  const sections = disciplines.map(
+    ([name, content], index) =>
+      html`<section class="discipline">
+        <h2><span>D${index + 1}</span> ${context.t(`report.${name}`)}</h2>
+        <div>${content}</div>
+      </section>`,
+  );
+  return html`${disciplineStyles} ${sections}`;
 }
 
 function renderTeam({ topic, t }: ReportContext): Html {
@@ -76,7 +116,10 @@ function renderTeam({ topic, t }: ReportContext): Html {
   namesById.delete(owner.id);
   namesById.delete(reviewer.id);
   const renderRole = (label: string, names: string) =>
-    names && html`<span class="secondary">${label}:</span> ${names} &emsp;`;
+    names &&
+    html`<span style="display: inline-block"
+      ><span class="secondary">${label}:</span> ${names} &emsp;</span
+    >`;
   return html`<p>
     ${renderRole(t("roles.owner"), owner.displayName)}
     ${renderRole(t("roles.reviewer"), reviewer.displayName)}
@@ -105,7 +148,7 @@ function renderTasks({ topic, t, formatInstant }: ReportContext, type: TopicTask
         ? formatInstant(completedAt)
         : html`<span class="warning">${t("states.open")}</span>`,
     ]),
-    [52, 20, 14, 14],
+    [42, 22, 18, 18],
   );
 }
 
@@ -128,6 +171,7 @@ function renderVerification({ effect, t, formatInstant }: ReportContext): Html {
     : t("report.notCorrected");
   if (!comparison) return html`${renderText(status)} ${renderNote(t("report.noData"))}`;
   const { label, unit, isImproved } = comparison;
+  const plot = buildEffectPlot(comparison, formatInstant);
   const result = {
     label: t("report.result"),
     value: t(isImproved ? "effect.improved" : "effect.notImproved"),
@@ -135,7 +179,7 @@ function renderVerification({ effect, t, formatInstant }: ReportContext): Html {
   return html`<div class="unbroken">
     ${renderText(status)}
     ${renderReportFigures([...getEffectFigures(comparison), ...(isImproved === undefined ? [] : [result])])}
-    ${renderEffectChart(comparison, formatInstant, t("effect.fix"))}
+    ${plot && renderPlotSvg(plot, chartWidth, chartHeight)}
     ${renderNote(joinDetails(label, unit, correctedAt && describeEvidence(comparison, true)))}
   </div>`;
 }

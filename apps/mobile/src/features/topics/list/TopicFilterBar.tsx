@@ -11,7 +11,7 @@ import {
 import { FilterBar, FilterPill, Pills } from "@/components";
 import { DepartmentFilter } from "@/features/directory";
 
-export const modules = ["quality_improvement", "rd_improvement"] as const;
+export const topicModules = ["quality_improvement", "rd_improvement"] as const;
 
 export type TopicFilters = Pick<ListTopicsApiArg, "module" | "kind" | "role" | "departmentId"> & {
   state?: TopicState | "unclosed";
@@ -33,7 +33,7 @@ export function TopicFilterBar({ filters, onChange }: TopicFilterBarProps) {
       <Pills
         options={[
           { value: undefined, label: t("common:all") },
-          ...modules.map((value) => ({ value, label: t(`modules.${value}`) })),
+          ...topicModules.map((value) => ({ value, label: t(`modules.${value}`) })),
         ]}
         value={filters.module}
         onChange={(module) =>

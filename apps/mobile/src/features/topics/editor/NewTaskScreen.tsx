@@ -2,13 +2,14 @@ import { useTranslation } from "react-i18next";
 import { useCreateTopicTaskMutation, type Topic } from "@/api";
 import { FormScreen, goBack, ResourceGate, useAppForm } from "@/components";
 import { toPickedUser } from "@/features/directory";
+import { useDates } from "@/formatting";
 import { useCurrentUser } from "@/session";
 import { TaskFields, taskSchema } from "./TaskFields";
 
 export function NewTaskScreen() {
   const { t } = useTranslation("topics");
   return (
-    <ResourceGate operationId="getTopic" title={t("tasks.new")}>
+    <ResourceGate operationId="getTopic" requiredAction="add_task" title={t("tasks.new")}>
       {(topic) => <NewTaskForm topic={topic} />}
     </ResourceGate>
   );
@@ -17,6 +18,7 @@ export function NewTaskScreen() {
 function NewTaskForm({ topic }: { topic: Topic }) {
   const { t } = useTranslation("topics");
   const user = useCurrentUser();
+  const { today } = useDates();
   const [createTask] = useCreateTopicTaskMutation();
   const form = useAppForm({
     schema: taskSchema,
@@ -24,7 +26,7 @@ function NewTaskForm({ topic }: { topic: Topic }) {
       title: "",
       type: "corrective",
       ownerId: toPickedUser(user),
-      dueDate: topic.dueDate,
+      dueDate: topic.dueDate < today ? today : topic.dueDate,
     },
     draftKey: `newTopicTask/${topic.id}`,
     save: (values, { id }) =>

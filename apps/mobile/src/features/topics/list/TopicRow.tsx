@@ -1,13 +1,14 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import type { TopicSummary } from "@/api";
-import { Avatar, Chip, Row } from "@/components";
+import { Avatar, Chip, Row, Text } from "@/components";
 import { joinDetails } from "@/formatting";
-import { Assignment } from "./Assignment";
+import { Assignment } from "../Assignment";
 
 export function TopicRow({ topic }: { topic: TopicSummary }) {
   const { t } = useTranslation("topics");
-  const { id, number, kind, state } = topic;
+  const { id, number, kind, state, taskCount, doneTaskCount } = topic;
   return (
     <Row
       leading={<Avatar user={topic.owner} />}
@@ -19,7 +20,16 @@ export function TopicRow({ topic }: { topic: TopicSummary }) {
           <Assignment item={topic} isFinished={state === "closed"} />
         </>
       }
-      trailing={<StateChip topic={topic} />}
+      trailing={
+        <View className="shrink items-end gap-1">
+          <StateChip topic={topic} />
+          {state !== "closed" && taskCount > 0 && (
+            <Text variant="caption" numberOfLines={1}>
+              {t("tasks.doneShare", { doneCount: doneTaskCount, count: taskCount })}
+            </Text>
+          )}
+        </View>
+      }
       onPress={() => router.push(`/topics/${id}`)}
     />
   );

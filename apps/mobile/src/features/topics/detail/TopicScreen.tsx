@@ -1,25 +1,19 @@
-import Share2 from "lucide-react-native/icons/share-2";
 import { useTranslation } from "react-i18next";
 import { useApiQuery, zTopicState, type Query, type Topic } from "@/api";
-import {
-  HeaderButton,
-  ResourceGate,
-  ScrollScreen,
-  WorkflowSteps,
-  YourTurnChip,
-} from "@/components";
+import { ResourceGate, ScrollScreen, WorkflowSteps, YourTurnChip } from "@/components";
 import { Attachments } from "@/features/files";
 import { History } from "@/features/history";
 import { joinDetails, useDates } from "@/formatting";
+import { ShareReportButton } from "../report/ShareReportButton";
+import { SourceRow } from "../SourceRow";
 import { EffectSection } from "./EffectSection";
+import { FollowUpCallout } from "./FollowUpCallout";
 import { ProblemSection } from "./ProblemSection";
 import { ReassignmentBanner } from "./ReassignmentBanner";
 import { ReviewVerdict } from "./ReviewVerdict";
 import { RootCauseSection } from "./RootCauseSection";
-import { SourceRow } from "./SourceRow";
 import { TaskSection } from "./TaskSection";
 import { TeamSection } from "./TeamSection";
-import { useReportSharing } from "./useReportSharing";
 import { useTopicActions } from "./useTopicActions";
 
 export function TopicScreen() {
@@ -37,7 +31,6 @@ function TopicDetail({ topic, query }: { topic: Topic; query: Query<Topic> }) {
   const { id, number, kind, state, isYourTurn } = topic;
   const effectQuery = useApiQuery("getTopicEffect", { id });
   const { footer, sheet } = useTopicActions(topic, query, effectQuery.data);
-  const sharing = useReportSharing(topic, effectQuery.data);
 
   return (
     <ScrollScreen
@@ -47,16 +40,11 @@ function TopicDetail({ topic, query }: { topic: Topic; query: Query<Topic> }) {
         t(`kinds.${kind}`),
         state !== "closed" && dates.formatDueDate(topic.dueDate),
       )}
-      query={{ ...query, refetch: () => Promise.all([query.refetch(), effectQuery.refetch()]) }}
+      query={query}
       actions={
         <>
           {isYourTurn && state !== "in_progress" && <YourTurnChip />}
-          <HeaderButton
-            icon={Share2}
-            label={t("report.share")}
-            isDisabled={sharing.isRunning}
-            onPress={sharing.shareReport}
-          />
+          <ShareReportButton topic={topic} effectQuery={effectQuery} />
         </>
       }
       headerContent={
@@ -70,10 +58,11 @@ function TopicDetail({ topic, query }: { topic: Topic; query: Query<Topic> }) {
       footer={footer}
     >
       <ReviewVerdict topic={topic} />
+      <FollowUpCallout topic={topic} />
       {topic.source && <SourceRow source={topic.source} />}
       <ProblemSection topic={topic} />
       <RootCauseSection topic={topic} />
-      <TaskSection topic={topic} />
+      <TaskSection topic={topic} query={query} />
       {topic.source && <EffectSection query={effectQuery} />}
       <TeamSection topic={topic} />
       <Attachments parentType="topic" parentId={id} />

@@ -4,7 +4,7 @@ import type { EffectComparison, Query, TopicEffect } from "@/api";
 import { Card, Chip, QueryContent, Section, Text } from "@/components";
 import { Chart, LineSeries, VerticalLine } from "@/components/charts";
 import { formatQuantity, joinDetails, useDates, type ReportFact } from "@/formatting";
-import { buildEffectSeries, describeEvidence, getEffectFigures } from "./effect";
+import { buildEffectPlot, describeEvidence, getEffectFigures, listEffectPoints } from "../effect";
 
 type ComparisonProps = { comparison: EffectComparison };
 
@@ -59,40 +59,35 @@ export function EffectFigures({ comparison }: ComparisonProps) {
 function EffectChart({ comparison }: ComparisonProps) {
   const { t } = useTranslation("topics");
   const dates = useDates();
-  const { points, values, labels, isPassFail, fixIndex, referenceLines } = buildEffectSeries(
-    comparison,
-    (instant) => dates.formatDate(dates.toLocalDate(instant)),
+  const formatInstant = (instant: string) => dates.formatDate(dates.toLocalDate(instant));
+  const plot = buildEffectPlot(comparison, formatInstant);
+  if (!plot) return null;
+  const pointTexts = listEffectPoints(comparison, formatInstant).map(
+    ({ value, isPassing, label }) => {
+      const verdict = t(isPassing ? "effect.passing" : "effect.failing");
+      return joinDetails(
+        plot.hidesValueAxis ? verdict : formatQuantity(value, comparison.unit),
+        label,
+      );
+    },
   );
-  if (points.length === 0) return null;
-
-  function describePoint(index: number) {
-    const value = values[index] ?? 0;
-    const verdict = t(points[index]?.isPassing ? "effect.passing" : "effect.failing");
-    return joinDetails(
-      isPassFail ? verdict : formatQuantity(value, comparison.unit),
-      labels[index],
-    );
-  }
 
   return (
     <Chart
       label={t("effect.chart", { label: comparison.label })}
       height={150}
-      pointCount={points.length}
-      values={values}
-      formatTick={isPassFail ? false : undefined}
-      axisLabels={labels}
+      pointCount={plot.values.length}
+      values={plot.values}
+      formatTick={plot.hidesValueAxis ? false : undefined}
+      axisLabels={plot.axisLabels}
       axisLabelMode="ends"
-      referenceLines={referenceLines}
-      describePoint={describePoint}
+      referenceLines={plot.referenceLines}
+      describePoint={(index) => pointTexts[index] ?? ""}
     >
-      {fixIndex !== undefined && (
-        <VerticalLine index={fixIndex} label={t("effect.fix")} color="success" />
-      )}
-      <LineSeries
-        values={values}
-        getColor={(index) => (points[index]?.isPassing ? undefined : "danger-strong")}
-      />
+      {plot.verticalLines.map((line) => (
+        <VerticalLine key={line.label} {...line} />
+      ))}
+      <LineSeries values={plot.values} getColor={(index) => plot.colors[index]} />
     </Chart>
   );
 }

@@ -68,12 +68,20 @@ it("does not link a source that the user cannot open", async () => {
   expect(screen.queryByRole("button", { name: /Raised from/ })).toBeNull();
 });
 
-it("closes only with a verdict", async () => {
+it("refuses to close without a verdict", async () => {
   const { server } = await renderTopic({ state: "in_review", allowedActions: ["close", "return"] });
   await pressButton("Close topic");
 
   await pressButton("Confirm and close");
+
   expect(await screen.findByText("This is required.")).toBeOnTheScreen();
+  expect(server.listRequests("transitionTopic")).toHaveLength(0);
+});
+
+it("sends the chosen verdict when closing", async () => {
+  const { server } = await renderTopic({ state: "in_review", allowedActions: ["close", "return"] });
+  await pressButton("Close topic");
+
   await userEvent.press(screen.getByRole("radio", { name: "Not effective" }));
   await pressButton("Confirm and close");
 
@@ -100,6 +108,15 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it("names the 8D report's file after the topic's number", async () => {
+  const { sharePdf } = await renderTopic({});
+  await screen.findByRole("button", { name: "Share 8D report", disabled: false });
+
+  await pressButton("Share 8D report");
+
+  expect(sharePdf).toHaveBeenCalledWith(expect.any(String), "8D report IT-21.pdf");
+});
+
 it("escapes user text in the 8D report", async () => {
   const markup = "<script>alert(1)</script>";
   const user = buildUserSummary({ displayName: markup });
@@ -122,8 +139,7 @@ it("escapes user text in the 8D report", async () => {
 
   await pressButton("Share 8D report");
 
-  const [page, fileName] = sharePdf.mock.calls[0] ?? [];
-  expect(fileName).toBe("8D report IT-21.pdf");
+  const [page] = sharePdf.mock.calls[0] ?? [];
   expect(page).toContain("&lt;script&gt;alert(1)&lt;/script&gt;");
   expect(page).not.toContain("<script>");
 });

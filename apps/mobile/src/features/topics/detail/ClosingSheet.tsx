@@ -1,8 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
-import { zLongText, type EffectComparison } from "@/api";
-import { Button, InlineMessage, SegmentedField, Sheet, TextField, useAppForm } from "@/components";
+import { zLongText, type TopicEffect } from "@/api";
+import {
+  Button,
+  InlineMessage,
+  SegmentedField,
+  Sheet,
+  Text,
+  TextField,
+  useAppForm,
+} from "@/components";
+import { describeEvidence } from "../effect";
 import { EffectFigures } from "./EffectSection";
 
 const schema = z.object({
@@ -11,13 +20,13 @@ const schema = z.object({
 });
 
 type ClosingSheetProps = {
-  comparison: EffectComparison | undefined;
+  effect: TopicEffect | undefined;
   onSubmit: (verdict: z.output<typeof schema>) => Promise<unknown>;
   onClose: () => void;
 };
 
 /** Asks for the verdict beside the evidence. It has no default, so the reviewer has to decide. */
-export function ClosingSheet({ comparison, onSubmit, onClose }: ClosingSheetProps) {
+export function ClosingSheet({ effect, onSubmit, onClose }: ClosingSheetProps) {
   const { t } = useTranslation("topics");
   const form = useAppForm({
     schema,
@@ -26,11 +35,14 @@ export function ClosingSheet({ comparison, onSubmit, onClose }: ClosingSheetProp
     onSaved: onClose,
   });
   return (
-    <Sheet title={t("actions.close")} onClose={onClose}>
+    <Sheet title={t("actions.close")} isDirty={form.isDirty} onClose={onClose}>
       <View className="gap-4 px-4">
-        {comparison && (
-          <View className="rounded-card bg-screen p-4">
-            <EffectFigures comparison={comparison} />
+        {effect?.comparison && (
+          <View className="gap-2 rounded-card bg-screen p-4">
+            <EffectFigures comparison={effect.comparison} />
+            <Text variant="caption">
+              {describeEvidence(effect.comparison, !!effect.correctedAt)}
+            </Text>
           </View>
         )}
         <SegmentedField
