@@ -14,7 +14,7 @@ test("outputs", async ({ openDemo }) => {
   await pressButton(page, "Cancel");
 
   await pressButton(page, "Edit fields");
-  await capture(page, "outputs/edit");
+  await captureStates(page, "outputs/edit");
   await pressButton(page, /^Bore diameter/);
   await capture(page, "outputs/edit--field");
 
@@ -30,6 +30,9 @@ test("outputs", async ({ openDemo }) => {
 test("new output", async ({ openDemo }) => {
   const page = await openDemo("lead", "/outputs/new");
   await capture(page, "outputs/new");
+  await pressButton(page, /^Project: /);
+  await capture(page, "outputs/new--projects");
+  await pressButton(page, "Close");
 
   await page.setViewportSize({ width: 320, height: 640 });
   await pressButton(page, "Add field");

@@ -1,5 +1,12 @@
 import { test as plantTest } from "../support/fixtures";
-import { findField, openPath, pressButton, pressMenuAction, pressTab } from "../support/phone";
+import {
+  findField,
+  findText,
+  openPath,
+  pressButton,
+  pressMenuAction,
+  pressTab,
+} from "../support/phone";
 import { createRecord, createTemplate } from "../support/records";
 import { capture, captureStates, test } from "../support/screenshots";
 
@@ -23,6 +30,7 @@ test("record detail", async ({ openDemo }) => {
   await page.getByRole("radio", { name: "Rework" }).click();
   await capture(page, "records/detail--review");
   await pressButton(page, "Close");
+  await pressButton(page, "Discard");
   await pressMenuAction(page, "Void record");
   await capture(page, "records/detail--void");
 
@@ -31,6 +39,9 @@ test("record detail", async ({ openDemo }) => {
   await capture(page, "records/list--out-of-spec");
   await pressButton(page, /^Leak rate 0.55/);
   await capture(page, "records/detail--reviewed");
+  await pressButton(page, "Back");
+  await pressButton(page, /^Shaft diameter 7.962/);
+  await capture(page, "records/detail--subgroup");
 
   await openPath(page, "/records?verdict=voided");
   await pressButton(page, /^Bore diameter/);
@@ -48,7 +59,7 @@ test("record entry", async ({ openDemo }) => {
   await findField(page, "Bore diameter").fill("12.08");
   await findField(page, "Surface roughness").fill("0.9");
   await page.getByRole("radio", { name: "Yes" }).click();
-  await capture(page, "records/entry");
+  await captureStates(page, "records/entry");
   await pressButton(page, "Save record");
   await capture(page, "records/entry--out-of-spec");
 
@@ -60,6 +71,7 @@ test("record entry", async ({ openDemo }) => {
   await capture(page, "records/entry--subgroup");
   await pressButton(page, "Save record");
   await page.setViewportSize({ width: 320, height: 640 });
+  await findText(page, "Enter all 5 readings.").last().scrollIntoViewIfNeeded();
   await capture(page, "records/entry--errors-narrow");
 });
 

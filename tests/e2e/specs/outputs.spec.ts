@@ -42,6 +42,14 @@ test("a lead creates a template with a number field and a question", async ({
   ]);
 });
 
+test("a new template starts with one blank field", async ({ plant, openPhone }) => {
+  const page = await openPhone(plant.lead, "/records/new");
+
+  await pressButton(page, "New template");
+
+  await expect(findField(page, "Label")).toHaveValue("");
+});
+
 test("a tighter limit creates version 2, and an earlier record stays in spec", async ({
   plant,
   openPhone,

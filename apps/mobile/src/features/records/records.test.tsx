@@ -90,11 +90,18 @@ async function pressButton(name: string) {
 }
 
 describe("record entry", () => {
-  it("saves a typed 2,55 as 2.55, in spec between 2.4 and 2.6", async () => {
+  it("marks a typed 2,55 as in spec between 2.4 and 2.6", async () => {
+    await renderEntry();
+
+    await userEvent.paste(screen.getByLabelText("Torque"), "2,55");
+
+    expect(screen.getByLabelText("In spec")).toBeOnTheScreen();
+  });
+
+  it("saves a typed 2,55 as 2.55", async () => {
     const server = await renderEntry();
 
     await userEvent.paste(screen.getByLabelText("Torque"), "2,55");
-    expect(screen.getByLabelText("In spec")).toBeOnTheScreen();
     await pressButton("Save record");
 
     await screen.findByText("Record saved");
@@ -183,11 +190,16 @@ describe("record detail", () => {
     await screen.findByText("2.55 Nm");
   }
 
-  it("names the reviewer and hides the review from a user who may not give it", async () => {
+  it("names the reviewer that it waits for", async () => {
     const waitingFor = [buildUserSummary({ displayName: "Mira Haddad" })];
     await renderDetail(buildRecord({ awaitingReview: true, waitingFor }));
 
     expect(screen.getByText("Waiting for Mira Haddad")).toBeOnTheScreen();
+  });
+
+  it("hides the review from a user who may not give it", async () => {
+    await renderDetail(buildRecord({ awaitingReview: true, allowedActions: [] }));
+
     expect(screen.queryByRole("button", { name: "Review record" })).toBeNull();
   });
 

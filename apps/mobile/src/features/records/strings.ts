@@ -7,6 +7,7 @@ export const recordsStrings = {
   template: "Template",
   department: "Review department",
   version: "Version {{number}}",
+  nameSeparator: " or ",
   awaitingReview: "Awaiting review",
   verdicts: { in_spec: "In spec", out_of_spec: "Out of spec", voided: "Voided" },
   dispositions: {
@@ -86,7 +87,6 @@ export const recordsStrings = {
     supersededVersion:
       "Judged against version {{number}}. The template is now at version {{current}}.",
     received: "Received",
-    decision: "Decision",
     openTemplate: "Open the template",
     openMaterial: "Open the material",
     showLot: "Show this lot's records",

@@ -8,7 +8,7 @@ import { getChanges, outputSchema, toFormValues } from "./outputForm";
 export function EditOutputScreen() {
   const { t } = useTranslation("outputs");
   return (
-    <ResourceGate operationId="getOutput" title={t("editor.edit")}>
+    <ResourceGate operationId="getOutput" requiredAction="edit" title={t("editor.edit")}>
       {(output) => <EditOutputForm output={output} />}
     </ResourceGate>
   );

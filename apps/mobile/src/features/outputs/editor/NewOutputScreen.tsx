@@ -1,25 +1,29 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import {
-  skipToken,
-  useApiQuery,
-  useCompleteList,
-  useCreateOutputMutation,
-  type Output,
-} from "@/api";
-import { FieldGroup, FormScreen, PickerField, useAppForm } from "@/components";
+import { skipToken, useApiQuery, useCreateOutputMutation, type Output } from "@/api";
+import { FieldGroup, FormScreen, PermissionGate, PickerField, useAppForm } from "@/components";
 import { OutputFields } from "./OutputFields";
-import { outputSchema, toOutputInput } from "./outputForm";
+import { newFieldValues, outputSchema, toOutputInput } from "./outputForm";
+import { useManagedProjects } from "./useManagedProjects";
 
-function useManagedProjects(query: string | undefined) {
-  const projects = useCompleteList("listProjects", { query });
-  const data = projects.data?.filter((project) => project.allowedActions.includes("createOutput"));
-  return { ...projects, data };
-}
+type NewOutputParams = {
+  projectId?: string;
+  /** When set, the form starts with one blank field. */
+  isTemplate?: string;
+};
 
 export function NewOutputScreen() {
   const { t } = useTranslation("outputs");
-  const { projectId } = useLocalSearchParams<{ projectId?: string }>();
+  return (
+    <PermissionGate operationId="createOutput" title={t("new")}>
+      <NewOutputForm />
+    </PermissionGate>
+  );
+}
+
+function NewOutputForm() {
+  const { t } = useTranslation("outputs");
+  const { projectId, isTemplate } = useLocalSearchParams<NewOutputParams>();
   const project = useApiQuery("getProject", projectId ? { id: projectId } : skipToken);
   const [createOutput] = useCreateOutputMutation();
   const form = useAppForm({
@@ -29,7 +33,7 @@ export function NewOutputScreen() {
       kind: "standard",
       title: "",
       reviewDepartmentId: null,
-      templateFields: [],
+      templateFields: isTemplate ? [newFieldValues] : [],
     },
     draftKey: `newOutput/${projectId ?? ""}`,
     save: (values, { id }) =>

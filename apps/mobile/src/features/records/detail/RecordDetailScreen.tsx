@@ -44,6 +44,8 @@ function RecordDetail({ record, query }: { record: QualityRecord; query: Query<u
 
   async function submitVoiding(reason: string) {
     await voidRecord({ id, qualityRecordVoidInput: { reason } }).unwrap();
+    // Until the refetch, the screen would offer to review or void the record again.
+    await query.refetch();
     showToast(t("voiding.saved"));
   }
 
@@ -93,8 +95,8 @@ function RecordDetail({ record, query }: { record: QualityRecord; query: Query<u
       ]}
       footer={mainAction && <ActionBar primary={mainAction} />}
     >
-      <RecordSummary record={record} />
       <RecordOutcome record={record} />
+      <RecordSummary record={record} />
       <RecordReadings record={record} />
       <RecordTopics record={record} />
       <Attachments parentType="record" parentId={id} />

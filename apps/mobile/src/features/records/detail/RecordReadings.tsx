@@ -2,11 +2,12 @@ import { router } from "expo-router";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { QualityRecord, TemplateField } from "@/api";
+import type { QualityRecord, QualityRecordValue, TemplateField } from "@/api";
 import { Card, IconButton, InlineMessage, Section, Text } from "@/components";
+import { formatNumber } from "@/formatting";
 import { describeDeviations, formatLimits, formatValue } from "../fieldFormatting";
 import { LimitBar } from "../LimitBar";
-import { listReadings } from "../limits";
+import { isOutOfSpec, listReadings } from "../limits";
 
 /** Every field of the record's own template version, with its value against its limits. */
 export function RecordReadings({ record }: { record: QualityRecord }) {
@@ -44,24 +45,15 @@ function ReadingCard({ record, field }: { record: QualityRecord; field: Template
           {field.label}
         </Text>
         <Text variant="caption" className="max-w-[50%] text-right">
-          {formatLimits(field)}
+          {Array.isArray(value)
+            ? (formatLimits(field, field.unit) ?? field.unit)
+            : formatLimits(field)}
         </Text>
       </View>
       <View className="flex-row items-center gap-3">
-        {value === undefined ? (
-          <Text color="secondary" className="flex-1">
-            {t("detail.blank")}
-          </Text>
-        ) : (
-          <Text
-            selectable
-            variant={field.type === "text" ? "control" : "title"}
-            color={hasFailed ? "danger" : "text"}
-            className="flex-1"
-          >
-            {formatValue(field, value)}
-          </Text>
-        )}
+        <View className="flex-1">
+          <ReadingValue field={field} value={value} />
+        </View>
         {hasChart && (
           <IconButton
             icon={ChartLine}
@@ -83,5 +75,34 @@ function ReadingCard({ record, field }: { record: QualityRecord; field: Template
         />
       )}
     </Card>
+  );
+}
+
+type ReadingValueProps = { field: TemplateField; value: QualityRecordValue | undefined };
+
+function ReadingValue({ field, value }: ReadingValueProps) {
+  const { t } = useTranslation("records");
+  if (value === undefined) return <Text color="secondary">{t("detail.blank")}</Text>;
+  const getColor = (reading: QualityRecordValue) =>
+    isOutOfSpec(field, reading) ? "danger" : "text";
+  if (!Array.isArray(value)) {
+    return (
+      <Text
+        selectable
+        variant={field.type === "text" ? "control" : "title"}
+        color={getColor(value)}
+      >
+        {formatValue(field, value)}
+      </Text>
+    );
+  }
+  return (
+    <View className="flex-row flex-wrap gap-x-4">
+      {value.map((reading, index) => (
+        <Text key={index} variant="control" weight="semibold" color={getColor(reading)}>
+          {formatNumber(reading)}
+        </Text>
+      ))}
+    </View>
   );
 }

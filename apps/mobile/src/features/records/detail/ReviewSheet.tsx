@@ -1,5 +1,3 @@
-import Circle from "lucide-react-native/icons/circle";
-import CircleDot from "lucide-react-native/icons/circle-dot";
 import { useTranslation } from "react-i18next";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
@@ -12,7 +10,7 @@ import {
 } from "@/api";
 import {
   Button,
-  Icon,
+  IconTile,
   InlineMessage,
   OptionRow,
   Sheet,
@@ -21,6 +19,7 @@ import {
   useAppForm,
   useFeedback,
 } from "@/components";
+import { tilesByDisposition } from "./dispositionTiles";
 
 const schema = z.object({
   disposition: zQualityRecordDisposition.nullable().pipe(zQualityRecordDisposition),
@@ -44,7 +43,7 @@ export function ReviewSheet({ record, onClose }: { record: QualityRecord; onClos
   const errorMessage = fieldState.error ? t("review.dispositionMissing") : form.errorMessage;
 
   return (
-    <Sheet title={t("review.disposition")} onClose={onClose}>
+    <Sheet title={t("review.disposition")} isDirty={form.isDirty} onClose={onClose}>
       <Text color="secondary" numberOfLines={2} className="px-4 pb-2">
         {record.headline}
       </Text>
@@ -54,13 +53,7 @@ export function ReviewSheet({ record, onClose }: { record: QualityRecord; onClos
             key={disposition}
             label={t(`dispositions.${disposition}`)}
             description={t(`review.descriptions.${disposition}`)}
-            leading={
-              field.value === disposition ? (
-                <Icon icon={CircleDot} color="primary" />
-              ) : (
-                <Icon icon={Circle} />
-              )
-            }
+            leading={<IconTile {...tilesByDisposition[disposition]} />}
             isSelected={field.value === disposition}
             onPress={() => field.onChange(disposition)}
           />

@@ -11,7 +11,8 @@ export function ReviewSteps({ record }: { record: QualityRecord }) {
       steps={steps.map((value) => ({ value, label: t(`detail.steps.${value}`) }))}
       current={record.awaitingReview ? "inReview" : "reviewed"}
       waitingFor={
-        !record.isYourTurn && record.waitingFor.map((user) => user.displayName).join(", ")
+        !record.isYourTurn &&
+        record.waitingFor.map((user) => user.displayName).join(t("nameSeparator"))
       }
     />
   );

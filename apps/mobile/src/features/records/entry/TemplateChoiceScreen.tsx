@@ -34,7 +34,7 @@ export function TemplateChoiceScreen() {
       create={
         canCreateTemplate && {
           label: t("templates.new"),
-          onPress: () => router.push("/outputs/new"),
+          onPress: () => router.push("/outputs/new?isTemplate=true"),
         }
       }
       empty={{

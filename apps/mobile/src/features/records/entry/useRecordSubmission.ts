@@ -31,8 +31,8 @@ export function useRecordSubmission(template: EntryTemplate, replacedEntry?: Que
   function getReviewNotice() {
     if (reviewers.length === 0) return t("entry.reviewByAnyone");
     if (reviewers.some((reviewer) => reviewer.id === user.id)) return t("entry.reviewByYou");
-    const names = reviewers.map((reviewer) => getFirstName(reviewer.displayName)).join(", ");
-    return t("entry.reviewByNames", { names });
+    const names = reviewers.map((reviewer) => getFirstName(reviewer.displayName));
+    return t("entry.reviewByNames", { names: names.join(t("nameSeparator")) });
   }
 
   async function submitRecord(

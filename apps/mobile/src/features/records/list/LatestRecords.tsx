@@ -2,8 +2,9 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useApiQuery } from "@/api";
 import { NoteRow, QueryContent, Section } from "@/components";
-import { QueuedRecordRow, useQueuedRecords } from "./QueuedRecords";
+import { QueuedRecordRow } from "./QueuedRecordRow";
 import { RecordRow } from "./RecordRow";
+import { useQueuedRecords } from "./useQueuedRecords";
 
 const shownRecordCount = 3;
 
@@ -11,7 +12,7 @@ const shownRecordCount = 3;
 export function LatestRecords({ outputId }: { outputId: string }) {
   const { t } = useTranslation(["records", "common"]);
   const query = useApiQuery("listQualityRecords", { outputId, limit: shownRecordCount });
-  const queuedEntries = useQueuedRecords(outputId, query.data?.items);
+  const queuedEntries = useQueuedRecords({ outputId }, query.data?.items);
   return (
     <Section
       title={t("list.latest")}

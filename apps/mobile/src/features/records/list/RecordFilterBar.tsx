@@ -44,19 +44,19 @@ export function RecordFilterBar({ filter, onChange }: RecordFilterBarProps) {
   return (
     <>
       <View className="flex-row bg-surface">
-        <View className="flex-1">
-          <Pills
-            options={presets}
-            value={preset}
-            onChange={(value) => onChange({ ...scope, ...value })}
-          />
-        </View>
-        <View className="justify-center border-b border-l border-separator px-1">
+        <View className="z-10 justify-center border-b border-separator bg-surface pl-1">
           <IconButton
             icon={ListFilter}
             label={t("filter.title")}
             color="primary"
             onPress={() => setIsSheetOpen(true)}
+          />
+        </View>
+        <View className="-ml-4 flex-1">
+          <Pills
+            options={presets}
+            value={preset}
+            onChange={(value) => onChange({ ...scope, ...value })}
           />
         </View>
       </View>

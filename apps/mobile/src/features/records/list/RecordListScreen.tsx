@@ -7,10 +7,11 @@ import { useExportAction } from "@/features/spreadsheets";
 import { useTemplateCatalogue } from "@/offline";
 import { useIsAllowed } from "@/session";
 import { NextRecordCallout } from "./NextRecordCallout";
-import { QueuedRecordRow, useQueuedRecords } from "./QueuedRecords";
+import { QueuedRecordRow } from "./QueuedRecordRow";
 import { countConditions, toRouteParams, zRecordFilter } from "./recordFilter";
 import { RecordFilterBar } from "./RecordFilterBar";
 import { RecordRow } from "./RecordRow";
+import { useQueuedRecords } from "./useQueuedRecords";
 
 export function RecordListScreen() {
   const { t } = useTranslation(["records", "common"]);
@@ -22,8 +23,7 @@ export function RecordListScreen() {
   const canEnter = useIsAllowed("createQualityRecord");
   const template = useTemplateCatalogue().data?.find(({ id }) => id === filter.outputId);
 
-  // Queued entries are listed under any filter but the template, since the server applies the others.
-  const queuedEntries = useQueuedRecords(filter.outputId, records.data);
+  const queuedEntries = useQueuedRecords(args, records.data);
   const rows =
     queuedEntries.length > 0 ? [...queuedEntries, ...(records.data ?? [])] : records.data;
 

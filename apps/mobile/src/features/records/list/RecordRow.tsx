@@ -24,15 +24,17 @@ export function RecordRow({ record, showsTemplate }: RecordRowProps) {
   const reviewState = record.awaitingReview
     ? t("awaitingReview")
     : disposition && t(`dispositions.${disposition}`);
-  const subtitleLines = [
-    joinDetails(dates.formatAge(enteredAt), getFirstName(author.displayName)),
-    joinDetails(lot && t("lotNamed", { lot }), showsTemplate && outputTitle),
-  ];
+  const signature = joinDetails(dates.formatAge(enteredAt), getFirstName(author.displayName));
+  const lotText = lot && t("lotNamed", { lot });
   return (
     <Row
       leading={<IconTile {...tilesByVerdict[verdict]} />}
       title={headline}
-      subtitle={subtitleLines.filter(Boolean).join("\n")}
+      subtitle={
+        showsTemplate
+          ? `${signature}\n${joinDetails(lotText, outputTitle)}`
+          : joinDetails(signature, lotText)
+      }
       trailing={
         <View className="shrink items-end gap-1">
           <VerdictChip verdict={verdict} />

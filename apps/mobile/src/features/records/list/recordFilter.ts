@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { zQualityRecordVerdict, zShortText } from "@/api";
+import type { QueueEntry } from "@/offline";
 
 function ignoreInvalid<Schema extends z.ZodType>(schema: Schema) {
   return schema.optional().catch(undefined);
@@ -33,4 +34,21 @@ export function toRouteParams(filter: RecordFilter): Record<string, string | und
 
 export function countConditions(filter: RecordFilter): number {
   return Object.values(filter).filter(Boolean).length;
+}
+
+/** Only the server evaluates dates, verdicts and departments, so those conditions never match. */
+export function matchesQueuedRecord(
+  filter: RecordFilter & { query?: string },
+  { targetId, title, body }: Pick<QueueEntry, "targetId" | "title" | "body">,
+): boolean {
+  const { outputId, materialId, lot, query, from, to, verdict, awaitingReview, departmentId } =
+    filter;
+  if (countConditions({ from, to, verdict, awaitingReview, departmentId }) > 0) return false;
+  const queuedLot = typeof body.lot === "string" ? body.lot.toLowerCase() : "";
+  return (
+    (!outputId || outputId === targetId) &&
+    (!materialId || materialId === body.materialId) &&
+    (!lot || lot.toLowerCase() === queuedLot) &&
+    (!query || [queuedLot, title.toLowerCase()].some((text) => text.includes(query.toLowerCase())))
+  );
 }

@@ -1,21 +1,9 @@
 import { router } from "expo-router";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { useTranslation } from "react-i18next";
-import type { QualityRecordSummary } from "@/api";
 import { Chip, IconTile, Row } from "@/components";
 import { joinDetails, useDates } from "@/formatting";
-import { useQueueEntries, type QueueEntry } from "@/offline";
-
-/** Returns the queue's records, newest first, without those that `storedRecords` already holds. */
-export function useQueuedRecords(
-  outputId: string | undefined,
-  storedRecords: QualityRecordSummary[] = [],
-): QueueEntry[] {
-  return useQueueEntries()
-    .filter(({ kind, targetId }) => kind === "record" && (!outputId || targetId === outputId))
-    .filter(({ clientId }) => !storedRecords.some((record) => record.clientId === clientId))
-    .reverse();
-}
+import type { QueueEntry } from "@/offline";
 
 export function QueuedRecordRow({ entry }: { entry: QueueEntry }) {
   const { t } = useTranslation("records");
