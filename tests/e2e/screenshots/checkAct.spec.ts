@@ -14,6 +14,9 @@ test("Check/Act tab", async ({ openDemo }) => {
   await capture(page, "check-act/overview--pareto");
   await pressButton(page, "Filter by department");
   await capture(page, "check-act/sheet--departments");
+  await pressButton(page, "Close");
+  await pressButton(page, /^Control charts/);
+  await capture(page, "check-act/sheet--charts");
 });
 
 plantTest("Check/Act tab without records", async ({ plant, openPhone }) => {

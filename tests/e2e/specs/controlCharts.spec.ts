@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import type { ControlChart } from "@/api/generated/endpoints";
 import { openCapabilityReport, tapChart } from "../support/controlChart";
 import { expect, test } from "../support/fixtures";
@@ -12,7 +11,7 @@ import {
   pressTab,
 } from "../support/phone";
 import { boreField, enterReadings, stableReadings } from "../support/readings";
-import { createTemplate } from "../support/records";
+import { createRecord, createTemplate } from "../support/records";
 
 const driftingReadings = [12.004, 12.015, 12.026, 12.037, 12.044, 12.049];
 
@@ -82,8 +81,8 @@ test("an older message opens the field that it names", async ({ plant, openPhone
   const output = await createTemplate(plant, {
     templateFields: [boreField, { key: "length", label: "Length", type: "number" }],
   });
-  const enterValues = (values: object) =>
-    plant.member.post("/quality-records", { clientId: randomUUID(), outputId: output.id, values });
+  const enterValues = (values: Record<string, number>) =>
+    createRecord(plant, { outputId: output.id, values });
   await enterValues({ bore: 12, length: 40 });
   await enterValues({ bore: 12.001, length: 40.1 });
   for (const fieldKey of ["bore", "length"]) {
@@ -184,20 +183,57 @@ test("the capability report holds the chart's figures and shows markup as text",
   await expect(report.locator("svg").first().locator("circle")).toHaveCount(30);
 });
 
-test("Check/Act shows the yield and leads from a failing field to its chart", async ({
-  plant,
-  openPhone,
-}) => {
-  const output = await createTemplate(plant, { templateFields: [boreField] });
-  await enterReadings(plant, output, [12, 12.01, 11.99, 12.08]);
-  const page = await openPhone(plant.member);
+test.describe("Check/Act", () => {
+  test.beforeEach(async ({ plant }) => {
+    const output = await createTemplate(plant, { templateFields: [boreField] });
+    await enterReadings(plant, output, [12, 12.01, 11.99, 12.08]);
+  });
 
-  await pressTab(page, "Check/Act");
-  await expect(findText(page, "3 of 4 records in spec")).toBeVisible();
-  await expect(findButton(page, /Bore diameter.*12.08 mm/)).toBeVisible();
-  await expect(findButton(page, /^Quality improvement/)).toBeVisible();
-  await expect(findButton(page, /^Planning monitoring/)).toBeHidden();
-  await pressButton(page, /^1 ?Bore diameter/);
+  test("shows the first-pass yield", async ({ plant, openPhone }) => {
+    const page = await openPhone(plant.member);
 
-  await expect(findButton(page, /^Out of spec ?12.08 mm/)).toBeVisible();
+    await pressTab(page, "Check/Act");
+
+    await expect(findText(page, "3 of 4 records in spec")).toBeVisible();
+  });
+
+  test("lists a record that awaits review", async ({ plant, openPhone }) => {
+    const page = await openPhone(plant.member, "/check");
+
+    await expect(findButton(page, /Bore diameter.*12.08 mm/)).toBeVisible();
+  });
+
+  test("offers a member topics but not planning monitoring", async ({ plant, openPhone }) => {
+    const page = await openPhone(plant.member, "/check");
+
+    await expect(findButton(page, /^Quality improvement/)).toBeVisible();
+    await expect(findButton(page, /^Planning monitoring/)).toBeHidden();
+  });
+
+  test("leads from a failing field to its chart", async ({ plant, openPhone }) => {
+    const page = await openPhone(plant.member, "/check");
+
+    await pressButton(page, /^1 ?Bore diameter/);
+
+    await expect(findButton(page, /^Out of spec ?12.08 mm/)).toBeVisible();
+  });
+
+  test("leads to the period's out-of-spec records", async ({ plant, openPhone }) => {
+    const page = await openPhone(plant.member, "/check");
+
+    await pressButton(page, "See all out-of-spec records");
+
+    await expect(findText(page, /^Bore diameter [\d.]+ mm$/)).toHaveText([
+      "Bore diameter 12.08 mm",
+    ]);
+  });
+
+  test("opens the chart of any number field", async ({ plant, openPhone }) => {
+    const page = await openPhone(plant.member, "/check");
+
+    await pressButton(page, /^Control charts/);
+    await page.getByRole("radio", { name: "Bore diameter" }).click();
+
+    await expect(page.getByRole("img", { name: /^Individuals chart of Bore/ })).toBeVisible();
+  });
 });

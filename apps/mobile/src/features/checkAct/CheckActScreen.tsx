@@ -2,11 +2,11 @@ import { daysInWeek } from "date-fns/constants";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useApiQuery, type Department } from "@/api";
-import { Pills, QueryContent, ScrollScreen } from "@/components";
-import { ScopeButton } from "./ScopeButton";
+import { Pills, QueryContent, ScrollScreen, Section } from "@/components";
 import { ModuleSection } from "./ModuleSection";
 import { ParetoSection } from "./ParetoSection";
 import { ReviewSection } from "./ReviewSection";
+import { ScopeButton } from "./ScopeButton";
 import { ViolationSection } from "./ViolationSection";
 import { YieldCard } from "./YieldCard";
 
@@ -18,7 +18,8 @@ export function CheckActScreen() {
   const [weekCount, setWeekCount] = useState(defaultWeekCount);
   const dayCount = weekCount * daysInWeek;
   const [department, setDepartment] = useState<Department>();
-  const query = useApiQuery("getQualityOverview", { dayCount, departmentId: department?.id });
+  const overviewArgs = { dayCount, departmentId: department?.id };
+  const query = useApiQuery("getQualityOverview", overviewArgs);
   const overview = query.data;
   return (
     <ScrollScreen
@@ -35,15 +36,19 @@ export function CheckActScreen() {
         />
       }
     >
-      <QueryContent query={query}>
-        {(data) => <YieldCard key={dayCount} overview={data} />}
-      </QueryContent>
+      {overview ? (
+        <YieldCard key={dayCount} overview={overview} />
+      ) : (
+        <Section title={t("yield.title")}>
+          <QueryContent query={query}>{() => null}</QueryContent>
+        </Section>
+      )}
       <ModuleSection />
       {overview && (
         <>
           <ReviewSection overview={overview} departmentId={department?.id} />
-          <ViolationSection violations={overview.violatingFields} />
-          <ParetoSection items={overview.pareto} firstDate={overview.days[0]?.date} />
+          <ViolationSection overview={overview} overviewArgs={overviewArgs} />
+          <ParetoSection overview={overview} departmentId={department?.id} />
         </>
       )}
     </ScrollScreen>

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { ParetoItem } from "@/api";
+import type { ParetoItem, QualityOverview } from "@/api";
 import { Card, Row, Section, Text } from "@/components";
 import { Bars, Chart, Legend, LineSeries } from "@/components/charts";
 import { formatNumber } from "@/formatting";
@@ -52,25 +52,36 @@ function ParetoChart({ items, firstItem }: { items: ParetoItem[]; firstItem: Par
   );
 }
 
-/** A yes/no field has no control chart, so it opens its template's failed records. */
-function openItem({ outputId, fieldKey, hasControlChart }: ParetoItem, from: string | undefined) {
-  if (hasControlChart)
-    router.push({ pathname: `/outputs/${outputId}/chart`, params: { fieldKey } });
-  else router.push({ pathname: "/records", params: { outputId, verdict: "out_of_spec", from } });
-}
+type ParetoSectionProps = { overview: QualityOverview; departmentId: string | undefined };
 
-export function ParetoSection({
-  items,
-  firstDate,
-}: {
-  items: ParetoItem[];
-  firstDate: string | undefined;
-}) {
-  const { t } = useTranslation("checkAct", { keyPrefix: "pareto" });
+export function ParetoSection({ overview, departmentId }: ParetoSectionProps) {
+  const { t } = useTranslation(["checkAct", "common"]);
+  const items = overview.pareto;
   const [firstItem] = items;
   if (!firstItem) return null;
+
+  function openFailedRecords(outputId?: string) {
+    const from = overview.days[0]?.date;
+    router.push({
+      pathname: "/records",
+      params: { verdict: "out_of_spec", from, departmentId, outputId },
+    });
+  }
+
+  function openItem({ outputId, fieldKey, hasControlChart }: ParetoItem) {
+    if (hasControlChart) router.push(`/outputs/${outputId}/chart?fieldKey=${fieldKey}`);
+    else openFailedRecords(outputId);
+  }
+
   return (
-    <Section title={t("title")}>
+    <Section
+      title={t("pareto.title")}
+      action={{
+        label: t("common:seeAll"),
+        accessibleLabel: t("pareto.seeAll"),
+        onPress: () => openFailedRecords(),
+      }}
+    >
       {items.length > 1 && <ParetoChart items={items} firstItem={firstItem} />}
       {items.map((item, index) => (
         <Row
@@ -86,7 +97,7 @@ export function ParetoSection({
           }
           trailing={<Text weight="semibold">{formatNumber(item.outOfSpecCount)}</Text>}
           hasChevron
-          onPress={() => openItem(item, firstDate)}
+          onPress={() => openItem(item)}
         />
       ))}
     </Section>

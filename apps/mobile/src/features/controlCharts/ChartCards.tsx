@@ -112,12 +112,15 @@ export function HistogramCard({ analysis }: { analysis: ChartAnalysis }) {
       })}
       subtitle={`${t("specification.label")}: ${describeSpecification(chart)}`}
     >
-      <PlotView
-        view="histogram"
-        analysis={analysis}
-        selectedIndex={selectedIndex}
-        onSelect={setSelectedIndex}
-      />
+      <View className="mt-2">
+        {" "}
+        <PlotView
+          view="histogram"
+          analysis={analysis}
+          selectedIndex={selectedIndex}
+          onSelect={setSelectedIndex}
+        />
+      </View>
       <ChartCaption hint={t("histogram.hint")} value={binText} />
     </ChartCard>
   );

@@ -6,7 +6,8 @@ import Lock from "lucide-react-native/icons/lock";
 import LockOpen from "lucide-react-native/icons/lock-open";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { IconTile, OptionRow, Row, Section, Sheet } from "@/components";
+import { IconTile, Row, Section } from "@/components";
+import { OptionSheet } from "@/components/overlays/OptionSheet";
 import { useDates } from "@/formatting";
 import { BaselineSheet } from "./BaselineSheet";
 import type { ChartAnalysis } from "./chartAnalysis";
@@ -72,19 +73,16 @@ export function ChartSettings({
         onPress={() => router.push({ pathname: "/records", params: { outputId: chart.outputId } })}
       />
       {openSheet === "pointLimit" && (
-        <Sheet title={t("settings.pointLimit")} onClose={closeSheet}>
-          {pointLimits.map((count) => (
-            <OptionRow
-              key={count}
-              label={t("settings.latest", { count })}
-              isSelected={count === pointLimit}
-              onPress={() => {
-                closeSheet();
-                onPointLimitChange(count);
-              }}
-            />
-          ))}
-        </Sheet>
+        <OptionSheet
+          title={t("settings.pointLimit")}
+          options={pointLimits.map((count) => ({
+            value: count,
+            label: t("settings.latest", { count }),
+          }))}
+          value={pointLimit}
+          onChange={onPointLimitChange}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === "baseline" && (
         <BaselineSheet analysis={analysis} selectedIndex={selectedIndex} onClose={closeSheet} />

@@ -3,7 +3,8 @@ import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ControlChart } from "@/api";
-import { HeaderButton, OptionRow, Sheet } from "@/components";
+import { HeaderButton } from "@/components";
+import { OptionSheet } from "@/components/overlays/OptionSheet";
 
 /** A header button that opens the chart of another field of the same template. */
 export function FieldSwitch({ chart }: { chart: ControlChart }) {
@@ -18,20 +19,17 @@ export function FieldSwitch({ chart }: { chart: ControlChart }) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title={t("chooseField")} onClose={() => setIsOpen(false)}>
-          {chart.numberFields.map(({ key, label, unit }) => (
-            <OptionRow
-              key={key}
-              label={label}
-              description={unit}
-              isSelected={key === chart.field.key}
-              onPress={() => {
-                setIsOpen(false);
-                router.setParams({ fieldKey: key });
-              }}
-            />
-          ))}
-        </Sheet>
+        <OptionSheet
+          title={t("chooseField")}
+          options={chart.numberFields.map(({ key, label, unit }) => ({
+            value: key,
+            label,
+            description: unit,
+          }))}
+          value={chart.field.key}
+          onChange={(fieldKey) => router.setParams({ fieldKey })}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -33,7 +33,7 @@ export function RulesSheet({ chart, onClose }: { chart: ControlChart; onClose: (
   const isEditable = chart.allowedActions.includes("choose_rules");
 
   return (
-    <Sheet title={t("title")} onClose={onClose}>
+    <Sheet title={t("title")} isDirty={form.isDirty} onClose={onClose}>
       <Text color="neutral" className="px-4 pb-2">
         {t("introduction")}
       </Text>

@@ -138,6 +138,21 @@ describe("plots", () => {
   });
 });
 
+describe("histogram", () => {
+  it("colours only the bins that lie wholly outside the specification", () => {
+    const histogram = [7, 8, 9, 10].map((lower) => ({ lower, upper: lower + 1, count: 1 }));
+    const chart = buildControlChart([7, 8, 9, 10], {
+      histogram,
+      lowerSpecificationLimit: 8,
+      upperSpecificationLimit: 9,
+    });
+
+    const { colors } = buildPlot("histogram", analyseChart(chart), () => []);
+
+    expect(colors.slice(1, -1)).toEqual(["danger-strong", undefined, undefined, "danger-strong"]);
+  });
+});
+
 describe("baseline periods", () => {
   it("ends the period before a signal where its pattern starts", () => {
     const chart = buildControlChart(createReadings(20), {

@@ -118,13 +118,25 @@ export function padHistogram(chart: ControlChart) {
   return { bins, lines };
 }
 
+/** A bin excludes its upper edge, so one that ends at the minimum holds only failed readings. */
+function getBinColor(
+  { lower, upper, count }: ControlChart["histogram"][number],
+  chart: ControlChart,
+) {
+  if (count === 0) return "transparent";
+  const { lowerSpecificationLimit: min = -Infinity, upperSpecificationLimit: max = Infinity } =
+    chart;
+  const isOutOfSpec = lower > max || (lower < min && upper <= min);
+  return isOutOfSpec ? markColors.outOfSpec : undefined;
+}
+
 function buildHistogramPlot({ chart, formatter }: ChartAnalysis): Plot {
   const { bins, lines } = padHistogram(chart);
   const edges = [bins[0]?.lower ?? 0, bins.at(-1)?.upper ?? 0];
   return {
     mark: "bars",
     values: bins.map((bin) => bin.count),
-    colors: bins.map((bin) => (bin.count === 0 ? "transparent" : undefined)),
+    colors: bins.map((bin) => getBinColor(bin, chart)),
     referenceLines: [],
     verticalLines: lines,
     axisLabels: [...new Set(edges.map((edge) => formatter.formatValue(edge)))],

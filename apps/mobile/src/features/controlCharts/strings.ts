@@ -4,6 +4,7 @@ export const controlChartsStrings = {
   shareReport: "Share the capability report",
   switchField: "Switch field",
   chooseField: "Field to chart",
+  noFields: "Each number field of a template gets a chart. No template has one yet.",
   emptyTitle: "No readings yet",
   emptyMessage: "The chart starts with the first record that has a value for this field.",
   enterRecord: "Enter a record",
