@@ -3,8 +3,7 @@ import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ControlChart } from "@/api";
-import { HeaderButton } from "@/components";
-import { OptionSheet } from "@/components/overlays/OptionSheet";
+import { HeaderButton, OptionSheet } from "@/components";
 
 /** A header button that opens the chart of another field of the same template. */
 export function FieldSwitch({ chart }: { chart: ControlChart }) {

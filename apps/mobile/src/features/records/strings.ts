@@ -110,6 +110,7 @@ export const recordsStrings = {
   voiding: {
     open: "Void record",
     title: "Void this record?",
+    message: "It stays in the list, but leaves charts and counts. This cannot be undone.",
     reason: "Reason",
     done: "Record voided",
     saved: "Record voided. It has left charts and counts.",

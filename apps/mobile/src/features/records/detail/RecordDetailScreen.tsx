@@ -104,6 +104,7 @@ function RecordDetail({ record, query }: { record: QualityRecord; query: Query<u
       {openSheet === "void" && (
         <CommentSheet
           title={t("voiding.title")}
+          message={t("voiding.message")}
           fieldLabel={t("voiding.reason")}
           submitLabel={t("voiding.open")}
           isDestructive

@@ -62,6 +62,7 @@ function EditTaskForm({ topic, task }: { topic: Topic; task: TopicTask }) {
     label: t("tasks.delete"),
     question: t("tasks.deleteQuestion"),
     message: title,
+    form,
     deleteResource: () => deleteTask({ id }).unwrap(),
   });
 

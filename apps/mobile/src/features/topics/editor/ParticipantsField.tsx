@@ -28,6 +28,7 @@ export function ParticipantsField({
   return (
     <FieldFrame
       label={t("fields.participants")}
+      focusRef={field.ref}
       errorMessage={fieldState.error?.message}
       isOptional
     >
