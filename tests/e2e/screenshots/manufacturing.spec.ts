@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { Material } from "@/api/generated/endpoints";
 import { getPeriodKey } from "@/formatting/periods";
+import { enlargeText } from "../support/accessibility";
 import { test as emptyPlantTest } from "../support/fixtures";
 import {
   findButton,
@@ -22,8 +23,11 @@ async function captureNoMatch(page: Page, name: string) {
 
 test("plans", async ({ openDemo }) => {
   const page = await openDemo("lead", "/manufacturing");
-  await findText(page, /shortages$/).waitFor();
+  await findText(page, /^\d+ shortages$/).waitFor();
   await capture(page, "manufacturing/hub");
+  await enlargeText(page);
+  await capture(page, "manufacturing/hub--large-text");
+  await page.reload();
 
   await pressButton(page, /^Master schedule/);
   await captureStates(page, "manufacturing/mps");

@@ -12,7 +12,7 @@ export const boardsStrings = {
   emptyMessage: "A board shows how a line or machine is doing: green, amber or red.",
   statuses: { green: "Green", amber: "Amber", red: "Red" },
   noValueYet: "No value yet",
-  waitingValue: "{{value}} waiting to send",
+  waitingValue: "Waiting to send: {{value}}",
   chart: {
     label_one: "Chart of one value: {{latest}}.",
     label_other:

@@ -8,7 +8,8 @@ import { getVerdict, verdictStyles } from "./verdict";
 
 /** Bars start at zero, which hides differences below this share of the values. */
 const minSpreadRatioForBars = 0.1;
-const targetLabelHalfWidth = 36;
+/** The mean width of a character of ChartText. */
+const characterWidth = 6.5;
 const maxLabelUnitLength = 4;
 
 type IndicatorChartProps = {
@@ -74,36 +75,35 @@ function TargetLine({ points, unit, hasBars }: TargetLineProps) {
       return `${start}${getY(point.target)}H${getX(index + 0.5)}`;
     })
     .join("");
-  const labelSlotRadius = Math.round(targetLabelHalfWidth / slotWidth);
-  const [labelSlot] = points
-    .map((point, index) => {
-      const neighbours = points.slice(
-        Math.max(0, index - labelSlotRadius),
-        index + labelSlotRadius + 1,
-      );
-      const peak = Math.max(...neighbours.map(({ value }) => value ?? -Number.MAX_VALUE));
-      return { index, peak, hasLastTarget: point.target === target };
+  const label = t("target", {
+    target: formatQuantity(target, unit.length <= maxLabelUnitLength ? unit : undefined),
+  });
+  const halfWidth = (label.length * characterWidth) / 2;
+  const [labelPosition] = points
+    .flatMap((point, index) => {
+      if (point.target !== target) return [];
+      const x = Math.min(Math.max(getX(index), left + halfWidth), right - halfWidth);
+      const coveredValues = points
+        .filter((_, otherIndex) => Math.abs(getX(otherIndex) - x) < halfWidth + slotWidth / 4)
+        .map(({ value }) => value ?? -Number.MAX_VALUE);
+      return [{ x, peak: Math.max(...coveredValues) }];
     })
-    .filter((slot) => slot.hasLastTarget)
-    .sort((a, b) => a.peak - b.peak || b.index - a.index);
-  const labelUnit = unit.length <= maxLabelUnitLength ? unit : undefined;
-  const x = getX(labelSlot?.index ?? 0);
-  const labelValue = hasBars ? Math.max(target, labelSlot?.peak ?? target) : target;
-  const isAtStart = x - left < 2 * targetLabelHalfWidth;
-  const isAtEnd = right - x < 2 * targetLabelHalfWidth;
+    .sort((a, b) => a.peak - b.peak || b.x - a.x);
 
   return (
     <>
       <Path d={path} stroke={colors.text} strokeDasharray="4 3" fill="none" />
-      <ChartText
-        x={isAtStart ? left : isAtEnd ? right : x}
-        y={getY(labelValue) - 10}
-        textAnchor={isAtStart ? "start" : isAtEnd ? "end" : "middle"}
-        color="text"
-        hasOutline
-      >
-        {t("target", { target: formatQuantity(target, labelUnit) })}
-      </ChartText>
+      {labelPosition && (
+        <ChartText
+          x={labelPosition.x}
+          y={getY(hasBars ? Math.max(target, labelPosition.peak) : target) - 10}
+          textAnchor="middle"
+          color="text"
+          hasOutline
+        >
+          {label}
+        </ChartText>
+      )}
     </>
   );
 }

@@ -2,14 +2,13 @@ import { router } from "expo-router";
 import Calculator from "lucide-react-native/icons/calculator";
 import ListTree from "lucide-react-native/icons/list-tree";
 import { useTranslation } from "react-i18next";
-import { useApiQuery, type PlanLineType } from "@/api";
-import { Chip, IconTile, Row, ScrollScreen, Section } from "@/components";
-import { joinDetails, useDates } from "@/formatting";
+import { useApiQuery, type MrpRun, type PlanLineType } from "@/api";
+import { IconTile, Row, ScrollScreen, Section, Text } from "@/components";
+import { useDates } from "@/formatting";
 import { planTypes } from "./plans/planTypes";
 
 export function ManufacturingScreen() {
   const { t } = useTranslation(["manufacturing", "common"]);
-  const dates = useDates();
   const runs = useApiQuery("listMrpRuns", undefined);
   const latestRun = runs.data?.items[0];
   return (
@@ -23,23 +22,7 @@ export function ManufacturingScreen() {
         <Row
           leading={<IconTile icon={Calculator} />}
           title={t("mrp.title")}
-          subtitle={
-            latestRun
-              ? joinDetails(
-                  t("mrp.abbreviation"),
-                  latestRun.isStale ? t("hub.outOfDate") : dates.formatAge(latestRun.createdAt),
-                )
-              : t("mrp.description")
-          }
-          trailing={
-            latestRun && (
-              <Chip
-                tone={latestRun.shortageCount > 0 ? "danger" : "success"}
-                label={t("mrp.shortageCount", { count: latestRun.shortageCount })}
-              />
-            )
-          }
-          hasChevron
+          subtitle={latestRun ? <RunSummary run={latestRun} /> : t("mrp.description")}
           onPress={() => router.push("/mrp")}
         />
         <PlanRow type="mrp" />
@@ -53,6 +36,20 @@ export function ManufacturingScreen() {
         />
       </Section>
     </ScrollScreen>
+  );
+}
+
+function RunSummary({ run: { shortageCount, isStale, createdAt } }: { run: MrpRun }) {
+  const { t } = useTranslation("manufacturing");
+  const dates = useDates();
+  return (
+    <>
+      {`${t("mrp.abbreviation")}: `}
+      <Text variant="caption" weight="medium" color={shortageCount > 0 ? "danger" : "success"}>
+        {t("mrp.shortageCount", { count: shortageCount })}
+      </Text>
+      {` · ${isStale ? t("hub.outOfDate") : dates.formatAge(createdAt)}`}
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import type { MrpRun } from "@/api";
-import { OptionSheet } from "@/components/overlays/OptionSheet";
+import { OptionSheet } from "@/components";
 import { joinDetails, useDates } from "@/formatting";
 import { selectRun } from "./runHooks";
 

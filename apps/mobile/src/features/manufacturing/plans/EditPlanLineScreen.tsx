@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from "expo-router";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useDeletePlanLineMutation, useUpdatePlanLineMutation, type PlanLine } from "@/api";
 import {
@@ -55,8 +54,6 @@ function PlanLineForm({ line }: { line: PlanLine }) {
     onSaved: goBack,
   });
 
-  // Leaving a deleted line must not ask about its unsaved changes.
-  const isDeleted = useRef(false);
   const deleteAction = useDeleteAction({
     label: t("lines.delete"),
     question: t("lines.deleteQuestion"),
@@ -65,10 +62,8 @@ function PlanLineForm({ line }: { line: PlanLine }) {
       period: formatPeriod(line.periodKey),
     }),
     successMessage: t("lines.deleted"),
-    async deleteResource() {
-      await deletePlanLine({ id }).unwrap();
-      isDeleted.current = true;
-    },
+    deleteResource: () => deletePlanLine({ id }).unwrap(),
+    form,
   });
 
   return (
@@ -76,7 +71,7 @@ function PlanLineForm({ line }: { line: PlanLine }) {
       title={t(`plans.${type}.edit`)}
       subtitle={joinDetails(line.itemCode, line.itemName)}
       menu={[line.allowedActions.includes("delete") && deleteAction]}
-      form={{ ...form, getIsSaved: () => isDeleted.current || form.getIsSaved() }}
+      form={form}
       submitLabel={t("common:saveChanges")}
     >
       {forecastPeriodKey && (

@@ -50,6 +50,8 @@ export function buildLabelPage(title: string, materials: LabelContent[]): string
             margin: 0;
             font-family: sans-serif;
             font-size: 0;
+            /* Each row of labels is one line, and the default of 2 would leave a page a row short. */
+            widows: 1;
           }
           .label {
             display: inline-flex;
