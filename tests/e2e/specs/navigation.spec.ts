@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { expect, test } from "../support/fixtures";
-import { findButton, findText, openPath, pressButton, submitSignIn } from "../support/phone";
+import { findButton, findStep, openPath, pressButton, submitSignIn } from "../support/phone";
 import { createMaterial, importMaterials } from "../support/stock";
 
 /** A screenful of rows, FlashList's draw distance, and the buttons of two screens. */
@@ -44,7 +44,7 @@ test("a covered list loads no further page", async ({ plant, openPhone }) => {
   });
 
   await page.getByRole("button", { name: /SO-/ }).first().click();
-  await expect(findText(page, "Order number")).toBeVisible();
+  await expect(findStep(page, "Open")).toBeVisible();
   await pressButton(page, "Back");
   await expect(page.getByRole("button", { name: /SO-/ }).first()).toBeVisible();
 

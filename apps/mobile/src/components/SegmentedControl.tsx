@@ -21,7 +21,7 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row rounded-control bg-separator p-0.5"
+      className="flex-row flex-wrap rounded-control bg-separator p-0.5"
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -32,8 +32,10 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            // Options are equally wide while their labels fit, and wrap onto further rows when not.
+            style={{ minWidth: `${90 / options.length}%` }}
             className={clsx(
-              "min-h-11 flex-1 flex-row items-center justify-center gap-1.5 rounded-md px-1 active:opacity-70",
+              "min-h-11 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-md px-1 active:opacity-70",
               isSelected && "bg-primary",
             )}
           >
