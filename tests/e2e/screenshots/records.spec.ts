@@ -59,9 +59,11 @@ test("record entry", async ({ openDemo }) => {
   await findField(page, "Bore diameter").fill("12.08");
   await findField(page, "Surface roughness").fill("0.9");
   await page.getByRole("radio", { name: "Yes" }).click();
-  await captureStates(page, "records/entry");
   await pressButton(page, "Save record");
+  await findText(page, "1 value is out of spec").waitFor();
   await capture(page, "records/entry--out-of-spec");
+  await pressButton(page, "Correct");
+  await captureStates(page, "records/entry");
 
   await openPath(page, "/records/new");
   await pressButton(page, /^Shaft turning check/);

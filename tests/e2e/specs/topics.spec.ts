@@ -149,6 +149,18 @@ test("an ineffective fix leads to a follow-up topic on the same source", async (
   await expect(findField(page, "Title")).toHaveValue("Gap out of spec");
 });
 
+test("a task is deleted from its form", async ({ plant, openPhone }) => {
+  const topic = await createTopic(plant.lead);
+  await plant.lead.post(`/topics/${topic.id}/tasks`, { title: "Sort" });
+  const page = await openPhone(plant.lead, `/topics/${topic.id}`);
+  await pressButton(page, /^Sort/);
+
+  await pressMenuAction(page, "Delete task");
+  await pressButton(page, "Delete");
+
+  await expect(findText(page, /^Add tasks that contain/)).toBeVisible();
+});
+
 test("the list follows the module and role filters", async ({ plant, openPhone }) => {
   await createTopic(plant.lead);
   await createTopic(plant.lead, { title: "Late plans", kind: "rd_schedule" });

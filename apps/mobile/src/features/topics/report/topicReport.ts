@@ -101,7 +101,7 @@ function renderDisciplines(context: ReportContext): Html {
   ] as const;
   const sections = disciplines.map(
     ([name, content], index) =>
-      html`<section class="discipline">
+      html`<section class="discipline ${name === "verification" && "unbroken"}">
         <h2><span>D${index + 1}</span> ${context.t(`report.${name}`)}</h2>
         <div>${content}</div>
       </section>`,
@@ -176,12 +176,10 @@ function renderVerification({ effect, t, formatInstant }: ReportContext): Html {
     label: t("report.result"),
     value: t(isImproved ? "effect.improved" : "effect.notImproved"),
   };
-  return html`<div class="unbroken">
-    ${renderText(status)}
-    ${renderReportFigures([...getEffectFigures(comparison), ...(isImproved === undefined ? [] : [result])])}
-    ${plot && renderPlotSvg(plot, chartWidth, chartHeight)}
-    ${renderNote(joinDetails(label, unit, correctedAt && describeEvidence(comparison, true)))}
-  </div>`;
+  return html`${renderText(status)}
+  ${renderReportFigures([...getEffectFigures(comparison), ...(isImproved === undefined ? [] : [result])])}
+  ${plot && renderPlotSvg(plot, chartWidth, chartHeight)}
+  ${renderNote(joinDetails(label, unit, correctedAt && describeEvidence(comparison, true)))}`;
 }
 
 function renderClosure({ topic, t, formatInstant }: ReportContext): Html {
