@@ -63,6 +63,8 @@ test("record entry", async ({ openDemo }) => {
   await findText(page, "1 value is out of spec").waitFor();
   await capture(page, "records/entry--out-of-spec");
   await pressButton(page, "Correct");
+  await findField(page, "Lot").click();
+  await findField(page, "Lot").blur();
   await captureStates(page, "records/entry");
 
   await openPath(page, "/records/new");

@@ -150,6 +150,20 @@ test("the next record keeps the lot and starts with blank readings", async ({
   await expect(findField(page, "Gap, reading 1")).toHaveValue("");
 });
 
+test("correcting a subgroup focuses its out-of-spec reading", async ({ plant, openPhone }) => {
+  const template = await createTemplate(plant, {
+    templateFields: [{ label: "Gap", type: "number", max: 10, subgroupSize: 2 }],
+  });
+  const page = await openPhone(plant.member, `/outputs/${template.id}/record`);
+  await findField(page, "Gap, reading 1").fill("8");
+  await findField(page, "Gap, reading 2").fill("90");
+  await pressButton(page, "Save record");
+
+  await pressButton(page, "Correct");
+
+  await expect(findField(page, "Gap, reading 2")).toBeFocused();
+});
+
 test("a template keeps its draft across a restart", async ({ plant, openPhone }) => {
   const template = await createTemplate(plant);
   const page = await openPhone(plant.member, `/outputs/${template.id}/record`);

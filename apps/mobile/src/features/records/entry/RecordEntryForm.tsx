@@ -7,13 +7,7 @@ import { MaterialField } from "@/features/stock";
 import { joinDetails } from "@/formatting";
 import type { QueueEntry } from "@/offline";
 import { FieldEntry } from "./FieldEntry";
-import {
-  createRecordSchema,
-  getFirstInputName,
-  toFormValues,
-  type RecordContent,
-  type InputName,
-} from "./recordForm";
+import { createRecordSchema, toFormValues, type RecordContent, type InputName } from "./recordForm";
 import type { EntryTemplate } from "./useEntryTemplate";
 import { useRecordSubmission } from "./useRecordSubmission";
 
@@ -35,8 +29,7 @@ export function RecordEntryForm(props: RecordEntryFormProps) {
     schema: createRecordSchema(template.templateFields),
     defaultValues: toFormValues(template.templateFields, initialContent),
     draftKey,
-    save: (content) =>
-      submitRecord(content, (field) => setFocusRequest({ name: getFirstInputName(field) })),
+    save: (content) => submitRecord(content, (name) => setFocusRequest({ name })),
     onSaved: ({ lot, material }: RecordContent) => {
       if (replacedEntry) return goBack();
       router.dismissTo({

@@ -10,7 +10,7 @@ import {
 } from "@/api";
 import { zNumberText, type PickedItem } from "@/components";
 import { toNumberText } from "@/formatting";
-import { listReadings } from "../limits";
+import { isOutOfSpec, listReadings } from "../limits";
 
 type TextInputName = `text_${string}`;
 type AnswerInputName = `answer_${string}`;
@@ -53,6 +53,13 @@ export function listTextInputNames(field: TemplateField): TextInputName[] {
 
 export function getFirstInputName(field: TemplateField): InputName {
   return field.type === "bool" ? getAnswerInputName(field) : getTextInputName(field);
+}
+
+/** Returns the input of an out-of-spec value: for a subgroup, that of its first failed reading. */
+export function getFailedInputName(field: TemplateField, value: QualityRecordValue): InputName {
+  if (!Array.isArray(value)) return getFirstInputName(field);
+  const readingIndex = value.findIndex((reading) => isOutOfSpec(field, reading));
+  return getTextInputName(field, readingIndex);
 }
 
 export function toFormValues(fields: TemplateField[], content: RecordContent): RecordFormValues {

@@ -7,7 +7,12 @@ import { useCurrentUser } from "@/session";
 import { useAppDispatch } from "@/store/hooks";
 import { describeDeviations, formatLabelledValue } from "../fieldFormatting";
 import { isOutOfSpec } from "../limits";
-import { getFirstInputName, type RecordContent } from "./recordForm";
+import {
+  getFailedInputName,
+  getFirstInputName,
+  type InputName,
+  type RecordContent,
+} from "./recordForm";
 import type { EntryTemplate } from "./useEntryTemplate";
 
 /** Renames the server's `values.<key>` messages to the inputs that they concern. */
@@ -35,10 +40,7 @@ export function useRecordSubmission(template: EntryTemplate, replacedEntry?: Que
     return t("entry.reviewByNames", { names: names.join(t("nameSeparator")) });
   }
 
-  async function submitRecord(
-    content: RecordContent,
-    onCorrect: (failedField: TemplateField) => void,
-  ) {
+  async function submitRecord(content: RecordContent, onCorrect: (inputName: InputName) => void) {
     const { lot, material, values } = content;
     const filled = templateFields.flatMap((field) => {
       const value = values[field.key];
@@ -58,7 +60,7 @@ export function useRecordSubmission(template: EntryTemplate, replacedEntry?: Que
         cancelLabel: t("entry.correct"),
       });
       if (!isConfirmed) {
-        onCorrect(failed[0].field);
+        onCorrect(getFailedInputName(failed[0].field, failed[0].value));
         return saveCancelled;
       }
     }
