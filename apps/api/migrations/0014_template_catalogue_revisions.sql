@@ -21,8 +21,12 @@ CREATE CONSTRAINT TRIGGER outputs_renew_revision AFTER INSERT OR UPDATE OR DELET
     INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION renew_template_catalogue_revision();
 CREATE CONSTRAINT TRIGGER departments_renew_revision AFTER UPDATE ON departments
     INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION renew_template_catalogue_revision();
-CREATE CONSTRAINT TRIGGER users_renew_revision AFTER INSERT OR UPDATE ON users
-    INITIALLY DEFERRED FOR EACH ROW WHEN (NEW.org_id IS NOT NULL)
+-- A member is no reviewer, and may do the same with every output.
+CREATE CONSTRAINT TRIGGER inserted_users_renew_revision AFTER INSERT ON users
+    INITIALLY DEFERRED FOR EACH ROW WHEN (NEW.org_id IS NOT NULL AND NEW.role <> 'member')
+    EXECUTE FUNCTION renew_template_catalogue_revision();
+CREATE CONSTRAINT TRIGGER updated_users_renew_revision AFTER UPDATE ON users
+    INITIALLY DEFERRED FOR EACH ROW WHEN (NEW.org_id IS NOT NULL AND (OLD.role <> 'member' OR NEW.role <> 'member'))
     EXECUTE FUNCTION renew_template_catalogue_revision();
 CREATE CONSTRAINT TRIGGER projects_renew_revision AFTER UPDATE ON projects
     INITIALLY DEFERRED FOR EACH ROW

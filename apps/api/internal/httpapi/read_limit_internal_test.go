@@ -12,20 +12,20 @@ import (
 )
 
 func serveWithOneSlot(method string, handler func(c *echo.Context, isSlotFree func() bool) error) (isSlotFreeAfterwards bool) {
-	s := &server{readSlots: semaphore.NewWeighted(1)}
+	slots := semaphore.NewWeighted(1)
 	isSlotFree := func() bool {
-		isAcquired := s.readSlots.TryAcquire(1)
+		isAcquired := slots.TryAcquire(1)
 		if isAcquired {
-			s.readSlots.Release(1)
+			slots.Release(1)
 		}
 		return isAcquired
 	}
 	c := echo.New().NewContext(httptest.NewRequest(method, "/", nil), httptest.NewRecorder())
-	_ = s.limitConcurrentReads(func(c *echo.Context) error { return handler(c, isSlotFree) })(c)
+	_ = limitConcurrency(slots, isRead)(func(c *echo.Context) error { return handler(c, isSlotFree) })(c)
 	return isSlotFree()
 }
 
-func TestLimitConcurrentReads_HoldsSlotUntilResponseStarts(t *testing.T) {
+func TestLimitConcurrency_HoldsSlotUntilResponseStarts(t *testing.T) {
 	serveWithOneSlot(http.MethodGet, func(c *echo.Context, isSlotFree func() bool) error {
 		assert.False(t, isSlotFree())
 		c.Response().WriteHeader(http.StatusOK)
@@ -34,13 +34,19 @@ func TestLimitConcurrentReads_HoldsSlotUntilResponseStarts(t *testing.T) {
 	})
 }
 
-func TestLimitConcurrentReads_ReleasesSlotAfterError(t *testing.T) {
+func TestLimitConcurrency_ReleasesSlotAfterError(t *testing.T) {
 	assert.True(t, serveWithOneSlot(http.MethodGet, func(*echo.Context, func() bool) error { return errors.New("query failed") }))
 }
 
-func TestLimitConcurrentReads_GivesWriteNoSlot(t *testing.T) {
+func TestLimitConcurrency_GivesWriteNoSlot(t *testing.T) {
 	serveWithOneSlot(http.MethodPost, func(_ *echo.Context, isSlotFree func() bool) error {
 		assert.True(t, isSlotFree())
 		return nil
 	})
+}
+
+func TestIsTemplateDownload_SelectsLargePagesOfOutputs(t *testing.T) {
+	for target, expected := range map[string]bool{"/outputs?limit=500": true, "/outputs?limit=30": false, "/boards?limit=500": false} {
+		assert.Equal(t, expected, isTemplateDownload(httptest.NewRequest(http.MethodGet, target, nil)), target)
+	}
 }

@@ -50,7 +50,8 @@ func (s *server) buildMiddlewares(operation operation) []echo.MiddlewareFunc {
 	}
 	return []echo.MiddlewareFunc{
 		limitBody(operation),
-		s.limitConcurrentReads,
+		limitConcurrency(s.templateDownloadSlots, isTemplateDownload),
+		limitConcurrency(s.readSlots, isRead),
 		storeClientIP,
 		s.authenticate(),
 		requireRole(operation),

@@ -27,8 +27,8 @@ import (
 
 type server struct {
 	core.Dependencies
-	contract  contract
-	readSlots *semaphore.Weighted
+	contract                         contract
+	readSlots, templateDownloadSlots *semaphore.Weighted
 
 	accounts      *account.Service
 	attachments   *attachment.Service
@@ -52,9 +52,10 @@ var _ openapi.StrictServerInterface = (*server)(nil)
 
 func newServer(dependencies core.Dependencies, tokens account.Tokens, contract contract) *server {
 	return &server{
-		Dependencies: dependencies,
-		contract:     contract,
-		readSlots:    semaphore.NewWeighted(maxConcurrentReads),
+		Dependencies:          dependencies,
+		contract:              contract,
+		readSlots:             semaphore.NewWeighted(maxConcurrentReads),
+		templateDownloadSlots: semaphore.NewWeighted(maxConcurrentTemplateDownloads),
 
 		accounts:      &account.Service{Dependencies: dependencies, Tokens: tokens},
 		attachments:   &attachment.Service{Dependencies: dependencies},

@@ -82,6 +82,9 @@ func TestGetTemplateCatalogueRevision_IgnoresDailyWork(t *testing.T) {
 		"postponed project": func(f fixture, _ openapi.Output) apitest.Response {
 			return patchProject(f, "dueDate", apitest.Today.AddDays(7))
 		},
+		"renamed member": func(f fixture, _ openapi.Output) apitest.Response {
+			return f.Admin.Patch("/users/"+f.Member.User.ID.String(), apitest.JSON{"version": 1, "displayName": "Ari"})
+		},
 		"sign-in": func(f fixture, _ openapi.Output) apitest.Response {
 			return f.Anonymous.Post("/auth/login", apitest.JSON{"email": f.Lead.User.Email, "password": apitest.Password})
 		},
