@@ -11,6 +11,12 @@ paths:
         - $ref: "#/components/parameters/UpdatedSince"
         - { name: materialId, in: query, schema: { type: string, format: uuid } }
         - { name: by, in: query, schema: { type: string, format: uuid } }
+        - {
+            name: comment,
+            in: query,
+            description: "The whole comment. A sales order's moves have its number as their comment.",
+            schema: { $ref: "#/components/schemas/Title" },
+          }
       responses:
         "200":
           description: One page of moves.

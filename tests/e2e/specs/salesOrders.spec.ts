@@ -1,6 +1,7 @@
 import type { SalesOrder } from "@/api/generated/endpoints";
 import { expect, test } from "../support/fixtures";
 import {
+  findButton,
   findField,
   findStep,
   findText,
@@ -84,4 +85,36 @@ test("a member books an order's goods out without typing", async ({ plant, openP
   expect(await listLaterMoves(plant)).toMatchObject([
     { direction: "out", quantity: 20, comment: "SO-1" },
   ]);
+});
+
+test("an order whose goods are booked out offers no second booking and shows no shortage", async ({
+  plant,
+  openPhone,
+}) => {
+  const { path } = await createOrder(plant);
+  const page = await openPhone(plant.member, path);
+
+  await pressButton(page, "Book the goods out of stock");
+  await pressButton(page, "Book 20 out");
+
+  await expect(findText(page, "20 of 20 booked out")).toBeVisible();
+  await expect(findButton(page, /out of stock$/)).toBeHidden();
+  await expect(findText(page, /short$/)).toBeHidden();
+});
+
+test("an order offers only the remainder after a partial booking that waits offline", async ({
+  plant,
+  openPhone,
+}) => {
+  const { path } = await createOrder(plant);
+  const page = await openPhone(plant.member, path);
+  await expect(findText(page, "MAT-0012 · 30 pcs on hand")).toBeVisible();
+  await page.context().setOffline(true);
+  await pressButton(page, "Book the goods out of stock");
+  await findField(page, "Quantity").fill("12");
+  await pressButton(page, "Book 12 out");
+
+  await pressButton(page, "Book the remaining 8 pcs out of stock");
+
+  await expect(findField(page, "Quantity")).toHaveValue("8");
 });

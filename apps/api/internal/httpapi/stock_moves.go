@@ -11,7 +11,8 @@ import (
 
 func (s *server) ListStockMoves(ctx context.Context, request openapi.ListStockMovesRequestObject) (openapi.ListStockMovesResponseObject, error) {
 	params := request.Params
-	page, err := s.inventory.ListMoves(ctx, getActor(ctx), inventory.MoveFilter{MaterialID: params.MaterialID, BookedBy: params.By},
+	page, err := s.inventory.ListMoves(ctx, getActor(ctx),
+		inventory.MoveFilter{MaterialID: params.MaterialID, BookedBy: params.By, Comment: params.Comment},
 		database.PageRequest{Limit: params.Limit, Cursor: params.Cursor, UpdatedSince: params.UpdatedSince})
 	if err != nil {
 		return nil, err

@@ -33,6 +33,7 @@ func (MoveView) TableName() string { return "stock_moves" }
 // MoveFilter narrows the move list.
 type MoveFilter struct {
 	MaterialID, BookedBy *uuid.UUID
+	Comment              *string
 }
 
 // MoveInput describes a move. A nil CapturedAt is the time of receipt.
@@ -73,7 +74,8 @@ const applyMoveStatement = `
 func (s *Service) ListMoves(ctx context.Context, actor policy.Actor, filter MoveFilter, request database.PageRequest) (database.Page[MoveView], error) {
 	query := selectMoves(s.DB.WithContext(ctx), actor).Scopes(
 		database.FilterEqual("stock_moves.material_id", filter.MaterialID),
-		database.FilterEqual("stock_moves.booked_by", filter.BookedBy))
+		database.FilterEqual("stock_moves.booked_by", filter.BookedBy),
+		database.FilterEqual("stock_moves.comment", filter.Comment))
 	return moveKeyset.FindPage(query, request)
 }
 

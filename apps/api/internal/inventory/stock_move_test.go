@@ -233,6 +233,21 @@ func TestListStockMoves_FiltersByMaterialAndAuthor(t *testing.T) {
 	assert.Len(t, listMoves(plant, "by="+plant.Member.User.ID.String()), 1)
 }
 
+func TestListStockMoves_FiltersByWholeComment(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	material := createStockedMaterial(plant, 3)
+	for _, comment := range []string{"SO-1", "SO-12"} {
+		body := buildMoveBody(material, "out", 1)
+		body["comment"] = comment
+		apitest.Decode[openapi.StockMove](plant.Member.Post("/stock-moves", body))
+	}
+
+	moves := listMoves(plant, "comment=SO-1")
+
+	require.Len(t, moves, 1)
+	assert.Equal(t, "SO-1", *moves[0].Comment)
+}
+
 func TestListStockMoves_ContinuesAfterCursor(t *testing.T) {
 	plant := apitest.NewPlant(t)
 	bookMove(plant, createStockedMaterial(plant, 3), "out", 1)

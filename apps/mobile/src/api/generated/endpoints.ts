@@ -1173,6 +1173,7 @@ const injectedRtkApi = api
             updatedSince: queryArg.updatedSince,
             materialId: queryArg.materialId,
             by: queryArg.by,
+            comment: queryArg.comment,
           },
         }),
         providesTags: ["StockMoves", "Materials", "Users"],
@@ -2109,6 +2110,8 @@ export type ListStockMovesApiArg = {
   updatedSince?: string;
   materialId?: string;
   by?: string;
+  /** The whole comment. A sales order's moves have its number as their comment. */
+  comment?: Title;
 };
 export type CreateStockMoveApiResponse =
   | /** status 200 The move that already has this clientId. */ StockMove

@@ -41,9 +41,13 @@ async function renderChange(overrides: Partial<Change>, subpath = "") {
   const server = createInMemoryServer();
   server.respond("getChange", change);
   server.respond("updateChange", change);
-  await renderApp({ path: `/changes/${change.id}${subpath}`, user: buildUser(), server });
+  const { phone } = await renderApp({
+    path: `/changes/${change.id}${subpath}`,
+    user: buildUser(),
+    server,
+  });
   await screen.findByText(/^(New coolant|Not available)$/);
-  return server;
+  return { server, phone, change };
 }
 
 function listTransitionLabels(): unknown[] {
@@ -83,7 +87,7 @@ it("does not open the edit form of a submitted change", async () => {
 });
 
 it("sends only the change point and product status after approval", async () => {
-  const server = await renderChange(
+  const { server } = await renderChange(
     { state: "approved", allowedActions: ["record_change_point"] },
     "/change-point",
   );
@@ -94,4 +98,41 @@ it("sends only the change point and product status after approval", async () => 
   expect(server.listRequests("updateChange").map(({ body }) => body)).toEqual([
     { version: 3, effectiveDate: null, firstLot: "2701-C", productStatus: "" },
   ]);
+});
+
+describe("a checklist item", () => {
+  const item = { id: createId(), title: "Control plan", done: false };
+
+  async function renderChecklist() {
+    const rendered = await renderChange({
+      state: "approved",
+      checklist: [item],
+      allowedActions: ["tick_checklist"],
+    });
+    const { server, change } = rendered;
+    server.respond("tickChangeChecklistItem", () => {
+      const updatedChange = { ...change, checklist: [{ ...item, done: true }] };
+      server.respond("getChange", updatedChange);
+      return updatedChange;
+    });
+    return rendered;
+  }
+
+  it("has no checkbox to press again while it saves", async () => {
+    const { phone } = await renderChecklist();
+    phone.network = "responsePending";
+
+    await userEvent.press(screen.getByRole("checkbox", { name: "Control plan" }));
+
+    expect(screen.getByText("Control plan")).toBeOnTheScreen();
+    expect(screen.queryByRole("checkbox", { name: "Control plan" })).toBeNull();
+  });
+
+  it("is checked as soon as its checkbox returns", async () => {
+    await renderChecklist();
+
+    await userEvent.press(screen.getByRole("checkbox", { name: "Control plan" }));
+
+    expect(await screen.findByRole("checkbox", { name: "Control plan" })).toBeChecked();
+  });
 });

@@ -1,24 +1,11 @@
-import Big from "big.js";
 import { router } from "expo-router";
-import ArrowUpFromLine from "lucide-react-native/icons/arrow-up-from-line";
-import Package from "lucide-react-native/icons/package";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useTranslation } from "react-i18next";
 import { zSalesOrderStatus, type Query, type SalesOrder } from "@/api";
-import {
-  Callout,
-  Chip,
-  FigureCard,
-  IconTile,
-  ResourceGate,
-  Row,
-  ScrollScreen,
-  Section,
-  WorkflowSteps,
-} from "@/components";
+import { FigureCard, ResourceGate, ScrollScreen, WorkflowSteps } from "@/components";
 import { History } from "@/features/history";
-import { formatQuantity, joinDetails, toNumberText, useDates } from "@/formatting";
-import { useMaterial } from "@/offline";
+import { formatQuantity, useDates } from "@/formatting";
+import { OrderStock } from "./OrderStock";
 import { TransitionBar } from "./TransitionBar";
 
 export function OrderScreen() {
@@ -33,18 +20,12 @@ export function OrderScreen() {
 function OrderDetail({ order, query }: { order: SalesOrder; query: Query<SalesOrder> }) {
   const { t } = useTranslation("salesOrders");
   const dates = useDates();
-  const { id, number, customer, materialId, quantity, dueDate, status, allowedActions } = order;
+  const { id, number, customer, quantity, dueDate, status, allowedActions } = order;
   const nextAction = allowedActions.find((action) => action !== "edit");
   const steps = zSalesOrderStatus.options.map((value) => ({
     value,
     label: t(`statuses.${value}`),
   }));
-
-  const openBooking = () =>
-    router.push({
-      pathname: `/materials/${materialId}/book`,
-      params: { direction: "out", quantity: toNumberText(quantity), comment: number },
-    });
 
   return (
     <ScrollScreen
@@ -74,43 +55,8 @@ function OrderDetail({ order, query }: { order: SalesOrder; query: Query<SalesOr
             : { label: t("dueDate"), value: dates.formatRelativeDate(dueDate) },
         ]}
       />
-      <Section title={t("item")}>
-        <ItemRow order={order} />
-        {status !== "closed" && (
-          <Callout
-            className="mt-2"
-            icon={ArrowUpFromLine}
-            label={t("bookOut")}
-            onPress={openBooking}
-          />
-        )}
-      </Section>
+      <OrderStock order={order} />
       <History refType="sales_order" refId={id} />
     </ScrollScreen>
-  );
-}
-
-function ItemRow({ order }: { order: SalesOrder }) {
-  const { t } = useTranslation("salesOrders");
-  const { materialId, quantity, unit, status } = order;
-  const material = useMaterial(materialId);
-  const shortage =
-    material && status === "open" ? new Big(quantity).minus(material.onHand).toNumber() : 0;
-  return (
-    <Row
-      leading={<IconTile icon={Package} />}
-      title={order.itemName}
-      subtitle={joinDetails(
-        order.itemCode,
-        material && t("onHand", { quantity: formatQuantity(material.onHand, unit) }),
-      )}
-      trailing={
-        shortage > 0 && (
-          <Chip tone="danger" label={t("shortage", { quantity: formatQuantity(shortage, unit) })} />
-        )
-      }
-      hasChevron
-      onPress={() => router.push(`/materials/${materialId}`)}
-    />
   );
 }

@@ -29,6 +29,9 @@ export const salesOrdersStrings = {
   dueDate: "Due date",
   shortage: "{{quantity}} short",
   bookOut: "Book the goods out of stock",
+  bookRemainder: "Book the remaining {{quantity}} out of stock",
+  bookedOut: "{{booked}} of {{ordered}} booked out",
+  waitingMoves: "{{quantity}} waiting to send",
   ship: {
     label: "Mark as shipped",
     question: "Mark {{number}} as shipped?",

@@ -6,6 +6,7 @@ export { MaterialScreen } from "./materials/MaterialScreen";
 export { NewMaterialScreen } from "./materials/NewMaterialScreen";
 export { CountScreen } from "./moves/CountScreen";
 export { MaterialMovesScreen } from "./moves/MaterialMovesScreen";
+export { MoveRow } from "./moves/MoveRow";
 export { QuantityColumn } from "./QuantityColumn";
 export { StockScreen } from "./StockScreen";
 export { useItemCodeLookup } from "./useItemCodeLookup";

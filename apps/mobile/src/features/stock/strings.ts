@@ -51,6 +51,7 @@ export const stockStrings = {
     remove: "Remove barcode {{number}}",
   },
   booking: {
+    forOrder: "For order {{orderNumber}}",
     title: "Book stock",
     direction: "Direction",
     in: "In",

@@ -8,9 +8,15 @@ import { useMaterialQuery } from "../useMaterialQuery";
 import { BookingFields } from "./BookingFields";
 import { useBooking } from "./useBooking";
 
-type BookParams = { direction?: string; quantity?: string; comment?: string; queueEntry?: string };
+type BookParams = {
+  direction?: string;
+  quantity?: string;
+  /** Becomes the move's comment, by which the sales order finds the move. */
+  orderNumber?: string;
+  queueEntry?: string;
+};
 
-/** The parameters direction, quantity and comment prefill the form. */
+/** The parameters direction and quantity prefill the form. */
 export function BookScreen() {
   const { t } = useTranslation("stock");
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -23,10 +29,14 @@ export function BookScreen() {
 
 function BookForm({ material }: { material: CatalogueMaterial }) {
   const { t } = useTranslation("stock");
-  const { direction, quantity, comment, queueEntry } = useLocalSearchParams<BookParams>();
+  const { direction, quantity, orderNumber, queueEntry } = useLocalSearchParams<BookParams>();
   const booking = useBooking({
     material,
-    initialValues: { direction: zStockMoveDirection.safeParse(direction).data, quantity, comment },
+    initialValues: {
+      direction: zStockMoveDirection.safeParse(direction).data,
+      quantity,
+      comment: orderNumber,
+    },
     queueEntry: useQueueEntry(queueEntry),
     onBooked: goBack,
   });
@@ -34,6 +44,7 @@ function BookForm({ material }: { material: CatalogueMaterial }) {
   return (
     <FormScreen
       title={t("booking.title")}
+      subtitle={orderNumber && t("booking.forOrder", { orderNumber })}
       form={form}
       submitLabel={submitLabel}
       disabledReason={
@@ -43,7 +54,14 @@ function BookForm({ material }: { material: CatalogueMaterial }) {
       <FieldGroup>
         <MaterialSummary material={material} />
         <BookingFields booking={booking} />
-        <TextField control={form.control} name="comment" label={t("booking.comment")} isOptional />
+        {!orderNumber && (
+          <TextField
+            control={form.control}
+            name="comment"
+            label={t("booking.comment")}
+            isOptional
+          />
+        )}
       </FieldGroup>
     </FormScreen>
   );

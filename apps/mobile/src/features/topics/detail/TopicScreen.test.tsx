@@ -8,6 +8,7 @@ import {
   renderApp,
 } from "@dev/testing";
 import type { EffectComparison, Topic, TopicEffect } from "@/api";
+import { getEffectFigures } from "../effect";
 
 async function renderTopic(overrides: Partial<Topic>, effect: TopicEffect = {}) {
   const owner = buildUserSummary();
@@ -107,6 +108,30 @@ it.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
+
+it.each([
+  ["mean", undefined],
+  ["pass_percent", "danger"],
+] as const)(
+  "gives a %s with one failing point the tone %s before the fix",
+  (metric, expectedTone) => {
+    const points = [
+      { enteredAt: anyTime, value: 94, isPassing: false },
+      { enteredAt: anyTime, value: 99, isPassing: true },
+    ];
+
+    const [before] = getEffectFigures({
+      label: "Yield",
+      unit: "%",
+      metric,
+      target: 95,
+      before: { value: 96.5, points },
+      after: { points: [] },
+    });
+
+    expect(before.tone).toBe(expectedTone);
+  },
+);
 
 it("names the 8D report's file after the topic's number", async () => {
   const { sharePdf } = await renderTopic({});
