@@ -32,7 +32,6 @@ function buildProject(title: string, allowedActions: Project["allowedActions"]):
     outputCount: 0,
     allowedActions,
     version: 1,
-    createdAt: anyTime,
     updatedAt: anyTime,
   };
 }
