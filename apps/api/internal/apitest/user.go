@@ -49,6 +49,17 @@ func (s *Server) ListMessageKinds(client *Client) []model.MessageKind {
 	return kinds
 }
 
+// ListUnreadMessageKinds is ListMessageKinds without the read messages.
+func (s *Server) ListUnreadMessageKinds(client *Client) []model.MessageKind {
+	var kinds []model.MessageKind
+	for _, message := range s.ListMessages(client) {
+		if !message.Read {
+			kinds = append(kinds, message.Kind)
+		}
+	}
+	return kinds
+}
+
 // Statuses holds the expected HTTP status for each role.
 type Statuses struct {
 	Member, Lead, Head, Manager, Admin int

@@ -59,6 +59,9 @@ func (s *Service) TransitionChange(ctx context.Context, actor policy.Actor, id u
 		if err := audit.Update(tx, actor, change, updated, revision); err != nil {
 			return err
 		}
+		if err := message.MarkRequestsRead(tx, s.Events, id); err != nil {
+			return err
+		}
 		return s.notifyTransition(tx, actor, updated, approvers)
 	})
 }

@@ -184,3 +184,14 @@ func TestTransitionChange_RecordsOneHistoryEntryWithComment(t *testing.T) {
 	assert.Equal(t, "approved", *history[0].After)
 	assert.Equal(t, "Trial results", *history[0].Comment)
 }
+
+func TestTransitionChange_DecisionMarksEveryApproversRequestRead(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	change := transitionChange(plant.Member, createChange(plant.Member, nil), model.ChangeUnderReview)
+	require.NotEmpty(t, plant.ListUnreadMessageKinds(plant.Head))
+
+	transitionChange(plant.Manager, change, model.ChangeApproved)
+
+	assert.Empty(t, plant.ListUnreadMessageKinds(plant.Manager))
+	assert.Empty(t, plant.ListUnreadMessageKinds(plant.Head))
+}

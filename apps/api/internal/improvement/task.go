@@ -12,6 +12,7 @@ import (
 	"rondel/internal/apperror"
 	"rondel/internal/audit"
 	"rondel/internal/database"
+	"rondel/internal/message"
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
@@ -76,6 +77,11 @@ func (s *Service) UpdateTask(ctx context.Context, actor policy.Actor, id uuid.UU
 		if err := audit.Update(tx, actor, task, updated, revision); err != nil {
 			return err
 		}
+		if updated.Done || updated.DueDate != task.DueDate {
+			if err := message.MarkRequestsRead(tx, s.Events, id); err != nil {
+				return err
+			}
+		}
 		if err := s.notifyTaskChange(tx, actor, topic, task, updated); err != nil {
 			return err
 		}
@@ -100,6 +106,9 @@ func (s *Service) DeleteTask(ctx context.Context, actor policy.Actor, id uuid.UU
 		}
 		if err := tx.Delete(&task).Error; err != nil {
 			return fmt.Errorf("delete task %s: %w", id, err)
+		}
+		if err := message.MarkRequestsRead(tx, s.Events, id); err != nil {
+			return err
 		}
 		if err := audit.RecordRemoval(tx, actor, toRef(topic), "task", task.Title); err != nil {
 			return err

@@ -181,3 +181,26 @@ func TestTopicTask_AppearsInHistoryOfTopic(t *testing.T) {
 	assert.Equal(t, task.Title, *history[1].Comment)
 	assert.Equal(t, task.Title, *history[2].After)
 }
+
+func TestTopicTask_MarksOutdatedReminderRead(t *testing.T) {
+	for name, changeTask := range map[string]func(*apitest.Client, openapi.TopicTask){
+		"completion": func(owner *apitest.Client, task openapi.TopicTask) {
+			patchTask(owner, task, apitest.JSON{"done": true})
+		},
+		"new due date": func(owner *apitest.Client, task openapi.TopicTask) {
+			patchTask(owner, task, apitest.JSON{"dueDate": apitest.Today.AddDays(30)})
+		},
+		"deletion": func(owner *apitest.Client, task openapi.TopicTask) { owner.Delete(buildTaskPath(task)) },
+	} {
+		t.Run(name, func(t *testing.T) {
+			plant := apitest.NewPlant(t)
+			task := createTask(plant.Member, createTopic(plant.Member, nil), apitest.JSON{"dueDate": apitest.Today})
+			plant.Admin.Post("/jobs/daily", nil)
+			require.Contains(t, plant.ListUnreadMessageKinds(plant.Member), model.MessageReminder)
+
+			changeTask(plant.Member, task)
+
+			assert.NotContains(t, plant.ListUnreadMessageKinds(plant.Member), model.MessageReminder)
+		})
+	}
+}

@@ -12,6 +12,7 @@ import (
 	"rondel/internal/apperror"
 	"rondel/internal/audit"
 	"rondel/internal/database"
+	"rondel/internal/message"
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
@@ -107,6 +108,11 @@ func (s *Service) UpdateTopic(ctx context.Context, actor policy.Actor, id uuid.U
 		}
 		if err := audit.Update(tx, actor, topic, updated, audit.Revision{Ref: toRef(topic), ExpectedVersion: input.Version}); err != nil {
 			return err
+		}
+		if updated.DueDate != topic.DueDate {
+			if err := message.MarkRequestsRead(tx, s.Events, id); err != nil {
+				return err
+			}
 		}
 		if err := s.notifyAssignees(tx, actor, topic, updated); err != nil || input.Content.ParticipantIDs == nil {
 			return err

@@ -207,3 +207,14 @@ func TestCreateTopic_RetrySucceedsAfterTheSourceIsDeleted(t *testing.T) {
 
 	assert.Equal(t, http.StatusOK, postTopic(plant.Member, body).Status)
 }
+
+func TestUpdateTopic_NewDueDateMarksReminderRead(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	topic := createTopic(plant.Member, apitest.JSON{"dueDate": apitest.Today})
+	plant.Admin.Post("/jobs/daily", nil)
+
+	patchTopic(plant.Member, topic, apitest.JSON{"dueDate": apitest.Today.AddDays(30)})
+
+	assert.Contains(t, plant.ListMessageKinds(plant.Member), model.MessageReminder)
+	assert.NotContains(t, plant.ListUnreadMessageKinds(plant.Member), model.MessageReminder)
+}

@@ -10,6 +10,7 @@ import (
 	"rondel/internal/apperror"
 	"rondel/internal/audit"
 	"rondel/internal/database"
+	"rondel/internal/message"
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
@@ -45,6 +46,11 @@ func (s *Service) TransitionTopic(ctx context.Context, actor policy.Actor, id uu
 		revision := audit.Revision{Ref: toRef(topic), ExpectedVersion: input.Version, Comment: comment}
 		if err := audit.Update(tx, actor, topic, updated, revision); err != nil {
 			return err
+		}
+		if topic.State != model.TopicOpen {
+			if err := message.MarkRequestsRead(tx, s.Events, id); err != nil {
+				return err
+			}
 		}
 		return s.notifyTransition(tx, actor, topic, updated)
 	})

@@ -173,3 +173,14 @@ func TestTransitionTopic_RejectsStaleVersion(t *testing.T) {
 
 	assert.Equal(t, apperror.VersionConflict, postTransition(plant.Member, topic, model.TopicInProgress, nil).DecodeRefusal().Code)
 }
+
+func TestTransitionTopic_ReturnMarksReviewRequestRead(t *testing.T) {
+	plant := apitest.NewPlant(t)
+	topic := setState(t, plant, createTopic(plant.Member, nil), model.TopicInProgress)
+	topic = apitest.Decode[openapi.Topic](postTransition(plant.Member, topic, model.TopicInReview, nil))
+	require.Contains(t, plant.ListUnreadMessageKinds(plant.Head), model.MessageReviewRequest)
+
+	postTransition(plant.Head, topic, model.TopicInProgress, nil)
+
+	assert.NotContains(t, plant.ListUnreadMessageKinds(plant.Head), model.MessageReviewRequest)
+}

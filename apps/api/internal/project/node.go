@@ -17,6 +17,7 @@ import (
 	"rondel/internal/attachment"
 	"rondel/internal/audit"
 	"rondel/internal/database"
+	"rondel/internal/message"
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
@@ -96,6 +97,12 @@ func (s *Service) UpdateNode(ctx context.Context, actor policy.Actor, id uuid.UU
 				return err
 			}
 			if err := s.sendNodeAssignment(tx, actor, updated, view.Project); err != nil {
+				return err
+			}
+		}
+		// A submitted node keeps its review request unread.
+		if updated.DueDate != view.DueDate && view.State != model.NodeSubmitted {
+			if err := message.MarkRequestsRead(tx, s.Events, id); err != nil {
 				return err
 			}
 		}

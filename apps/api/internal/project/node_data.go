@@ -63,5 +63,8 @@ func describeDataChanges(before, after model.Node) []model.AuditEntry {
 }
 
 func formatDataField(node model.Node, key string) *string {
+	if node.Data[key] == "" {
+		return &key
+	}
 	return new(key + ": " + node.Data[key])
 }

@@ -71,3 +71,13 @@ func TestUpdateNode_RefusesToReorderLockedData(t *testing.T) {
 
 	assert.Equal(t, http.StatusForbidden, response.Status)
 }
+
+func TestUpdateNode_RecordsBlankDataFieldByNameAlone(t *testing.T) {
+	f := newFixture(t)
+
+	f.Member.Patch(buildNodePath(f.createNode(f.Member)), apitest.JSON{"version": 1, "data": apitest.JSON{"Gauge": ""}})
+
+	var actual []string
+	require.NoError(t, f.DB.Model(&model.AuditEntry{}).Where("field = 'data'").Pluck("after", &actual).Error)
+	assert.Equal(t, []string{"Gauge"}, actual)
+}

@@ -135,3 +135,14 @@ func TestUpdateNode_ReassignsNodeOfDeactivatedOwner(t *testing.T) {
 	})
 	assert.Len(t, f.ListMessages(f.Member), 4)
 }
+
+func TestUpdateNode_NewDueDateMarksReminderRead(t *testing.T) {
+	f := newFixture(t)
+	node := f.createNode(f.Member, apitest.JSON{"dueDate": apitest.Today})
+	f.Admin.Post("/jobs/daily", nil)
+
+	f.Lead.Patch(buildNodePath(node), apitest.JSON{"version": node.Version, "dueDate": apitest.Today.AddDays(30)})
+
+	assert.Contains(t, f.ListMessageKinds(f.Member), model.MessageReminder)
+	assert.NotContains(t, f.ListUnreadMessageKinds(f.Member), model.MessageReminder)
+}

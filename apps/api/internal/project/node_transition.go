@@ -8,6 +8,7 @@ import (
 
 	"rondel/internal/apperror"
 	"rondel/internal/audit"
+	"rondel/internal/message"
 	"rondel/internal/model"
 	"rondel/internal/patch"
 	"rondel/internal/policy"
@@ -48,6 +49,11 @@ func (s *Service) TransitionNode(ctx context.Context, actor policy.Actor, id uui
 		revision := audit.Revision{Ref: buildNodeRef(id), ExpectedVersion: transition.Version, Comment: comment}
 		if err := audit.Update(tx, actor, view.Node, updated, revision); err != nil {
 			return err
+		}
+		if updated.State != model.NodeInProgress {
+			if err := message.MarkRequestsRead(tx, s.Events, id); err != nil {
+				return err
+			}
 		}
 		return s.sendTransitionMessage(tx, actor, updated, view.Project)
 	})

@@ -161,3 +161,35 @@ func TestGetNode_NeedsProjectOwnerOnlyWhileItAwaitsAMissingLead(t *testing.T) {
 	assert.Equal(t, new(true), getNode(f.Head, submitted).NeedsProjectOwner)
 	assert.Nil(t, getNode(f.Head, started).NeedsProjectOwner)
 }
+
+func TestTransitionNode_SubmissionMarksOwnersReminderRead(t *testing.T) {
+	f := newFixture(t)
+	node := f.createNodeInState(f.Member, model.NodeInProgress, apitest.JSON{"dueDate": apitest.Today})
+	f.Admin.Post("/jobs/daily", nil)
+
+	postTransition(f.Member, node, model.NodeSubmitted)
+
+	assert.Contains(t, f.ListMessageKinds(f.Member), model.MessageReminder)
+	assert.NotContains(t, f.ListUnreadMessageKinds(f.Member), model.MessageReminder)
+	assert.Contains(t, f.ListUnreadMessageKinds(f.Lead), model.MessageReviewRequest)
+}
+
+func TestTransitionNode_StartKeepsReminderUnread(t *testing.T) {
+	f := newFixture(t)
+	node := f.createNode(f.Member, apitest.JSON{"dueDate": apitest.Today})
+	f.Admin.Post("/jobs/daily", nil)
+
+	postTransition(f.Member, node, model.NodeInProgress)
+
+	assert.Contains(t, f.ListUnreadMessageKinds(f.Member), model.MessageReminder)
+}
+
+func TestTransitionNode_DecisionMarksOnlyItsReviewRequestRead(t *testing.T) {
+	f := newFixture(t)
+	node := f.createNodeInState(f.Member, model.NodeSubmitted)
+	f.createNodeInState(f.Member, model.NodeSubmitted)
+
+	postTransition(f.Lead, node, model.NodeDone)
+
+	assert.Equal(t, []model.MessageKind{model.MessageReviewRequest}, f.ListUnreadMessageKinds(f.Lead))
+}

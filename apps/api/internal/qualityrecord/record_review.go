@@ -104,6 +104,9 @@ func (s *Service) storeDecision(tx *gorm.DB, actor policy.Actor, view RecordView
 	if err := audit.Record(tx, actor, ref, decided.auditEntry); err != nil {
 		return err
 	}
+	if err := message.MarkRequestsRead(tx, s.Events, view.ID); err != nil {
+		return err
+	}
 	draft := message.Draft{Kind: model.MessageStatusChange, Module: model.ModuleQualityImprovement, Ref: ref, Text: decided.messageText}
 	return message.Send(tx, s.Events, actor, draft, view.EnteredBy)
 }

@@ -142,3 +142,13 @@ func TestVoidQualityRecord_IsFinal(t *testing.T) {
 	assert.Equal(t, apperror.InvalidTransition, voidRecord(f.Head, record).DecodeRefusal().Code)
 	assert.Equal(t, apperror.InvalidTransition, reviewRecord(f.Head, record).DecodeRefusal().Code)
 }
+
+func TestReviewQualityRecord_MarksReviewRequestRead(t *testing.T) {
+	f := newFixture(t)
+	record := enterBore(f.Member, f.createTemplate(buildBoreField(10)), 12)
+	require.NotEmpty(t, f.ListUnreadMessageKinds(f.Head))
+
+	reviewRecord(f.Manager, record)
+
+	assert.Empty(t, f.ListUnreadMessageKinds(f.Head))
+}
