@@ -21,6 +21,7 @@ export function OrderStock({ order }: { order: SalesOrder }) {
   const { t } = useTranslation("salesOrders");
   const { number, materialId, quantity, unit, status } = order;
   const query = useCompleteList("listStockMoves", { materialId, comment: number });
+  const isLoading = !query.data && !query.error;
   const sentMoves = query.data ?? [];
   const waitingMoves = useWaitingEntries(materialId, zQueuedMove)
     .filter(({ clientId }) => !sentMoves.some((move) => move.clientId === clientId))
@@ -40,7 +41,7 @@ export function OrderStock({ order }: { order: SalesOrder }) {
     <>
       <Section title={t("item")}>
         <ItemRow order={order} remainingQuantity={remainingQuantity} />
-        {status !== "closed" && remainingQuantity > 0 && (
+        {!isLoading && status !== "closed" && remainingQuantity > 0 && (
           <Callout
             className="mt-2"
             icon={ArrowUpFromLine}
