@@ -60,6 +60,46 @@ test("a lead starts a bill of materials", async ({ plant, openPhone }) => {
   await expect(findButton(page, /^Clamp.*4 pcs/)).toBeVisible();
 });
 
+test("Add another keeps the product for the next component", async ({ plant, openPhone }) => {
+  await createMaterials(plant.lead);
+  const page = await openPhone(plant.lead, "/boms");
+  await pressButton(page, "New bill of materials");
+  await pickOption(page, "Product or assembly", "Bracket");
+  await pickOption(page, "Component", "Clamp");
+
+  await pressButton(page, "Add another");
+  await expect(findButton(page, "Component: Choose")).toBeVisible();
+  await pickOption(page, "Component", "Handle");
+  await pressButton(page, "Add component");
+
+  await expect(findButton(page, /^Clamp.*1 pcs/)).toBeVisible();
+  await expect(findButton(page, /^Handle.*1 pcs/)).toBeVisible();
+});
+
+test("Add another keeps the item and moves to the next week", async ({ plant, openPhone }) => {
+  await createMaterials(plant.lead);
+  const page = await openPhone(plant.lead, "/plans/mps");
+  await pressButton(page, "New MPS line");
+  await pickOption(page, "Item", "Bracket");
+  await findField(page, "Quantity").fill("50");
+
+  await pressButton(page, "Add another");
+  await expect(findField(page, "Quantity")).toHaveValue("");
+  await findField(page, "Quantity").fill("60");
+  await pressButton(page, "Add to plan");
+
+  await expect(findButton(page, /^Bracket.*50 pcs/)).toBeVisible();
+  await expect(findButton(page, /^Bracket.*60 pcs/)).toBeVisible();
+});
+
+test("Manufacturing opens the materials", async ({ plant, openPhone }) => {
+  const page = await openPhone(plant.lead, "/manufacturing");
+
+  await pressButton(page, /^Materials/);
+
+  await expect(findText(page, "No materials yet")).toBeVisible();
+});
+
 test("a lead adds an MPS line", async ({ plant, openPhone }) => {
   await createMaterials(plant.lead);
   const page = await openPhone(plant.lead, "/plans/mps");

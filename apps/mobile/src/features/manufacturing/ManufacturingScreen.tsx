@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Calculator from "lucide-react-native/icons/calculator";
 import ListTree from "lucide-react-native/icons/list-tree";
+import Package from "lucide-react-native/icons/package";
 import { useTranslation } from "react-i18next";
 import { useApiQuery, type MrpRun, type PlanLineType } from "@/api";
 import { IconTile, Row, ScrollScreen, Section, Text } from "@/components";
@@ -28,6 +29,12 @@ export function ManufacturingScreen() {
         <PlanRow type="mrp" />
       </Section>
       <Section title={t("hub.structure")}>
+        <Row
+          leading={<IconTile icon={Package} />}
+          title={t("hub.materials")}
+          subtitle={t("hub.materialsDescription")}
+          onPress={() => router.push("/materials")}
+        />
         <Row
           leading={<IconTile icon={ListTree} />}
           title={t("boms.title")}

@@ -7,6 +7,8 @@ export const manufacturingStrings = {
     demand: "Demand",
     supply: "Production and supply",
     structure: "Products",
+    materials: "Materials",
+    materialsDescription: "Items, their stock and lead times",
     outOfDate: "Out of date",
   },
   plans: {

@@ -16,3 +16,4 @@ export { ProjectListScreen } from "./project/ProjectListScreen";
 export { ProjectScreen } from "./project/ProjectScreen";
 export { ChangeDepartmentButton } from "./team/ChangeDepartmentButton";
 export { TeamBoardScreen } from "./team/TeamBoardScreen";
+export { useAddAnother } from "./useAddAnother";

@@ -1,6 +1,6 @@
 export const stockStrings = {
   title: "Stock",
-  noMaterials: "There are no materials yet. They are added under Do, Stock.",
+  noMaterials: "There are no materials yet. Project leads add them under Do › Stock.",
   views: { materials: "Materials", moves: "Moves", archived: "Archived" },
   materialCount_one: "1 material",
   materialCount_other: "{{total}} materials",

@@ -14,6 +14,7 @@ import {
   zNumberText,
   zRequiredPick,
 } from "@/components";
+import { useAddAnother } from "@/features/projects";
 import { MaterialField, toPickedMaterial, useItemCodeLookup } from "@/features/stock";
 import { useMaterial } from "@/offline";
 
@@ -39,6 +40,7 @@ function NewBomLineForm() {
   const { showToast } = useFeedback();
   const getItemCode = useItemCodeLookup();
   const [createBomLine] = useCreateBomLineMutation();
+  const addAnother = useAddAnother();
   const form = useAppForm({
     schema,
     defaultValues: {
@@ -55,8 +57,11 @@ function NewBomLineForm() {
       const bomLineInput = { id, parentItemCode, childItemCode, qtyPer: values.qtyPer };
       return createBomLine({ bomLineInput }).unwrap();
     },
-    onSaved(line) {
+    onSaved(line): void {
       showToast(t("boms.added"));
+      if (addAnother.getIsRequested()) {
+        return form.startOver({ ...form.getValues(), childItemCode: null, qtyPer: "1" });
+      }
       if (line.parentMaterialId === parentMaterialId) goBack();
       else router.replace(`/boms/${line.parentMaterialId}`);
     },
@@ -66,7 +71,7 @@ function NewBomLineForm() {
   return (
     <FormScreen
       title={t(parentMaterialId ? "boms.add" : "boms.new")}
-      form={form}
+      {...addAnother.getScreenProps(form)}
       submitLabel={t("boms.add")}
     >
       <FieldGroup>

@@ -10,8 +10,9 @@ import {
   useAppForm,
   useFeedback,
 } from "@/components";
+import { useAddAnother } from "@/features/projects";
 import { MaterialField, toPickedMaterial, useItemCodeLookup } from "@/features/stock";
-import { getPeriodKey, useDates } from "@/formatting";
+import { addPeriods, getPeriodKey, useDates } from "@/formatting";
 import { useMaterial } from "@/offline";
 import { PlanLineFields, planLineSchema } from "./PlanLineFields";
 import { planTypes, usePlanTypeParam } from "./planTypes";
@@ -40,6 +41,7 @@ function NewPlanLineForm() {
   const prefilledMaterial = useMaterial(params.materialId);
   const getItemCode = useItemCodeLookup();
   const [createPlanLine] = useCreatePlanLineMutation();
+  const addAnother = useAddAnother();
   const form = useAppForm({
     schema: planLineSchema,
     defaultValues: {
@@ -53,9 +55,15 @@ function NewPlanLineForm() {
       createPlanLine({
         planLineInput: { ...values, id, type, itemCode: await getItemCode(values.itemCode) },
       }).unwrap(),
-    onSaved() {
+    onSaved({ periodKey }): void {
       showToast(t("lines.created"));
-      goBack();
+      if (!addAnother.getIsRequested()) return goBack();
+      form.startOver({
+        ...form.getValues(),
+        periodKey: addPeriods(periodKey, 1),
+        quantity: "",
+        completedQuantity: "",
+      });
     },
   });
   const material = useMaterial(useWatch({ control: form.control, name: "itemCode" })?.id);
@@ -64,7 +72,7 @@ function NewPlanLineForm() {
     <FormScreen
       title={t(`plans.${type}.new`)}
       subtitle={t(`plans.${type}.title`)}
-      form={form}
+      {...(prefilledMaterial ? { form } : addAnother.getScreenProps(form))}
       submitLabel={t("lines.create")}
     >
       <FieldGroup>
