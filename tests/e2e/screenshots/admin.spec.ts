@@ -15,21 +15,12 @@ test("departments", async ({ openDemo }) => {
   await captureStates(page, "admin/departments");
 
   await pressButton(page, /^Machining/);
-  await capture(page, "admin/department");
-
   await pressButton(page, /^Head: /);
   await capture(page, "admin/department--head-picker");
 });
 
-test("new department", async ({ openDemo }) => {
-  await capture(await openDemo("admin", "/admin/departments/new"), "admin/department-new");
-});
-
-test("hub and organisation", async ({ openDemo }) => {
-  const page = await openDemo("admin", "/admin");
-  await capture(page, "admin/hub");
-
-  await pressButton(page, /^Organisation/);
+test("organisation", async ({ openDemo }) => {
+  const page = await openDemo("admin", "/admin/organisation");
   await captureStates(page, "admin/organisation");
 
   await pressButton(page, /^Time zone: /);
@@ -65,7 +56,6 @@ test("user", async ({ openDemo }) => {
   await pressButton(page, "Done");
 
   await pressButton(page, "Edit user");
-  await capture(page, "admin/user-edit");
   await pressButton(page, /^Role: /);
   await capture(page, "admin/user-edit--role");
 });
@@ -76,8 +66,6 @@ test("invitations", async ({ openDemo }) => {
 
   await pressButton(page, "Invite someone");
   await findField(page, "E-mail").fill("rosa.lindqvist@example.com");
-  await capture(page, "admin/invitation-new");
-
   await pressButton(page, "Send invitation");
   await pressButton(page, "Copy code");
   await capture(page, "admin/invitation-new--code");

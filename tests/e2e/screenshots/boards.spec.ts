@@ -16,9 +16,6 @@ test("board grid", async ({ openDemo }) => {
   await page.getByRole("searchbox").fill("paint");
   await page.getByText("No matches").waitFor();
   await capture(page, "boards/list--no-match");
-
-  await pressButton(page, "New board");
-  await capture(page, "boards/new");
 });
 
 test("board detail", async ({ openDemo }) => {
@@ -30,9 +27,6 @@ test("board detail", async ({ openDemo }) => {
   await pressMenuAction(page, "Delete board");
   await capture(page, "boards/detail--delete");
   await pressButton(page, "Cancel");
-  await pressMenuAction(page, "Edit board");
-  await capture(page, "boards/edit");
-  await pressButton(page, "Back");
   await pressButton(page, "See all values");
   await captureStates(page, "boards/values");
 });
@@ -42,7 +36,7 @@ test("board value", async ({ openDemo }) => {
   await pressButton(page, /^Line 2/);
   await pressButton(page, "Enter value");
   await findField(page, "Value").fill("280");
-  await capture(page, "boards/value");
+  await capture(page, "boards/value--entered");
 
   await openPath(page, "/boards");
   await pressButton(page, /^Tool changes/);

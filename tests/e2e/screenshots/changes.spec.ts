@@ -14,7 +14,6 @@ test("change list", async ({ openDemo }) => {
   await capture(page, "changes/list--no-match");
 
   await openPath(page, "/changes/new");
-  await captureWholeScreen(page, "changes/new");
   await pressButton(page, "Save as draft");
   await capture(page, "changes/new--errors");
 });

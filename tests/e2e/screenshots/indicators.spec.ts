@@ -12,9 +12,6 @@ test("indicator list", async ({ openDemo }) => {
   await page.getByRole("searchbox").fill("paint");
   await page.getByText("No matches").waitFor();
   await capture(page, "indicators/list--no-match");
-
-  await pressButton(page, "New indicator");
-  await capture(page, "indicators/new");
 });
 
 test("indicator detail", async ({ openDemo }) => {
@@ -25,9 +22,6 @@ test("indicator detail", async ({ openDemo }) => {
   await pressMenuAction(page, "Delete indicator");
   await capture(page, "indicators/detail--delete");
   await pressButton(page, "Cancel");
-  await pressMenuAction(page, "Edit indicator");
-  await capture(page, "indicators/edit");
-  await pressButton(page, "Back");
   await pressButton(page, "See all actuals");
   await captureStates(page, "indicators/actuals");
 });
@@ -37,7 +31,7 @@ test("actual entry", async ({ openDemo }) => {
   await pressButton(page, /^Scrap rate/);
   await pressButton(page, "Add actual");
   await findField(page, "Actual").fill("5.4");
-  await capture(page, "indicators/actual");
+  await capture(page, "indicators/actual--entered");
 
   await pressButton(page, /^Period: /);
   await capture(page, "indicators/actual--period");

@@ -29,7 +29,6 @@ test("outputs", async ({ openDemo }) => {
 
 test("new output", async ({ openDemo }) => {
   const page = await openDemo("lead", "/outputs/new");
-  await capture(page, "outputs/new");
   await pressButton(page, /^Project: /);
   await capture(page, "outputs/new--projects");
   await pressButton(page, "Close");

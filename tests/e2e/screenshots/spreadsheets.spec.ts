@@ -6,7 +6,6 @@ import { capture } from "../support/screenshots";
 
 test("import", async ({ plant, openPhone }) => {
   const page = await openPhone(plant.lead, "/import/materials");
-  await capture(page, "import/file");
   await chooseFile(page, "drawing.pdf", "%PDF-1.7");
   await findText(page, /^This file cannot be read/).waitFor();
   await capture(page, "import/file--unreadable");

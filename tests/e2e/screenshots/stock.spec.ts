@@ -12,7 +12,14 @@ import {
   pressTab,
 } from "../support/phone";
 import { getDate } from "../support/plant";
-import { capture, captureStates, captureWholeScreen, test } from "../support/screenshots";
+import {
+  capture,
+  captureQueryStates,
+  captureStates,
+  captureWholeScreen,
+  goOffline,
+  test,
+} from "../support/screenshots";
 import { createMaterial } from "../support/stock";
 
 async function saveLabels(page: Page, name: string) {
@@ -27,8 +34,6 @@ async function saveLabels(page: Page, name: string) {
 test("scan without a camera", async ({ openDemo }) => {
   const page = await openDemo("lead", "/scan");
   await findText(page, "Scanning needs the camera").waitFor();
-  await capture(page, "scan/permission");
-
   await findField(page, "Material code").fill("MAT-9999");
   await pressButton(page, "Use this code");
   await capture(page, "scan/not-found");
@@ -38,11 +43,18 @@ test("scan without a camera", async ({ openDemo }) => {
 
   await page.getByRole("radio", { name: "MAT-0012" }).click();
   await pressButton(page, "Add a comment");
-  await page.context().setOffline(true);
-  await findText(page, /^Offline/).waitFor();
+  await goOffline(page);
   await capture(page, "scan/booking--offline");
   await enlargeText(page);
   await capture(page, "scan/booking--large-text");
+});
+
+test("scan without a stored catalogue", async ({ openDemo }) => {
+  const page = await openDemo("lead", "/scan");
+  await captureQueryStates(page, "scan/catalogue", async () => {
+    await findField(page, "Material code").fill("MAT-0012");
+    await pressButton(page, "Use this code");
+  });
 });
 
 test("materials", async ({ openDemo }) => {
@@ -61,7 +73,6 @@ test("materials", async ({ openDemo }) => {
   await page.getByRole("searchbox").fill("turbine");
   await capture(page, "stock/materials--no-match");
   await pressButton(page, "New material");
-  await capture(page, "stock/new-material");
   await pressButton(page, "Create material");
   await captureWholeScreen(page, "stock/new-material--invalid");
 });
@@ -78,10 +89,8 @@ test("material", async ({ openDemo }) => {
   await capture(page, "stock/material--menu");
   await pressButton(page, "Count stock");
   await findField(page, "Counted quantity").fill("2");
-  await capture(page, "stock/count");
+  await capture(page, "stock/count--entered");
 
-  await openPath(page, `${pathname}/edit`);
-  await capture(page, "stock/material-edit");
   await openPath(page, `${pathname}/book?direction=out&quantity=5`);
   await captureStates(page, "stock/material-book");
 });
@@ -105,17 +114,12 @@ test("orders", async ({ openDemo }) => {
   await captureStates(page, "orders/order");
   await pressButton(page, "Mark as shipped");
   await capture(page, "orders/order--ship");
-  await pressButton(page, "Cancel");
-  await pressMenuAction(page, "Edit order");
-  await capture(page, "orders/edit");
 
   await openPath(page, "/orders");
   await pressButton(page, "Search");
   await page.getByRole("searchbox").fill("turbine");
   await findText(page, "No matches").waitFor();
   await capture(page, "orders/list--no-match");
-  await pressButton(page, "New order");
-  await capture(page, "orders/new");
 });
 
 plantTest("empty lists and long titles", async ({ plant, openPhone }) => {

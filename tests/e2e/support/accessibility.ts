@@ -83,7 +83,7 @@ function getLuminance(channels: number[]): number {
 
 /**
  * Doubles the text size until the next reload. react-native-web drops maxFontSizeMultiplier, so
- * the caps of the header, the tab bar and avatars are repeated here. Layouts that read fontScale
+ * the caps of the header, the tab bar, chips and avatars are repeated here. Layouts that read fontScale
  * keep their normal form, since it is always 1 in a browser.
  */
 export async function enlargeText(page: Page) {
@@ -94,7 +94,8 @@ export async function enlargeText(page: Page) {
       const isAvatar = width === height && /^\p{Lu}{1,2}$/u.test(element.innerText);
       const isInHeader = top < 56 || !!element.closest("[role=group][aria-label^='Current step']");
       const isInTabBar = !!element.closest("a[role=tab]");
-      const scale = isAvatar || isInTabBar ? 1.2 : isInHeader ? 1.4 : 2;
+      const isChip = !!element.parentElement?.matches(".rounded-full.shrink");
+      const scale = isAvatar || isInTabBar ? 1.2 : isInHeader || isChip ? 1.4 : 2;
       return { element, fontSize, lineHeight, lineLimit: Number(webkitLineClamp), scale };
     });
     for (const { element, fontSize, lineHeight, lineLimit, scale } of sizes) {

@@ -7,7 +7,14 @@ export type CaptureRecord = { name: string; pathname: string; problems: string[]
 
 export const captureAttachmentName = "capture";
 
-/** Writes screenshots/report.txt: the run's routes without a screenshot, and its accessibility problems. */
+/** The name endings of the screenshots that every route needs, by the report's heading. */
+const requiredSuffixes = {
+  "Routes without a screenshot": "",
+  "Routes without a narrow screenshot": "--narrow",
+  "Routes without a large-text screenshot": "--large-text",
+};
+
+/** Writes screenshots/report.txt: the run's missing screenshots and its accessibility problems. */
 export default class ScreenshotReporter implements Reporter {
   private readonly captures: CaptureRecord[] = [];
 
@@ -25,18 +32,26 @@ export default class ScreenshotReporter implements Reporter {
 
   private writeReport() {
     const routes = listRoutes();
-    const capturedRoutes = new Set(
-      this.captures.map(({ pathname }) => findRoute(routes, pathname)),
-    );
     const lines = [
-      "Routes without a screenshot",
-      ...routes.filter((route) => !capturedRoutes.has(route)),
-      "",
+      ...Object.entries(requiredSuffixes).flatMap(([heading, suffix]) => [
+        heading,
+        ...this.listUncapturedRoutes(routes, suffix),
+        "",
+      ]),
       "Accessibility problems",
       ...this.captures.flatMap(({ name, problems }) => problems.map((text) => `${name}: ${text}`)),
     ];
     mkdirSync(screenshotDirectory, { recursive: true });
     writeFileSync(join(screenshotDirectory, "report.txt"), `${lines.join("\n")}\n`);
+  }
+
+  private listUncapturedRoutes(routes: string[], nameSuffix: string): string[] {
+    const capturedRoutes = new Set(
+      this.captures
+        .filter(({ name }) => name.endsWith(nameSuffix))
+        .map(({ pathname }) => findRoute(routes, pathname)),
+    );
+    return routes.filter((route) => !capturedRoutes.has(route));
   }
 }
 

@@ -1,4 +1,6 @@
-import { join } from "node:path";
+import { EventEmitter, once } from "node:events";
+import { mkdir, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
 import { expect, test as base, type Page, type Route } from "@playwright/test";
 import { enlargeText, findAccessibilityProblems } from "./accessibility";
 import { screenshotDirectory } from "./paths";
@@ -15,9 +17,30 @@ const demoLogins = {
   admin: "nadia",
 };
 
+const viewports = {
+  regular: { width: 390, height: 844 },
+  narrow: { width: 320, height: 640 },
+  tall: { width: 390, height: 1688 },
+};
+
+const errorResponses = {
+  error: {
+    status: 500,
+    code: "internal_error",
+    message: "Something went wrong on the server. Try again.",
+  },
+  "not-found": {
+    status: 404,
+    code: "not_found",
+    message: "This item was deleted, or you are not allowed to see it.",
+  },
+};
+
+export type DemoRole = keyof typeof demoLogins;
+
 type Fixtures = {
   /** Opens the demo plant on the test's page, signed in with the role. */
-  openDemo: (role: keyof typeof demoLogins, path?: string) => Promise<Page>;
+  openDemo: (role: DemoRole, path?: string) => Promise<Page>;
 };
 
 export const test = base.extend<Fixtures, { demoServer: RunningServer }>({
@@ -57,46 +80,72 @@ export async function capture(page: Page, name: string) {
 
 /** Captures a screen that scrolls, in a viewport twice as high. */
 export async function captureWholeScreen(page: Page, name: string) {
-  const viewport = page.viewportSize() ?? { width: 390, height: 844 };
-  await page.setViewportSize({ width: viewport.width, height: 2 * viewport.height });
+  await page.setViewportSize(viewports.tall);
   await capture(page, name);
-  await page.setViewportSize(viewport);
+  await page.setViewportSize(viewports.regular);
+}
+
+/** Captures every state of a screen that reads from the server, and then reloads it. */
+export async function captureStates(page: Page, name: string) {
+  await captureLayouts(page, name);
+  await captureQueryStates(page, name);
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+  await page.reload();
 }
 
 /**
- * Captures the current screen as it is, 320 points wide, offline with and without stored data,
- * at 200% text size, loading, failed and not found.
+ * Captures the current screen as it is, 320 points wide, offline and at 200% text size. The text
+ * stays enlarged until the next reload.
  */
-export async function captureStates(page: Page, name: string) {
+export async function captureLayouts(page: Page, name: string, { hasSyncBanner = true } = {}) {
   await capture(page, name);
-  const viewport = page.viewportSize() ?? { width: 390, height: 844 };
-  await page.setViewportSize({ width: 320, height: 640 });
+  await page.setViewportSize(viewports.narrow);
   await capture(page, `${name}--narrow`);
-  await page.setViewportSize(viewport);
-
-  await page.context().setOffline(true);
-  await expect(findText(page, /^Offline/)).toBeVisible({ timeout: 45_000 });
-  await capture(page, `${name}--offline`);
+  await page.setViewportSize(viewports.regular);
+  if (hasSyncBanner) {
+    await goOffline(page);
+    await capture(page, `${name}--offline`);
+  }
+  await page.setViewportSize(viewports.tall);
+  // A list mounts further rows after the resize, and enlargeText only reaches mounted ones.
+  await waitForStableFrame(page);
   await enlargeText(page);
   await capture(page, `${name}--large-text`);
+  await page.setViewportSize(viewports.regular);
   await page.context().setOffline(false);
+}
 
-  const failures = {
-    "offline-nothing-stored": (route: Route) => route.abort(),
-    error: (route: Route) =>
-      refuse(route, 500, "internal_error", "Something went wrong on the server. Try again."),
-    "not-found": (route: Route) =>
-      refuse(route, 404, "not_found", "This item was deleted, or you are not allowed to see it."),
-  };
-  for (const [state, answer] of Object.entries(failures)) {
-    await reloadWithoutCache(page, answer);
-    await capture(page, `${name}--${state}`);
-  }
-  await reloadWithoutCache(page, () => undefined);
+/**
+ * Captures the current screen without stored data: loading, offline, failed and not found.
+ * revealQuery runs after each reload, for a screen that shows its query only after an input.
+ */
+export async function captureQueryStates(
+  page: Page,
+  name: string,
+  revealQuery?: () => Promise<void>,
+) {
+  const requestGate = new EventEmitter();
+  const gateOpened = once(requestGate, "open");
+  await reloadWithoutCache(page, (route) => gateOpened.then(() => route.abort()));
+  await revealQuery?.();
   await expect(findSkeleton(page).first()).toBeVisible();
   await saveStableFrame(page, `${name}--loading`);
-  await page.unrouteAll({ behavior: "ignoreErrors" });
-  await page.reload();
+  requestGate.emit("open");
+  await capture(page, `${name}--offline-nothing-stored`);
+
+  for (const [state, { status, ...json }] of Object.entries(errorResponses)) {
+    const headers = { "Access-Control-Allow-Origin": "*" };
+    await reloadWithoutCache(page, (route) => route.fulfill({ status, json, headers }));
+    await revealQuery?.();
+    await capture(page, `${name}--${state}`);
+  }
+}
+
+/** Disconnects and waits for the banner. A foreground event makes the app check the server at once. */
+export async function goOffline(page: Page) {
+  await page.context().setOffline(true);
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await expect(findText(page, /^Offline/)).toBeVisible({ timeout: 45_000 });
 }
 
 async function waitUntilLoaded(page: Page) {
@@ -106,14 +155,6 @@ async function waitUntilLoaded(page: Page) {
 
 function findSkeleton(page: Page) {
   return page.getByRole("progressbar", { name: "Loading" });
-}
-
-function refuse(route: Route, status: number, code: string, message: string) {
-  return route.fulfill({
-    status,
-    json: { code, message },
-    headers: { "Access-Control-Allow-Origin": "*" },
-  });
 }
 
 async function reloadWithoutCache(page: Page, answer: (route: Route) => unknown) {
@@ -130,13 +171,20 @@ async function reloadWithoutCache(page: Page, answer: (route: Route) => unknown)
 
 async function saveStableFrame(page: Page, name: string) {
   const path = join(screenshotDirectory, `${name}.png`);
-  let previousFrame: Buffer | undefined;
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(path, await waitForStableFrame(page));
+}
+
+/** Returns the first frame that equals its predecessor. */
+async function waitForStableFrame(page: Page): Promise<Buffer> {
+  const takeFrame = () => page.screenshot({ animations: "disabled" });
+  let frame = await takeFrame();
   await expect
     .poll(async () => {
-      const frame = await page.screenshot({ path, animations: "disabled" });
-      const isStable = previousFrame?.equals(frame);
-      previousFrame = frame;
-      return isStable;
+      const previousFrame = frame;
+      frame = await takeFrame();
+      return frame.equals(previousFrame);
     })
     .toBe(true);
+  return frame;
 }
