@@ -11,3 +11,8 @@
 div:has(+ input[role="switch"]) {
   background-color: white !important;
 }
+
+/* On a phone a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -81,21 +81,31 @@ function getLuminance(channels: number[]): number {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
+/** The app's maxFontSizeMultiplier values by selector, since react-native-web drops that prop. */
+const maxScalesBySelector = {
+  "a[role=tab] *": 1.2,
+  "[role=group][aria-label^='Current step'] *": 1.4,
+  ".text-figure, .text-brand": 1.5,
+  // A chip, a chart's tooltip and a table's column heading.
+  ".shrink.rounded-full > *": 1.4,
+  ".shrink.bg-text > *": 1.3,
+  ".w-16[aria-hidden]": 1.1,
+};
+
 /**
- * Doubles the text size until the next reload. react-native-web drops maxFontSizeMultiplier, so
- * the caps of the header, the tab bar, chips and avatars are repeated here. Layouts that read fontScale
+ * Doubles the text size until the next reload, within the app's limits. Layouts that read fontScale
  * keep their normal form, since it is always 1 in a browser.
  */
 export async function enlargeText(page: Page) {
-  await page.locator(`${textSelector}, input, textarea`).evaluateAll((elements: HTMLElement[]) => {
+  const texts = page.locator(`${textSelector}, input, textarea`);
+  await texts.evaluateAll((elements: HTMLElement[], maxScales) => {
     const sizes = elements.map((element) => {
       const { fontSize, lineHeight, webkitLineClamp } = getComputedStyle(element);
       const { top, width, height } = (element.parentElement ?? element).getBoundingClientRect();
       const isAvatar = width === height && /^\p{Lu}{1,2}$/u.test(element.innerText);
-      const isInHeader = top < 56 || !!element.closest("[role=group][aria-label^='Current step']");
-      const isInTabBar = !!element.closest("a[role=tab]");
-      const isChip = !!element.parentElement?.matches(".rounded-full.shrink");
-      const scale = isAvatar || isInTabBar ? 1.2 : isInHeader || isChip ? 1.4 : 2;
+      const isInHeader = top < 56;
+      const maxScale = maxScales.find(([selector]) => element.matches(selector))?.[1] ?? 2;
+      const scale = isAvatar ? 1.2 : isInHeader ? 1.4 : maxScale;
       return { element, fontSize, lineHeight, lineLimit: Number(webkitLineClamp), scale };
     });
     for (const { element, fontSize, lineHeight, lineLimit, scale } of sizes) {
@@ -103,5 +113,5 @@ export async function enlargeText(page: Page) {
       element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
       if (lineLimit) element.style.webkitLineClamp = String(Math.floor(lineLimit * scale));
     }
-  });
+  }, Object.entries(maxScalesBySelector));
 }

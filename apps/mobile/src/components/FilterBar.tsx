@@ -43,7 +43,7 @@ export function FilterPill<Value>({ label, options, value, onChange }: FilterPil
         role="button"
         aria-label={`${label}: ${selectedLabel ?? t("all")}`}
         onPress={() => setIsOpen(true)}
-        className="min-h-11 justify-center active:opacity-70"
+        className="min-h-11 justify-center py-1.5 active:opacity-70"
       >
         <View
           className={clsx(

@@ -31,18 +31,18 @@ export function Row({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
+      <View className="min-w-[36%] flex-1">
         <Text weight="semibold" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" numberOfLines={3}>
             {subtitle}
           </Text>
         ) : null}
       </View>
       {trailing ? (
-        <View className="max-w-[45%] flex-row items-center gap-2">{trailing}</View>
+        <View className="max-w-[45%] shrink flex-row items-center gap-2">{trailing}</View>
       ) : null}
       {(hasChevron ?? (onPress && !trailing && !accessory)) && (
         <Icon icon={ChevronRight} color="faint" size={18} />

@@ -11,6 +11,9 @@ const variants = {
   brand: { className: "text-brand", weight: "bold", color: "primary" },
 } as const;
 
+/** These variants are large already. At 200% a single word would be wider than the screen. */
+const maxScalesByVariant: Partial<Record<keyof typeof variants, number>> = { figure: 1.5, brand: 1.5 };
+
 export type TextProps = NativeTextProps & {
   variant?: keyof typeof variants;
   weight?: keyof typeof fontFamilies;
@@ -25,7 +28,7 @@ function scaleLineLimit(numberOfLines: number | undefined, maxScale: number) {
 }
 
 export function Text({ variant = "body", weight, color, className, style, ...props }: TextProps) {
-  const maxScale = props.maxFontSizeMultiplier ?? 2;
+  const maxScale = props.maxFontSizeMultiplier ?? maxScalesByVariant[variant] ?? 2;
   const defaults = variants[variant];
   const fontFamily = fontFamilies[weight ?? defaults.weight];
   return (

@@ -33,7 +33,7 @@ function BoardTile({ board }: { board: Board }) {
       <View className="h-1" style={{ backgroundColor: stripeColor }} />
       <View className="grow justify-between gap-1 p-3">
         <View className="flex-row flex-wrap items-start gap-1">
-          <Text weight="semibold" numberOfLines={3} className="min-w-[72px] flex-1">
+          <Text weight="semibold" numberOfLines={3} className="max-w-full grow">
             {name}
           </Text>
           <StatusChip status={status} />

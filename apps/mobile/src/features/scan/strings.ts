@@ -5,7 +5,7 @@ export const scanStrings = {
   torchOn: "Turn the torch on",
   torchOff: "Turn the torch off",
   code: "Code",
-  codePlaceholder: "Type it, or use a hand scanner",
+  codePlaceholder: "Type or scan",
   useCode: "Use this code",
   permissionTitle: "Scanning needs the camera",
   permissionMessage:

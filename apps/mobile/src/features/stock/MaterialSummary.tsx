@@ -29,7 +29,7 @@ export function MaterialSummary({ material }: { material: CatalogueMaterial }) {
         >
           {formatNumber(onHand)}
         </Text>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={2} className="max-w-24 text-right">
           {t("material.unitOnHand", { unit })}
         </Text>
       </View>

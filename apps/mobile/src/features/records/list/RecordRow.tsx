@@ -42,7 +42,7 @@ export function RecordRow({ record, showsTemplate }: RecordRowProps) {
             <Chip tone="action" label={t("common:workflow.yourTurn")} />
           ) : (
             reviewState && (
-              <Text variant="caption" numberOfLines={1}>
+              <Text variant="caption" numberOfLines={2} className="text-right">
                 {reviewState}
               </Text>
             )
