@@ -16,9 +16,8 @@ test("sign-in", async ({ page, demoServer }) => {
   await capture(page, "auth/sign-in--refused");
 
   await page.context().setOffline(true);
-  const refusal = await page.getByRole("alert").innerText();
   await pressButton(page, "Sign in");
-  await expect(page.getByRole("alert")).not.toHaveText(refusal);
+  await expect(page.getByRole("alert")).toHaveText("Needs a connection");
   await capture(page, "auth/sign-in--offline");
 });
 

@@ -29,7 +29,7 @@ export function Banner({ icon, text, tone = "warning", action }: BannerProps) {
       <Text variant="caption" weight="medium" color={tone} className="flex-1 py-2">
         {text}
       </Text>
-      {action && <TextButton variant="caption" color={tone} {...action} />}
+      {action && <TextButton className="max-w-[30%]" variant="caption" color={tone} {...action} />}
     </View>
   );
 }

@@ -12,7 +12,10 @@ const variants = {
 } as const;
 
 /** These variants are large already. At 200% a single word would be wider than the screen. */
-const maxScalesByVariant: Partial<Record<keyof typeof variants, number>> = { figure: 1.5, brand: 1.5 };
+const maxScalesByVariant: Partial<Record<keyof typeof variants, number>> = {
+  figure: 1.5,
+  brand: 1.5,
+};
 
 export type TextProps = NativeTextProps & {
   variant?: keyof typeof variants;

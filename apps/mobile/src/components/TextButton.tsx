@@ -18,7 +18,7 @@ export function TextButton(props: TextButtonProps) {
       onPress={onPress}
       className={clsx("min-h-11 min-w-11 items-end justify-center active:opacity-60", className)}
     >
-      <Text variant={variant} weight="semibold" color={color}>
+      <Text variant={variant} weight="semibold" color={color} className="text-right">
         {label}
       </Text>
     </Pressable>

@@ -91,6 +91,7 @@ export const stockStrings = {
     create: "Create a material with this code",
     again: "Scan again",
     showLot: "Show this lot's records",
+    lookingUp: "Looking up {{code}}",
     notFound: "Material not found",
     notFoundMessage: "No material has the code {{code}}.",
     notFoundOffline:

@@ -2,8 +2,17 @@ import { useIsFocused } from "expo-router";
 import SearchIcon from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import type { StockMoveDirection } from "@/api";
-import { Button, goBack, PickerSheet, QueryContent, SyncBanner, useBackButton } from "@/components";
+import {
+  Button,
+  goBack,
+  PickerSheet,
+  QueryContent,
+  SyncBanner,
+  Text,
+  useBackButton,
+} from "@/components";
 import { CodeEntry, Scanner } from "@/features/scan";
 import { findMaterialByScan, useMaterial, useMaterialCatalogue } from "@/offline";
 import { useMaterialSource } from "../MaterialField";
@@ -41,12 +50,21 @@ export function ScanScreen() {
         </>
       );
     }
-    if (!material) {
+    if (catalogue.data === undefined) {
       return (
-        <QueryContent query={catalogue}>
-          {() => <NotFoundPanel code={code} onSearch={openSearch} onScanAgain={resumeScanning} />}
-        </QueryContent>
+        <>
+          <Text variant="title" numberOfLines={2}>
+            {t("scan.lookingUp", { code })}
+          </Text>
+          <View className="-mx-4">
+            <QueryContent query={catalogue}>{() => null}</QueryContent>
+          </View>
+          <Button variant="secondary" label={t("scan.again")} onPress={resumeScanning} />
+        </>
       );
+    }
+    if (!material) {
+      return <NotFoundPanel code={code} onSearch={openSearch} onScanAgain={resumeScanning} />;
     }
     return (
       <BookingPanel
