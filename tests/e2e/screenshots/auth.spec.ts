@@ -1,7 +1,7 @@
 import { register } from "../support/accounts";
 import { expect, test as emptyPlantTest } from "../support/fixtures";
 import { findButton, findField, openApp, openPath, pressButton } from "../support/phone";
-import { capture, captureLayouts, goOffline, test } from "../support/screenshots";
+import { capture, captureLayouts, disconnectNetwork, test } from "../support/screenshots";
 
 test("sign-in", async ({ page, demoServer }) => {
   await openApp(page, demoServer.url);
@@ -64,7 +64,7 @@ emptyPlantTest("first account", async ({ openPhone }) => {
 test("signing out offline", async ({ openDemo }) => {
   const page = await openDemo("admin", "/profile");
   await findButton(page, "Sign out").waitFor();
-  await goOffline(page);
+  await disconnectNetwork(page);
   await pressButton(page, "Sign out");
   await capture(page, "profile/profile--sign-out-offline");
 });

@@ -17,7 +17,7 @@ import {
   captureQueryStates,
   captureStates,
   captureWholeScreen,
-  goOffline,
+  disconnectNetwork,
   test,
 } from "../support/screenshots";
 import { createMaterial } from "../support/stock";
@@ -43,7 +43,7 @@ test("scan without a camera", async ({ openDemo }) => {
 
   await page.getByRole("radio", { name: "MAT-0012" }).click();
   await pressButton(page, "Add a comment");
-  await goOffline(page);
+  await disconnectNetwork(page);
   await capture(page, "scan/booking--offline");
   await enlargeText(page);
   await capture(page, "scan/booking--large-text");

@@ -103,7 +103,7 @@ export async function captureLayouts(page: Page, name: string, { hasSyncBanner =
   await capture(page, `${name}--narrow`);
   await page.setViewportSize(viewports.regular);
   if (hasSyncBanner) {
-    await goOffline(page);
+    await disconnectNetwork(page);
     await capture(page, `${name}--offline`);
   }
   await page.setViewportSize(viewports.tall);
@@ -142,7 +142,7 @@ export async function captureQueryStates(
 }
 
 /** Disconnects and waits for the banner. A foreground event makes the app check the server at once. */
-export async function goOffline(page: Page) {
+export async function disconnectNetwork(page: Page) {
   await page.context().setOffline(true);
   await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
   await expect(findText(page, /^Offline/)).toBeVisible({ timeout: 45_000 });
