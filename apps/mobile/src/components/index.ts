@@ -38,6 +38,7 @@ export * from "./forms/SwitchField";
 export * from "./forms/TextField";
 export * from "./forms/TextListField";
 export * from "./forms/schemas";
+export * from "./forms/useAddAnother";
 export * from "./forms/useAppForm";
 export * from "./layout/ActionBar";
 export * from "./layout/Header";

@@ -88,6 +88,7 @@ export const commonStrings = {
     showText: "Show what I typed",
     hideText: "Hide what I typed",
     checkFields: "Check the marked fields.",
+    addAnother: "Add another",
     discardTitle: "Discard your changes?",
     discardMessage: "What you typed has not been saved.",
     discard: "Discard",

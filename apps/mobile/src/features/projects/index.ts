@@ -16,4 +16,3 @@ export { ProjectListScreen } from "./project/ProjectListScreen";
 export { ProjectScreen } from "./project/ProjectScreen";
 export { ChangeDepartmentButton } from "./team/ChangeDepartmentButton";
 export { TeamBoardScreen } from "./team/TeamBoardScreen";
-export { useAddAnother } from "./useAddAnother";

@@ -5,7 +5,6 @@ export const projectsStrings = {
   progressLabel: "Progress",
   noNodes: "No nodes yet",
   overdueCount: "{{count}} overdue",
-  addAnother: "Add another",
   created: "{{title}} created",
   fields: {
     title: "Title",

@@ -9,12 +9,12 @@ import {
   goBack,
   NumberField,
   PermissionGate,
+  useAddAnother,
   useAppForm,
   useFeedback,
   zNumberText,
   zRequiredPick,
 } from "@/components";
-import { useAddAnother } from "@/features/projects";
 import { MaterialField, toPickedMaterial, useItemCodeLookup } from "@/features/stock";
 import { useMaterial } from "@/offline";
 

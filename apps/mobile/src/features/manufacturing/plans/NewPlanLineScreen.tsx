@@ -7,10 +7,10 @@ import {
   FormScreen,
   goBack,
   PermissionGate,
+  useAddAnother,
   useAppForm,
   useFeedback,
 } from "@/components";
-import { useAddAnother } from "@/features/projects";
 import { MaterialField, toPickedMaterial, useItemCodeLookup } from "@/features/stock";
 import { addPeriods, getPeriodKey, useDates } from "@/formatting";
 import { useMaterial } from "@/offline";

@@ -1,7 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { useCreateMilestoneMutation, type Project } from "@/api";
-import { FormScreen, goBack, ResourceGate, useAppForm, useFeedback } from "@/components";
-import { useAddAnother } from "../useAddAnother";
+import {
+  FormScreen,
+  goBack,
+  ResourceGate,
+  useAddAnother,
+  useAppForm,
+  useFeedback,
+} from "@/components";
 import { MilestoneFields, milestoneSchema } from "./MilestoneFields";
 
 export function NewMilestoneScreen() {

@@ -1,10 +1,9 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useCreateNodeMutation, type Project } from "@/api";
-import { FormScreen, ResourceGate, useAppForm, useFeedback } from "@/components";
+import { FormScreen, ResourceGate, useAddAnother, useAppForm, useFeedback } from "@/components";
 import { toPickedUser } from "@/features/directory";
 import { useCurrentUser } from "@/session";
-import { useAddAnother } from "../useAddAnother";
 import { NodeFields, nodeSchema } from "./NodeFields";
 
 export function NewNodeScreen() {

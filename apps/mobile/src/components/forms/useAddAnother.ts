@@ -1,10 +1,10 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import type { AppForm } from "@/components";
+import type { AppForm } from "./useAppForm";
 
 /** Gives a FormScreen a second submit button, "Add another", after which the form stays open. */
 export function useAddAnother() {
-  const { t } = useTranslation("projects");
+  const { t } = useTranslation();
   const isRequested = useRef(false);
 
   function getScreenProps<Form extends Pick<AppForm, "submit" | "isSubmitting">>(form: Form) {
@@ -15,7 +15,7 @@ export function useAddAnother() {
     return {
       form: { ...form, submit: () => submitForm(false) },
       secondaryAction: {
-        label: t("addAnother"),
+        label: t("form.addAnother"),
         isDisabled: form.isSubmitting,
         onPress: () => submitForm(true),
       },
