@@ -3498,8 +3498,8 @@ paths:
             format: uuid
         - name: comment
           in: query
-          description: The whole comment. A sales order's moves have its number as their
-            comment.
+          description: The whole comment; needs materialId. A sales order's moves have its
+            number as their comment.
           schema:
             $ref: "#/components/schemas/Title"
       responses:

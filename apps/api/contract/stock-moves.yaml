@@ -14,7 +14,7 @@ paths:
         - {
             name: comment,
             in: query,
-            description: "The whole comment. A sales order's moves have its number as their comment.",
+            description: "The whole comment; needs materialId. A sales order's moves have its number as their comment.",
             schema: { $ref: "#/components/schemas/Title" },
           }
       responses:

@@ -72,6 +72,10 @@ const applyMoveStatement = `
 
 // ListMoves returns moves, newest first.
 func (s *Service) ListMoves(ctx context.Context, actor policy.Actor, filter MoveFilter, request database.PageRequest) (database.Page[MoveView], error) {
+	// Comments have no index, which would slow every booking.
+	if filter.Comment != nil && filter.MaterialID == nil {
+		return database.Page[MoveView]{}, apperror.NewInvalidField("materialId", "Choose a material to filter by comment.")
+	}
 	query := selectMoves(s.DB.WithContext(ctx), actor).Scopes(
 		database.FilterEqual("stock_moves.material_id", filter.MaterialID),
 		database.FilterEqual("stock_moves.booked_by", filter.BookedBy),

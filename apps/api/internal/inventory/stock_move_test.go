@@ -242,10 +242,16 @@ func TestListStockMoves_FiltersByWholeComment(t *testing.T) {
 		apitest.Decode[openapi.StockMove](plant.Member.Post("/stock-moves", body))
 	}
 
-	moves := listMoves(plant, "comment=SO-1")
+	moves := listMoves(plant, "comment=SO-1&materialId="+material.ID.String())
 
 	require.Len(t, moves, 1)
 	assert.Equal(t, "SO-1", *moves[0].Comment)
+}
+
+func TestListStockMoves_RequiresAMaterialToFilterByComment(t *testing.T) {
+	plant := apitest.NewPlant(t)
+
+	assert.Contains(t, plant.Member.Get("/stock-moves?comment=SO-1").DecodeRefusal().Fields, "materialId")
 }
 
 func TestListStockMoves_ContinuesAfterCursor(t *testing.T) {

@@ -2110,7 +2110,7 @@ export type ListStockMovesApiArg = {
   updatedSince?: string;
   materialId?: string;
   by?: string;
-  /** The whole comment. A sales order's moves have its number as their comment. */
+  /** The whole comment; needs materialId. A sales order's moves have its number as their comment. */
   comment?: Title;
 };
 export type CreateStockMoveApiResponse =
