@@ -33,7 +33,9 @@ export async function startServer(options: {
     );
   }
   const fileDirectory = await mkdtemp(join(tmpdir(), "rondel-e2e-"));
-  const serverProcess = spawn(serverBinary, options.isDemo ? ["-demo"] : [], {
+  // After 06:00 the scheduler would send its reminders in the middle of a test.
+  const flags = ["-jobs=false", `-demo=${options.isDemo ?? false}`];
+  const serverProcess = spawn(serverBinary, flags, {
     cwd: rootDirectory,
     env: {
       ...process.env,

@@ -18,20 +18,22 @@ import (
 	"rondel/dev/demo"
 	"rondel/dev/devenv"
 	"rondel/internal/config"
+	"rondel/internal/core"
 	"rondel/internal/mail"
 	"rondel/internal/server"
 )
 
 func main() {
 	isDemo := flag.Bool("demo", false, "recreate a separate database and fill it with the demo plant")
+	runsJobs := flag.Bool("jobs", true, "run the scheduled jobs; without them, no reminder depends on the time of day")
 	flag.Parse()
-	if err := runServer(*isDemo); err != nil {
+	if err := runServer(*isDemo, *runsJobs); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)
 	}
 }
 
-func runServer(isDemo bool) error {
+func runServer(isDemo, runsJobs bool) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
@@ -59,6 +61,9 @@ func runServer(isDemo bool) error {
 		if err := demo.Seed(ctx, instance.Dependencies); err != nil {
 			return err
 		}
+	}
+	if !runsJobs {
+		instance.RunJobs = func(context.Context, core.Dependencies) error { return nil }
 	}
 	instance.Handler = allowBrowserOrigins(instance.Handler)
 	return instance.Run(ctx)

@@ -35,6 +35,8 @@ type Server struct {
 	Tokens       account.Tokens
 	// Handler may be wrapped before Run is called.
 	Handler http.Handler
+	// RunJobs may be replaced before Run is called.
+	RunJobs func(context.Context, core.Dependencies) error
 
 	settings config.Config
 }
@@ -58,7 +60,7 @@ func Open(ctx context.Context, settings config.Config, mailer mail.Mailer) (*Ser
 	if err != nil {
 		return nil, errors.Join(err, database.Close(db))
 	}
-	return &Server{Dependencies: dependencies, Tokens: tokens, Handler: handler, settings: settings}, nil
+	return &Server{Dependencies: dependencies, Tokens: tokens, Handler: handler, RunJobs: RunJobs, settings: settings}, nil
 }
 
 // Run serves until ctx ends, then lets running requests finish and closes the database.
@@ -75,7 +77,7 @@ func (s *Server) Run(ctx context.Context) error {
 		s.Dependencies.Events.Run(ctx, s.Dependencies.DB, s.settings.DatabaseURL, func() { slog.Info("relaying events") })
 		return nil
 	})
-	group.Go(func() error { return RunJobs(ctx, s.Dependencies) })
+	group.Go(func() error { return s.RunJobs(ctx, s.Dependencies) })
 	group.Go(func() error {
 		if err := httpServer.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
 			return fmt.Errorf("serve HTTP: %w", err)
