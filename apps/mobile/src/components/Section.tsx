@@ -18,7 +18,7 @@ export function Section({ title, action, children }: SectionProps) {
           variant="caption"
           weight="semibold"
           numberOfLines={2}
-          className="flex-1 py-1.5 uppercase tracking-wide"
+          className="my-1.5 flex-1 uppercase tracking-wide"
         >
           {title}
         </Text>
